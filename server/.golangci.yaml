@@ -1,0 +1,8 @@
+version: '2'
+run:
+  allow-parallel-runners: true
+linters:
+  default: standard
+  enable: [bodyclose, copyloopvar, errorlint, intrange, nilerr, unconvert, usestdlibvars]
+formatters:
+  enable: [gofmt]

@@ -1,0 +1,942 @@
+# Code generated from resources/*.yaml by `npm run generate`. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Splitline API
+  version: 0.1.0
+  description: Every operation acts in the club of its session token. An id from
+    another club and an unknown id both get 403 access_denied.
+security:
+  - bearerAuth: []
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Reports that the process accepts requests.
+      security: []
+      responses:
+        "200":
+          description: The process is running.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Health"
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Reports that the process can reach PostgreSQL.
+      security: []
+      responses:
+        "200":
+          description: The process is ready.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Health"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/login:
+    post:
+      operationId: logIn
+      summary: Opens a session in every club where the email and the password both
+        verify.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LoginInput"
+      responses:
+        "200":
+          description: The sessions, with the named club first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SessionList"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/activate:
+    post:
+      operationId: activateAccount
+      summary: Sets a password with an activation or reset code, and opens a session.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ActivationInput"
+      responses:
+        "200":
+          description: The new session.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SessionList"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Mails a reset code. The answer is the same for an unknown club or email.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordResetInput"
+      responses:
+        "204":
+          description: The request was accepted.
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/logout:
+    post:
+      operationId: logOut
+      summary: Ends the session.
+      responses:
+        "204":
+          description: The session has ended.
+        default:
+          $ref: "#/components/responses/Failure"
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Changes the viewer's password and ends the viewer's other sessions.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordChangeInput"
+      responses:
+        "204":
+          description: The password has changed.
+        default:
+          $ref: "#/components/responses/Failure"
+  /me/locale:
+    put:
+      operationId: setLocale
+      summary: Sets the language of the viewer's mail and pushes.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LocaleInput"
+      responses:
+        "204":
+          description: The locale is saved.
+        default:
+          $ref: "#/components/responses/Failure"
+  /members/{id}/activation-code:
+    post:
+      operationId: createActivationCode
+      summary: Creates a code for an account that was never activated.
+      description: An admin may do so for any member, a coach for athletes only.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "201":
+          description: The code, which replaces any code shown earlier.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ActivationCode"
+        default:
+          $ref: "#/components/responses/Failure"
+  /invitations:
+    post:
+      operationId: sendInvitations
+      summary: Mails an activation code to members who have an email and no password.
+      description: An admin may invite any member, a coach athletes and guardians only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvitationInput"
+      responses:
+        "202":
+          description: The mails are queued.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvitationResult"
+        default:
+          $ref: "#/components/responses/Failure"
+components:
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  parameters:
+    PathId:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    PageCursor:
+      name: cursor
+      in: query
+      description: The nextCursor of the previous page.
+      schema:
+        type: string
+        maxLength: 200
+  responses:
+    Failure:
+      description: The request failed.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/ErrorBody"
+  schemas:
+    Health:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          type: string
+    ErrorBody:
+      type: object
+      required:
+        - code
+        - message
+      properties:
+        code:
+          type: string
+          description: A snake_case code that clients translate.
+        message:
+          type: string
+          description: Technical English; not for display.
+        fields:
+          type: object
+          description: A snake_case code for each invalid field, by field name.
+          additionalProperties:
+            type: string
+    Role:
+      type: string
+      enum:
+        - admin
+        - coach
+        - athlete
+        - guardian
+    Locale:
+      type: string
+      enum:
+        - en
+        - es
+    TrainingGroup:
+      type: string
+      enum:
+        - sprints
+        - hurdles
+        - distance
+        - jumps
+        - throws
+        - relays
+    LoginInput:
+      type: object
+      required:
+        - clubCode
+        - email
+        - password
+      properties:
+        clubCode:
+          type: string
+          maxLength: 100
+        email:
+          type: string
+          maxLength: 254
+        password:
+          type: string
+          maxLength: 1000
+        locale:
+          $ref: "#/components/schemas/Locale"
+    ActivationInput:
+      type: object
+      required:
+        - clubCode
+        - email
+        - code
+        - password
+      properties:
+        clubCode:
+          type: string
+          maxLength: 100
+        email:
+          type: string
+          maxLength: 254
+        code:
+          type: string
+          maxLength: 100
+        password:
+          $ref: "#/components/schemas/NewPassword"
+        locale:
+          $ref: "#/components/schemas/Locale"
+    PasswordResetInput:
+      type: object
+      required:
+        - clubCode
+        - email
+      properties:
+        clubCode:
+          type: string
+          maxLength: 100
+        email:
+          type: string
+          maxLength: 254
+    PasswordChangeInput:
+      type: object
+      required:
+        - currentPassword
+        - password
+      properties:
+        currentPassword:
+          type: string
+          maxLength: 1000
+        password:
+          $ref: "#/components/schemas/NewPassword"
+    NewPassword:
+      type: string
+      minLength: 8
+      maxLength: 72
+      description: At most 72 bytes in UTF-8.
+    LocaleInput:
+      type: object
+      required:
+        - locale
+      properties:
+        locale:
+          $ref: "#/components/schemas/Locale"
+    SessionList:
+      type: object
+      required:
+        - sessions
+      properties:
+        sessions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Session"
+    Session:
+      type: object
+      required:
+        - token
+        - user
+        - club
+      properties:
+        token:
+          type: string
+        user:
+          $ref: "#/components/schemas/Member"
+        club:
+          $ref: "#/components/schemas/Club"
+    ActivationCode:
+      type: object
+      required:
+        - code
+        - expiresAt
+      properties:
+        code:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+    InvitationInput:
+      type: object
+      properties:
+        memberIds:
+          type: array
+          description: Omit to invite every member whom the viewer may invite.
+          maxItems: 20000
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+    InvitationResult:
+      type: object
+      required:
+        - invitedCount
+      properties:
+        invitedCount:
+          type: integer
+    Club:
+      type: object
+      required:
+        - id
+        - name
+        - code
+        - timeZone
+        - renderSlots
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        code:
+          type: string
+        timeZone:
+          type: string
+          description: An IANA time zone name.
+        renderSlots:
+          type: integer
+    Season:
+      type: object
+      description: Both dates are inclusive, in the club's time zone.
+      required:
+        - id
+        - name
+        - startsOn
+        - endsOn
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        startsOn:
+          type: string
+          format: date
+        endsOn:
+          type: string
+          format: date
+    VisibilityResource:
+      type: string
+      enum:
+        - marks
+        - attendance
+        - clips
+        - leaderboards
+    VisibilityRule:
+      type: object
+      required:
+        - resource
+        - roles
+      properties:
+        resource:
+          $ref: "#/components/schemas/VisibilityResource"
+        roles:
+          type: array
+          items:
+            $ref: "#/components/schemas/Role"
+    EventKind:
+      type: string
+      enum:
+        - practice
+        - meet
+    Event:
+      type: object
+      description: A meet or a practice.
+      required:
+        - id
+        - kind
+        - title
+        - startsAt
+        - endsAt
+        - location
+        - isCancelled
+        - isHidden
+        - changedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/EventKind"
+        title:
+          type: string
+          maxLength: 200
+          description: Empty for an unscheduled practice; clients then show the kind.
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        location:
+          type: string
+          maxLength: 200
+        milesFromHome:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 25000
+        seriesId:
+          type: string
+          format: uuid
+          description: Shared by the occurrences of a weekly repeat.
+        isCancelled:
+          type: boolean
+        isHidden:
+          type: boolean
+          description: Set by a delete. Records for the event stay valid.
+        changedAt:
+          type: string
+          format: date-time
+    MarkUnit:
+      type: string
+      enum:
+        - seconds
+        - meters
+    Discipline:
+      type: object
+      required:
+        - id
+        - key
+        - name
+        - nameEs
+        - unit
+        - lowerIsBetter
+        - group
+        - hasWind
+        - sortOrder
+      properties:
+        id:
+          type: string
+          format: uuid
+        key:
+          type: string
+          example: 100m
+        name:
+          type: string
+        nameEs:
+          type: string
+        unit:
+          $ref: "#/components/schemas/MarkUnit"
+        lowerIsBetter:
+          type: boolean
+        group:
+          $ref: "#/components/schemas/TrainingGroup"
+        hasWind:
+          type: boolean
+        distanceMeters:
+          type: number
+          format: double
+          description: The length of a race.
+        plausibleMin:
+          type: number
+          format: double
+          description: A lower value needs confirmation.
+        plausibleMax:
+          type: number
+          format: double
+          description: A higher value needs confirmation.
+        sortOrder:
+          type: integer
+    Mark:
+      type: object
+      required:
+        - id
+        - athleteId
+        - disciplineId
+        - eventId
+        - value
+        - isHandTimed
+        - isImperial
+        - isPR
+        - createdAt
+        - changedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        athleteId:
+          type: string
+          format: uuid
+        disciplineId:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        value:
+          type: number
+          format: double
+          description: In the unit of the discipline.
+        wind:
+          type: number
+          format: double
+          minimum: -20
+          maximum: 20
+        isHandTimed:
+          type: boolean
+        isImperial:
+          type: boolean
+          description: The value was entered in feet and inches.
+        isPR:
+          type: boolean
+          x-go-name: IsPR
+          description: Computed by the server.
+        createdAt:
+          type: string
+          format: date-time
+        changedAt:
+          type: string
+          format: date-time
+    Member:
+      type: object
+      required:
+        - id
+        - role
+        - name
+        - locale
+        - isActivated
+        - isArchived
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          $ref: "#/components/schemas/Role"
+        name:
+          type: string
+        email:
+          type: string
+          description: Sent to staff and to the member only.
+        locale:
+          $ref: "#/components/schemas/Locale"
+        group:
+          $ref: "#/components/schemas/TrainingGroup"
+        isActivated:
+          type: boolean
+        isArchived:
+          type: boolean
+    GuardianLink:
+      type: object
+      required:
+        - id
+        - guardianId
+        - athleteId
+      properties:
+        id:
+          type: string
+          format: uuid
+        guardianId:
+          type: string
+          format: uuid
+        athleteId:
+          type: string
+          format: uuid
+    AttendanceStatus:
+      type: string
+      enum:
+        - present
+        - absent
+        - late
+    Attendance:
+      type: object
+      description: One row per event and athlete.
+      required:
+        - id
+        - eventId
+        - athleteId
+        - status
+        - isBulkFill
+        - recordedAt
+        - changedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        athleteId:
+          type: string
+          format: uuid
+        status:
+          $ref: "#/components/schemas/AttendanceStatus"
+        isBulkFill:
+          type: boolean
+          description: A bulk fill loses to any tapped status.
+        recordedAt:
+          type: string
+          format: date-time
+        changedAt:
+          type: string
+          format: date-time
+    PracticeNote:
+      type: object
+      description: One row per event and author.
+      required:
+        - id
+        - eventId
+        - authorId
+        - body
+        - changedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+        body:
+          type: string
+          maxLength: 10000
+        changedAt:
+          type: string
+          format: date-time
+    StopwatchMode:
+      type: string
+      enum:
+        - reps
+        - relay
+    StopwatchState:
+      type: string
+      enum:
+        - running
+        - stopped
+        - saved
+    Lap:
+      type: object
+      required:
+        - ms
+      properties:
+        ms:
+          type: integer
+          format: int64
+          minimum: 0
+          description: The time from the start of the rep, or the duration of the relay leg.
+        athleteId:
+          type: string
+          format: uuid
+        disciplineId:
+          type: string
+          format: uuid
+        rep:
+          type: integer
+          minimum: 1
+        leg:
+          type: integer
+          minimum: 1
+          maximum: 4
+        markId:
+          type: string
+          format: uuid
+          description: The mark that was saved from this lap.
+    StopwatchSession:
+      type: object
+      required:
+        - id
+        - coachId
+        - mode
+        - startedAt
+        - laps
+        - state
+        - changedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        coachId:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        disciplineId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        distanceMeters:
+          type: integer
+          minimum: 1
+          maximum: 100000
+        mode:
+          $ref: "#/components/schemas/StopwatchMode"
+        startedAt:
+          type: integer
+          format: int64
+          description: Unix time in milliseconds.
+        laps:
+          type: array
+          maxItems: 2000
+          items:
+            $ref: "#/components/schemas/Lap"
+        state:
+          $ref: "#/components/schemas/StopwatchState"
+        changedAt:
+          type: string
+          format: date-time
+    WritableTable:
+      type: string
+      enum:
+        - events
+        - attendance
+        - marks
+        - notes
+        - stopwatchSessions
+    ChangeOperation:
+      type: string
+      enum:
+        - insert
+        - update
+        - delete
+    SyncChange:
+      type: object
+      required:
+        - clientId
+        - table
+        - op
+        - payload
+        - changedAt
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: New for each change.
+        table:
+          $ref: "#/components/schemas/WritableTable"
+        op:
+          $ref: "#/components/schemas/ChangeOperation"
+        payload:
+          type: object
+          additionalProperties: true
+          x-go-type: json.RawMessage
+          description: The whole row, with its own id.
+        changedAt:
+          type: string
+          format: date-time
+    SyncResult:
+      type: object
+      required:
+        - clientId
+        - status
+      properties:
+        clientId:
+          type: string
+        status:
+          type: integer
+          description: An HTTP status. A replayed or superseded change gets 200.
+        code:
+          type: string
+          description: The reason for a 4xx. Clients drop a change that gets
+            athlete_deleted.
+    SyncPushResponse:
+      type: object
+      required:
+        - results
+        - rows
+        - tombstones
+        - serverTime
+      properties:
+        results:
+          type: array
+          items:
+            $ref: "#/components/schemas/SyncResult"
+        rows:
+          $ref: "#/components/schemas/SyncRows"
+        tombstones:
+          type: array
+          items:
+            $ref: "#/components/schemas/Tombstone"
+        serverTime:
+          type: string
+          format: date-time
+      description: rows and tombstones hold the stored state of every row that an
+        accepted change named, and every other mark whose isPR changed.
+    SyncPullResponse:
+      type: object
+      required:
+        - cursor
+        - hasMore
+        - reset
+        - rows
+        - tombstones
+        - serverTime
+      properties:
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        reset:
+          type: boolean
+          description: The client replaces its rows, starting with this page.
+        rows:
+          $ref: "#/components/schemas/SyncRows"
+        tombstones:
+          type: array
+          items:
+            $ref: "#/components/schemas/Tombstone"
+        serverTime:
+          type: string
+          format: date-time
+    SyncRows:
+      type: object
+      description: A table without changed rows is omitted.
+      properties:
+        club:
+          $ref: "#/components/schemas/Club"
+        seasons:
+          type: array
+          items:
+            $ref: "#/components/schemas/Season"
+        visibility:
+          type: array
+          items:
+            $ref: "#/components/schemas/VisibilityRule"
+        members:
+          type: array
+          items:
+            $ref: "#/components/schemas/Member"
+        guardianLinks:
+          type: array
+          items:
+            $ref: "#/components/schemas/GuardianLink"
+        disciplines:
+          type: array
+          items:
+            $ref: "#/components/schemas/Discipline"
+        events:
+          type: array
+          items:
+            $ref: "#/components/schemas/Event"
+        attendance:
+          type: array
+          items:
+            $ref: "#/components/schemas/Attendance"
+        marks:
+          type: array
+          items:
+            $ref: "#/components/schemas/Mark"
+        notes:
+          type: array
+          items:
+            $ref: "#/components/schemas/PracticeNote"
+        stopwatchSessions:
+          type: array
+          items:
+            $ref: "#/components/schemas/StopwatchSession"
+    Tombstone:
+      type: object
+      description: A deleted row. Clients apply the tombstones of a response before
+        its rows.
+      required:
+        - table
+        - id
+      properties:
+        table:
+          type: string
+          enum:
+            - seasons
+            - members
+            - guardianLinks
+            - attendance
+            - marks
+            - notes
+            - stopwatchSessions
+        id:
+          type: string
+          format: uuid

@@ -1,0 +1,49 @@
+// Command splitline is the production server, its worker and the operator's commands.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/urfave/cli/v3"
+
+	"splitline/server/internal/config"
+	"splitline/server/internal/database"
+)
+
+func main() {
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := newRootCommand().Run(ctx, os.Args)
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, "splitline:", err)
+		os.Exit(1)
+	}
+}
+
+func newRootCommand() *cli.Command {
+	return &cli.Command{
+		Name:  "splitline",
+		Usage: "the server for Splitline, an app for track and field clubs",
+		Commands: []*cli.Command{
+			{Name: "serve", Usage: "serve the HTTP API and Socket.IO", Action: withDependencies(runServer)},
+			{Name: "worker", Usage: "run background jobs", Action: withDependencies(runWorker)},
+			{Name: "migrate", Usage: "apply pending database migrations", Action: runMigrations},
+			newCreateClubCommand(),
+		},
+	}
+}
+
+func runMigrations(ctx context.Context, _ *cli.Command) error {
+	settings, err := env.ParseAs[config.Database]()
+	if err != nil {
+		return err
+	}
+	return database.Migrate(ctx, settings.URL)
+}

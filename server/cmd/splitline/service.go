@@ -1,0 +1,62 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/urfave/cli/v3"
+	"golang.org/x/crypto/bcrypt"
+
+	"splitline/server/internal/app"
+	"splitline/server/internal/config"
+	"splitline/server/internal/database"
+	"splitline/server/internal/jobs"
+	"splitline/server/internal/mail"
+)
+
+// withDependencies returns an action that builds the production dependencies and passes them to run.
+func withDependencies(run func(context.Context, config.Service, app.Dependencies) error) cli.ActionFunc {
+	return func(ctx context.Context, _ *cli.Command) (err error) {
+		settings, err := env.ParseAs[config.Service]()
+		if err != nil {
+			return err
+		}
+		mailer, err := mail.NewSMTPMailer(settings.SMTP)
+		if err != nil {
+			return err
+		}
+		db, err := database.Open(settings.Database.URL)
+		if err != nil {
+			return err
+		}
+		defer func() { err = errors.Join(err, database.Close(db)) }()
+
+		return run(ctx, settings, app.Dependencies{
+			DB:          db,
+			DatabaseURL: settings.Database.URL,
+			Secret:      settings.Secret,
+			BcryptCost:  bcrypt.DefaultCost,
+			Now:         time.Now,
+			Mailer:      mailer,
+		})
+	}
+}
+
+func runServer(ctx context.Context, settings config.Service, dependencies app.Dependencies) error {
+	router, err := dependencies.NewRouter()
+	if err != nil {
+		return err
+	}
+	return app.ServeHTTP(ctx, settings.Listener.Address(), router)
+}
+
+func runWorker(ctx context.Context, settings config.Service, dependencies app.Dependencies) error {
+	return jobs.Worker{
+		DB:            dependencies.DB,
+		RedisURL:      settings.RedisURL,
+		Handlers:      dependencies.NewJobHandlers(),
+		LeaseDuration: settings.JobLeaseDuration,
+	}.Run(ctx)
+}

@@ -1,0 +1,42 @@
+package main
+
+import (
+	"net/http"
+
+	"github.com/labstack/echo/v4"
+	"github.com/labstack/echo/v4/middleware"
+
+	"splitline/server/api"
+	"splitline/server/dev/fakes"
+	"splitline/server/dev/seed"
+	"splitline/server/internal/app"
+	"splitline/server/internal/model"
+)
+
+func registerDevRoutes(router *echo.Echo, dependencies app.Dependencies, fakeSet *fakes.Set) {
+	// The browser preview is served from another port. Phones need no CORS.
+	router.Pre(middleware.CORSWithConfig(middleware.CORSConfig{MaxAge: 7200}))
+
+	router.POST("/dev/clubs", func(c echo.Context) error { return createClub(c, dependencies) })
+	router.GET("/dev/mail", func(c echo.Context) error {
+		return c.JSON(http.StatusOK, echo.Map{"items": fakeSet.Mail.ListMessages(), "nextCursor": nil})
+	})
+}
+
+func createClub(c echo.Context, dependencies app.Dependencies) error {
+	options := seed.NewOptions(seed.Demo)
+	if err := c.Bind(&options); err != nil {
+		return err
+	}
+	seeded, err := seed.CreateClub(c.Request().Context(), dependencies, options)
+	if err != nil {
+		return err
+	}
+	emails := map[api.Role]string{}
+	for _, user := range []model.User{seeded.Admin, seeded.Coach, seeded.Athlete, seeded.Guardian} {
+		if user.Email != nil {
+			emails[user.Role] = *user.Email
+		}
+	}
+	return c.JSON(http.StatusOK, echo.Map{"clubCode": seeded.Code, "password": seed.Password, "emails": emails})
+}

@@ -1,0 +1,46 @@
+// Package app assembles the HTTP API and the job handlers from the dependencies that an entry
+// point passes in.
+package app
+
+import (
+	"time"
+
+	"github.com/labstack/echo/v4"
+	"gorm.io/gorm"
+
+	"splitline/server/internal/auth"
+	"splitline/server/internal/httpapi"
+	"splitline/server/internal/jobs"
+	"splitline/server/internal/mail"
+)
+
+// Dependencies holds everything that differs between production, development and tests.
+type Dependencies struct {
+	DB          *gorm.DB
+	DatabaseURL string
+	Secret      []byte
+	BcryptCost  int
+	Now         func() time.Time
+	Mailer      mail.Mailer
+}
+
+// NewAuthService returns the auth.Service for d.
+func (d Dependencies) NewAuthService() auth.Service {
+	return auth.Service{DB: d.DB, Secret: d.Secret, BcryptCost: d.BcryptCost, Mailer: d.Mailer, Now: d.Now}
+}
+
+// NewRouter returns the HTTP API.
+func (d Dependencies) NewRouter() (*echo.Echo, error) {
+	return httpapi.NewRouter(&httpapi.Server{
+		DB:   d.DB,
+		Auth: d.NewAuthService(),
+		Now:  d.Now,
+	})
+}
+
+// NewJobHandlers returns the handler of every job kind.
+func (d Dependencies) NewJobHandlers() jobs.Handlers {
+	handlers := jobs.Handlers{}
+	d.NewAuthService().RegisterJobs(handlers)
+	return handlers
+}
