@@ -1,0 +1,62 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
+
+import englishTexts from './assets/locales/en.json';
+
+const BRAND_BACKGROUND = '#0D1522';
+// Android's default of 6 MB is less than the synced rows of a large club.
+const ASYNC_STORAGE_SIZE_MB = 200;
+
+const config: ExpoConfig = {
+  name: 'Splitline',
+  slug: 'splitline',
+  scheme: 'splitline',
+  version: '0.1.0',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: './assets/locales/en.json', es: './assets/locales/es.json' },
+  ios: {
+    bundleIdentifier: 'app.splitline',
+    supportsTablet: true,
+    infoPlist: { CFBundleAllowMixedLocalizations: true, ITSAppUsesNonExemptEncryption: false },
+  },
+  android: {
+    package: 'app.splitline',
+    // A backup would copy children's records off the phone, out of reach of a deletion.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_BACKGROUND,
+    },
+  },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-background-task',
+    'expo-font',
+    'expo-video',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#3FE0B6' }],
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: BRAND_BACKGROUND },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: englishTexts.ios.NSCameraUsageDescription,
+        microphonePermission: englishTexts.ios.NSMicrophoneUsageDescription,
+        photosPermission: englishTexts.ios.NSPhotoLibraryUsageDescription,
+      },
+    ],
+  ],
+};
+
+export default withGradleProperties(config, (gradleConfig) => {
+  const key = 'AsyncStorage_db_size_in_MB';
+  gradleConfig.modResults = [
+    ...gradleConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key),
+    { type: 'property', key, value: String(ASYNC_STORAGE_SIZE_MB) },
+  ];
+  return gradleConfig;
+});

@@ -1,0 +1,24 @@
+import { TextInput } from 'react-native';
+
+declare function CanvasKitInit(): Promise<unknown>;
+
+/** Supplies what the phone has natively and react-native-web lacks. */
+export async function prepareBrowser(): Promise<void> {
+  // BottomSheetTextInput calls currentlyFocusedInput on blur.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+  });
+  // Text fields draw their own focus border.
+  document.head.append(
+    Object.assign(document.createElement('style'), {
+      textContent: 'input, textarea { outline: none; }',
+    }),
+  );
+
+  await new Promise((onload, onerror) => {
+    document.head.append(
+      Object.assign(document.createElement('script'), { src: '/canvaskit.js', onload, onerror }),
+    );
+  });
+  Object.assign(globalThis, { CanvasKit: await CanvasKitInit() });
+}

@@ -1,0 +1,34 @@
+import Constants from 'expo-constants';
+import type { ComponentType } from 'react';
+import { Platform } from 'react-native';
+
+import { createApp } from '@/createApp';
+import { createDeviceServices } from '@/platform/createDeviceServices';
+import type { PlatformServices } from '@/platform/types';
+
+import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
+import { downloadFileSharer } from './browser/downloadFileSharer';
+import { indexedDbKeyValueStore } from './browser/indexedDbKeyValueStore';
+import { localStorageTokenStore } from './browser/localStorageTokenStore';
+
+const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '8080';
+
+function createBrowserServices(): PlatformServices {
+  return {
+    // End-to-end tests store the address of their own server under this key.
+    apiUrl: localStorage.getItem('splitline.apiUrl') ?? `http://${location.hostname}:${API_PORT}`,
+    keyValueStore: indexedDbKeyValueStore,
+    tokenStore: localStorageTokenStore,
+    fileSharer: downloadFileSharer,
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}
+
+function createPhoneServices(): PlatformServices {
+  const bundlerHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  return createDeviceServices(`http://${bundlerHost}:${API_PORT}`);
+}
+
+export function createDevApp(): ComponentType {
+  return createApp(Platform.OS === 'web' ? createBrowserServices() : createPhoneServices());
+}

@@ -1,0 +1,25 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+/** The API listens on E2E_PORT and the preview build on the next port. */
+export const API_PORT = Number(process.env.E2E_PORT ?? 4100);
+export const PREVIEW_PORT = API_PORT + 1;
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
+export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+
+export const VIEWPORTS = {
+  small: { width: 360, height: 640 },
+  phone: { width: 390, height: 844 },
+  tablet: { width: 1180, height: 820 },
+};
+
+export function findChromium() {
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) =>
+      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
+    );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH.');
+  return executablePath;
+}

@@ -1,0 +1,148 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { BLOCK_GAP, MAX_CONTENT_WIDTH, PHONE_GUTTER, RADII } from '@/theme/layout';
+import { DURATIONS_MS, EASING } from '@/theme/motion';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const LIST_SNAP_POINTS = ['85%'];
+const ANIMATION = { duration: DURATIONS_MS.sheet, easing: EASING };
+
+export const IsInSheetContext = createContext(false);
+
+export interface BottomSheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet; it must set `isOpen` to false. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Gives the sheet a fixed height, for children that contain a BottomSheetFlatList. */
+  hasList?: boolean;
+  children: ReactNode;
+}
+
+function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.4}
+    />
+  );
+}
+
+/** `children` render in a portal, outside the route's context, and unmount once the sheet has closed. */
+export function BottomSheet({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  hasList = false,
+  children,
+}: BottomSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  useAndroidBackButton(isOpen, onClose);
+
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) return;
+    isPresentedRef.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  const content = (
+    <IsInSheetContext value>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.content,
+          hasList && styles.fill,
+          { paddingBottom: insets.bottom + PHONE_GUTTER },
+        ]}
+      >
+        <View style={styles.header}>
+          <View style={styles.fill}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="bodySmall" color="textSecondary">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        {children}
+      </View>
+    </IsInSheetContext>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      stackBehavior="push"
+      topInset={insets.top + 8}
+      enableDynamicSizing={!hasList}
+      snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
+      keyboardBehavior={hasList ? 'fillParent' : 'interactive'}
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION}
+      backdropComponent={renderBackdrop}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={handleDismiss}
+    >
+      {hasList ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADII.hero,
+    borderTopRightRadius: RADII.hero,
+    backgroundColor: colors.surfaceOverlay,
+  },
+  handle: { width: 36, height: 4, backgroundColor: colors.borderEmphasis },
+  content: { gap: BLOCK_GAP, paddingHorizontal: PHONE_GUTTER },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { useTheme } from '@/theme/ThemeContext';
+
+export function ColorDot({ color, size = 8 }: { color: ColorName; size?: number }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: colors[color] }}
+    />
+  );
+}

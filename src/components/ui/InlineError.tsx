@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** Renders nothing without a message. */
+export function InlineError({
+  message,
+}: {
+  message: string | null | undefined;
+}): ReactElement | null {
+  if (!message) return null;
+  return (
+    <View accessible role="alert" aria-live="assertive" style={styles.row}>
+      <Icon name="alert" size={18} color="danger" />
+      <Text variant="bodySmall" color="danger" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  message: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { createStyleHook } from '@/theme/createStyleHook';
+import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            haptic="selection"
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="label"
+                align="center"
+                color={isSelected ? 'onAccent' : 'textSecondary'}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: 2,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  target: {
+    flex: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 4,
+    paddingHorizontal: 2,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+    borderRadius: RADII.segment,
+  },
+  selected: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,3 @@
+import type { en } from '../en';
+
+export const dataExport: typeof en.dataExport = { errors: {} };

@@ -1,0 +1,16 @@
+import type { en } from '../en';
+
+export const settings: typeof en.settings = {
+  title: 'Ajustes',
+  language: 'Idioma',
+  theme: 'Tema',
+  automatic: 'Automático',
+  dark: 'Oscuro',
+  light: 'Claro',
+  account: 'Cuenta',
+  signOut: 'Cerrar sesión',
+  signOutTitle: '¿Cerrar sesión en este teléfono?',
+  signOutMessage:
+    'Los datos del club se borran de este teléfono. Los cambios sin sincronizar se conservan y se envían cuando vuelvas a entrar.',
+  version: 'Splitline {{version}}',
+};

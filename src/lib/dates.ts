@@ -1,0 +1,84 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import 'dayjs/locale/es';
+import timezone from 'dayjs/plugin/timezone';
+import utc from 'dayjs/plugin/utc';
+
+import type { Locale } from '@/api/schema';
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+/** An ISO 8601 timestamp, or Unix time in milliseconds. */
+export type Instant = string | number;
+
+const PATTERNS = {
+  time: { en: 'h:mm\u00a0A', es: 'h:mm\u00a0A' },
+  weekday: { en: 'ddd', es: 'ddd' },
+  fullWeekday: { en: 'dddd', es: 'dddd' },
+  day: { en: 'MMM D', es: 'D MMM' },
+  weekdayAndDay: { en: 'ddd, MMM D', es: 'ddd, D MMM' },
+  dayAndYear: { en: 'MMM D, YYYY', es: 'D MMM YYYY' },
+  fullDate: { en: 'ddd, MMM D, YYYY', es: 'ddd, D MMM YYYY' },
+  month: { en: 'MMMM', es: 'MMMM' },
+  monthAndYear: { en: 'MMMM YYYY', es: 'MMMM [de] YYYY' },
+} satisfies Record<string, Record<Locale, string>>;
+
+export type DateStyle = keyof typeof PATTERNS;
+
+function formatDayjs(value: Dayjs, style: DateStyle, locale: Locale): string {
+  const text = value.locale(locale).format(PATTERNS[style][locale]);
+  if (locale === 'en') return text;
+  // dayjs ends a short Spanish weekday with a period, and has no Spanish meridiem.
+  return text.replace('.', '').replace('AM', 'a.\u00a0m.').replace('PM', 'p.\u00a0m.');
+}
+
+export function formatInstant(
+  instant: Instant,
+  style: DateStyle,
+  locale: Locale,
+  timeZone: string,
+): string {
+  return formatDayjs(dayjs(instant).tz(timeZone), style, locale);
+}
+
+/** Formats "4:30–6:00 PM": a meridiem that both times share is written once. */
+export function formatTimeRange(
+  start: Instant,
+  end: Instant,
+  locale: Locale,
+  timeZone: string,
+): string {
+  const startText = formatInstant(start, 'time', locale, timeZone);
+  const endText = formatInstant(end, 'time', locale, timeZone);
+  const endMeridiem = endText.slice(endText.indexOf('\u00a0'));
+  return `${startText.replace(endMeridiem, '')}–${endText}`;
+}
+
+/** `date` is YYYY-MM-DD. */
+export function formatCalendarDate(date: string, style: DateStyle, locale: Locale): string {
+  return formatDayjs(dayjs.utc(date), style, locale);
+}
+
+/** `time` is HH:mm. */
+export function formatTimeOfDay(time: string, locale: Locale): string {
+  return formatDayjs(dayjs.utc(`2000-01-01T${time}`), 'time', locale);
+}
+
+/** Returns the YYYY-MM-DD of `instant` in `timeZone`. Each call uses Intl, so avoid one per row. */
+export function getCalendarDate(instant: Instant, timeZone: string): string {
+  return dayjs(instant).tz(timeZone).format('YYYY-MM-DD');
+}
+
+/** Returns the HH:mm of `instant` in `timeZone`. */
+export function getTimeOfDay(instant: Instant, timeZone: string): string {
+  return dayjs(instant).tz(timeZone).format('HH:mm');
+}
+
+/** Returns the ISO 8601 timestamp at which clocks in `timeZone` show `date` and `time`. */
+export function getZonedInstant(date: string, time: string, timeZone: string): string {
+  return dayjs.tz(`${date} ${time}`, timeZone).toISOString();
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return dayjs.utc(date).add(dayCount, 'day').format('YYYY-MM-DD');
+}

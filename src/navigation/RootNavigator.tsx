@@ -1,0 +1,53 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+
+import { SessionContext } from '@/hooks/useSession';
+import { ActivationScreen } from '@/screens/auth/ActivationScreen';
+import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { selectActiveSession, useAuthStore } from '@/stores/authStore';
+import { useTheme } from '@/theme/ThemeContext';
+
+import { RoleTabs } from './RoleTabs';
+import { STACK_SCREENS } from './routes';
+import type { RootStackParamList, StackScreens } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const SIGNED_OUT_SCREENS: StackScreens = {
+  SignIn: SignInScreen,
+  Activation: ActivationScreen,
+  ForgotPassword: ForgotPasswordScreen,
+};
+// A member also signs in to renew an expired session or to add a club.
+const SIGNED_IN_SCREENS: StackScreens = { Tabs: RoleTabs, ...STACK_SCREENS, ...SIGNED_OUT_SCREENS };
+
+export function RootNavigator(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const session = useAuthStore(selectActiveSession);
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return (
+    // The key discards every screen's state when the session changes.
+    <SessionContext key={session?.token ?? 'signedOut'} value={session}>
+      <NavigationContainer
+        theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      >
+        <BottomSheetModalProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {Object.entries(session ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS).map(
+              ([name, component]) => (
+                <Stack.Screen
+                  key={name}
+                  name={name as keyof RootStackParamList}
+                  component={component as ComponentType}
+                />
+              ),
+            )}
+          </Stack.Navigator>
+        </BottomSheetModalProvider>
+      </NavigationContainer>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,15 @@
+import { asyncStorageKeyValueStore } from './asyncStorageKeyValueStore';
+import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceFileSharer } from './deviceFileSharer';
+import { keychainTokenStore } from './keychainTokenStore';
+import type { PlatformServices } from './types';
+
+export function createDeviceServices(apiUrl: string): PlatformServices {
+  return {
+    apiUrl,
+    keyValueStore: asyncStorageKeyValueStore,
+    tokenStore: keychainTokenStore,
+    fileSharer: deviceFileSharer,
+    DateTimePicker: DeviceDateTimePicker,
+  };
+}

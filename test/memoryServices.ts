@@ -1,0 +1,35 @@
+import { setPlatformServices } from '@/platform/platformServices';
+import type { KeyValueStore, PlatformServices, TokenStore } from '@/platform/types';
+
+export function createMemoryKeyValueStore(entries = new Map<string, string>()): KeyValueStore {
+  return {
+    getItem: async (key) => entries.get(key) ?? null,
+    getItems: async (keys) => keys.map((key) => entries.get(key) ?? null),
+    setItem: async (key, value) => void entries.set(key, value),
+    setItems: async (pairs) => pairs.forEach(([key, value]) => entries.set(key, value)),
+    removeItems: async (keys) => keys.forEach((key) => entries.delete(key)),
+    listKeys: async () => [...entries.keys()],
+  };
+}
+
+function createMemoryTokenStore(): TokenStore {
+  const tokens = new Map<string, string>();
+  return {
+    getToken: async (clubId) => tokens.get(clubId) ?? null,
+    setToken: async (clubId, token) => void tokens.set(clubId, token),
+    removeToken: async (clubId) => void tokens.delete(clubId),
+  };
+}
+
+/** Installs empty in-memory storage. A test passes any other service that it needs. */
+export function installMemoryServices(overrides: Partial<PlatformServices> = {}) {
+  const services = {
+    apiUrl: 'http://localhost',
+    keyValueStore: createMemoryKeyValueStore(),
+    tokenStore: createMemoryTokenStore(),
+    DateTimePicker: () => null,
+    ...overrides,
+  } as PlatformServices;
+  setPlatformServices(services);
+  return services;
+}
