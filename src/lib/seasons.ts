@@ -1,0 +1,37 @@
+import type { Season } from '@/api/schema';
+
+import { addDays, getZonedInstant } from './dates';
+
+/** Unix times in milliseconds. `startMs` is inclusive and `endMs` is exclusive. */
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}
+
+/** Returns the range from the first to the last midnight of `season` in `timeZone`. */
+export function getSeasonRange(
+  { startsOn, endsOn }: Pick<Season, 'startsOn' | 'endsOn'>,
+  timeZone: string,
+): TimeRange {
+  return {
+    startMs: Date.parse(getZonedInstant(startsOn, '00:00', timeZone)),
+    endMs: Date.parse(getZonedInstant(addDays(endsOn, 1), '00:00', timeZone)),
+  };
+}
+
+export function isInRange(instantMs: number, { startMs, endMs }: TimeRange): boolean {
+  return instantMs >= startMs && instantMs < endMs;
+}
+
+export function sortSeasonsNewestFirst(seasons: readonly Season[]): Season[] {
+  return [...seasons].sort((a, b) => Date.parse(b.startsOn) - Date.parse(a.startsOn));
+}
+
+/**
+ * Returns the latest season that has started by `today` (YYYY-MM-DD in the club's time zone), even
+ * if it has ended. If none has started, returns the earliest.
+ */
+export function findCurrentSeason(seasons: readonly Season[], today: string): Season | undefined {
+  const sortedSeasons = sortSeasonsNewestFirst(seasons);
+  return sortedSeasons.find((season) => season.startsOn <= today) ?? sortedSeasons.at(-1);
+}
