@@ -7,6 +7,10 @@ import { readSessions, type SessionSet, writeSessions } from '@/repositories/ses
 import { selectActiveSession, useAuthStore } from '@/stores/authStore';
 import { showErrorToast } from '@/stores/toastStore';
 
+import { SESSION_SERVICES } from './sessionServices';
+
+let stopFunctions: (() => void)[] = [];
+
 export async function restoreSessions(): Promise<void> {
   applySessions(await readSessions());
 }
@@ -45,6 +49,7 @@ async function saveSessions(sessionSet: SessionSet): Promise<void> {
 
 function applySessions(sessionSet: SessionSet): void {
   const session = selectActiveSession(sessionSet);
+  stopFunctions.forEach((stopService) => stopService());
   setActiveCredentials(
     session && {
       token: session.token,
@@ -53,6 +58,7 @@ function applySessions(sessionSet: SessionSet): void {
   );
   queryClient.clear();
   useAuthStore.setState({ ...sessionSet, isSessionExpired: false });
+  stopFunctions = session ? SESSION_SERVICES.map((startService) => startService(session)) : [];
 }
 
 function handleUnauthorized(session: Session, error: ApiError): void {

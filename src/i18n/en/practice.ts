@@ -1,1 +1,6 @@
-export const practice = { errors: {} };
+export const practice = {
+  chooseAthlete: 'Choose an athlete',
+  chooseAthletes: 'Choose athletes',
+  noAthletes: 'No athletes yet',
+  errors: {},
+};

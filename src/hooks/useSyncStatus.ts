@@ -1,0 +1,43 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+import { memoizeByIdentity } from '@/lib/memoize';
+import type { LoadedScope, PendingChange } from '@/lib/sync/types';
+import { useSyncStore } from '@/stores/syncStore';
+
+export type RequiredScope = Exclude<LoadedScope, 'none'>;
+
+const collectRowIds = memoizeByIdentity(
+  (changes: PendingChange[]): ReadonlySet<string> =>
+    new Set(changes.map((change) => change.payload.id)),
+);
+
+/** Returns the ids of the rows that have a change which the server has not acknowledged. */
+export function usePendingRowIds(): ReadonlySet<string> {
+  return useSyncStore((state) => collectRowIds(state.pendingChanges));
+}
+
+export function useIsRowPending(rowId: string | undefined): boolean {
+  return useSyncStore((state) => collectRowIds(state.pendingChanges).has(rowId ?? ''));
+}
+
+export function usePendingCount(): number {
+  return useSyncStore((state) => state.pendingChanges.length);
+}
+
+export function useFailedCount(): number {
+  return useSyncStore((state) => state.failedChanges.length);
+}
+
+/** `failed` means that the phone lacks the rows of `scope` and the last pull failed. */
+export function useLoadStatus(scope: RequiredScope = 'all'): 'loading' | 'failed' | 'ready' {
+  return useSyncStore(({ loadedScope, syncError }) => {
+    if (loadedScope === 'all' || loadedScope === scope) return 'ready';
+    return syncError ? 'failed' : 'loading';
+  });
+}
+
+/** Code outside React reads and subscribes to TanStack Query's `onlineManager` directly. */
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}

@@ -1,0 +1,13 @@
+import type { Session } from '@/api/schema';
+import { startSelectedChildPersistence } from '@/stores/selectedChildStore';
+
+/**
+ * Starts work for the active session, whose token getApi() already sends. The returned function
+ * stops it at sign-out, at a club switch and when the token is replaced.
+ */
+export type SessionService = (session: Session) => () => void;
+
+export const SESSION_SERVICES: SessionService[] = [
+  // A background launch starts none of these.
+  startSelectedChildPersistence,
+];

@@ -1,0 +1,58 @@
+import { CodedError } from '@/api/errors';
+import type { WritableTable } from '@/api/schema';
+import type { RowDraft } from '@/lib/sync/types';
+
+interface ActiveEngine {
+  saveRows<Table extends WritableTable>(table: Table, drafts: RowDraft<Table>[]): Promise<void>;
+  deleteRows<Table extends WritableTable>(table: Table, rows: RowDraft<Table>[]): Promise<void>;
+  sync(): Promise<boolean>;
+}
+
+let activeEngine: ActiveEngine | undefined;
+
+export function setActiveEngine(engine: ActiveEngine | undefined): void {
+  activeEngine = engine;
+}
+
+function getActiveEngine(): ActiveEngine {
+  if (!activeEngine) throw new CodedError('save_failed', 'No session is active');
+  return activeEngine;
+}
+
+/**
+ * Inserts or updates whole rows. The synced hooks show them at once, and the promise resolves once
+ * they are stored on the phone. Otherwise it reverts all of them and rejects with `save_failed`.
+ */
+export async function saveRows<Table extends WritableTable>(
+  table: Table,
+  drafts: RowDraft<Table>[],
+): Promise<void> {
+  await getActiveEngine().saveRows(table, drafts);
+}
+
+export function saveRow<Table extends WritableTable>(
+  table: Table,
+  draft: RowDraft<Table>,
+): Promise<void> {
+  return saveRows(table, [draft]);
+}
+
+/** Behaves as saveRows does. Deleting an event only sets its `isHidden`. */
+export async function deleteRows<Table extends WritableTable>(
+  table: Table,
+  rows: RowDraft<Table>[],
+): Promise<void> {
+  await getActiveEngine().deleteRows(table, rows);
+}
+
+export function deleteRow<Table extends WritableTable>(
+  table: Table,
+  row: RowDraft<Table>,
+): Promise<void> {
+  return deleteRows(table, [row]);
+}
+
+/** Runs a flush and a pull that start after this call. Resolves to false if either fails. */
+export async function syncNow(): Promise<boolean> {
+  return (await activeEngine?.sync()) ?? false;
+}
