@@ -6,7 +6,3 @@ export function getDisciplineName(
 ): string {
   return locale === 'es' && discipline.nameEs !== '' ? discipline.nameEs : discipline.name;
 }
-
-export function compareDisciplines(first: Discipline, second: Discipline): number {
-  return first.sortOrder - second.sortOrder;
-}

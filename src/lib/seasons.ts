@@ -8,6 +8,8 @@ export interface TimeRange {
   endMs: number;
 }
 
+export const ALL_TIME: TimeRange = { startMs: -Infinity, endMs: Infinity };
+
 /** Returns the range from the first to the last midnight of `season` in `timeZone`. */
 export function getSeasonRange(
   { startsOn, endsOn }: Pick<Season, 'startsOn' | 'endsOn'>,
@@ -23,15 +25,13 @@ export function isInRange(instantMs: number, { startMs, endMs }: TimeRange): boo
   return instantMs >= startMs && instantMs < endMs;
 }
 
-export function sortSeasonsNewestFirst(seasons: readonly Season[]): Season[] {
-  return [...seasons].sort((a, b) => Date.parse(b.startsOn) - Date.parse(a.startsOn));
-}
-
 /**
  * Returns the latest season that has started by `today` (YYYY-MM-DD in the club's time zone), even
  * if it has ended. If none has started, returns the earliest.
  */
 export function findCurrentSeason(seasons: readonly Season[], today: string): Season | undefined {
-  const sortedSeasons = sortSeasonsNewestFirst(seasons);
+  const sortedSeasons = [...seasons].sort(
+    (a, b) => Date.parse(b.startsOn) - Date.parse(a.startsOn),
+  );
   return sortedSeasons.find((season) => season.startsOn <= today) ?? sortedSeasons.at(-1);
 }

@@ -10,7 +10,8 @@ import { Text } from './Text';
 
 export interface ScreenHeaderProps {
   title: string;
-  overline?: string;
+  /** A string, or a control such as SeasonPicker. */
+  overline?: ReactNode;
   /** IconButtons at the trailing edge. */
   actions?: ReactNode;
 }
@@ -31,11 +32,13 @@ export function ScreenHeader({ title, overline, actions }: ScreenHeaderProps): R
         />
       )}
       <View style={styles.titles}>
-        {overline ? (
+        {typeof overline === 'string' && overline !== '' ? (
           <Text variant="overline" color="textSecondary" numberOfLines={2}>
             {overline}
           </Text>
-        ) : null}
+        ) : (
+          overline || null
+        )}
         <Text role="heading" variant={isTabRoot ? 'display' : 'title'} numberOfLines={2}>
           {title}
         </Text>

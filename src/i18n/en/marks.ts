@@ -1,1 +1,8 @@
-export const marks = { errors: {} };
+export const marks = {
+  athlete: 'Athlete',
+  discipline: 'Event',
+  chooseDiscipline: 'Choose an event',
+  season: 'Season',
+  seasonName: '{{name}} season',
+  allTime: 'All time',
+};
