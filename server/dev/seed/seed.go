@@ -39,6 +39,10 @@ var athleteCountByDataset = map[Dataset]int{Empty: 0, Demo: 24, Large: 150, Huge
 // the change counter.
 var steps = []func(tx *gorm.DB, seeded *Club) error{
 	insertRoster,
+	insertEvents,
+	insertAttendance,
+	insertMarks,
+	insertWorkouts,
 }
 
 // Options describes a club to create.
@@ -73,6 +77,13 @@ type Club struct {
 	// Guardian is linked to Athlete and to Sibling.
 	Admin, Coach, Athlete, Sibling, Guardian model.User
 	Athletes, Guardians                      []model.User
+	// Each list of events is ordered by start. Past events end before Today.
+	PreviousSeasonMeets, PastMeets, UpcomingMeets []model.Event
+	PastPractices, UpcomingPractices              []model.Event
+	TodayPractice                                 model.Event
+	DisciplinesByKey                              map[string]model.Discipline
+	// absences holds the ids of the attendance rows whose status is absent.
+	absences map[uuid.UUID]bool
 }
 
 // CreateClub creates a club and fills it with options.Dataset.

@@ -15,6 +15,7 @@ import (
 	"splitline/server/api"
 	"splitline/server/internal/apperror"
 	"splitline/server/internal/database"
+	"splitline/server/internal/marks"
 	"splitline/server/internal/model"
 	"splitline/server/internal/textutil"
 )
@@ -34,8 +35,9 @@ type CreateInput struct {
 	AdminLocale api.Locale
 }
 
-// Create inserts a club with one render slot, one season and everything visible, and returns it
-// with its admin, who has no password. tx is scoped to input.ID; Create takes its change counter.
+// Create inserts a club with one render slot, one season, the default disciplines and everything
+// visible, and returns it with its admin, who has no password. tx is scoped to input.ID; Create
+// takes its change counter.
 func Create(tx *gorm.DB, input CreateInput) (model.Club, model.User, error) {
 	club := model.Club{
 		ID:          input.ID,
@@ -66,7 +68,7 @@ func Create(tx *gorm.DB, input CreateInput) (model.Club, model.User, error) {
 	if err := database.TakeChangeCounter(tx); err != nil {
 		return club, admin, err
 	}
-	for _, rows := range []any{&admin, &season, newDefaultVisibilityRules()} {
+	for _, rows := range []any{&admin, &season, newDefaultVisibilityRules(), marks.NewDefaultDisciplines()} {
 		if err := tx.Create(rows).Error; err != nil {
 			return club, admin, fmt.Errorf("insert %T: %w", rows, err)
 		}
