@@ -91,6 +91,6 @@ func runServerAndWorker(ctx context.Context, dependencies app.Dependencies, fake
 	worker := jobs.Worker{DB: dependencies.DB, RedisURL: redisURL, Handlers: dependencies.NewJobHandlers(), LeaseDuration: 30 * time.Second}
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return worker.Run(ctx) })
-	group.Go(func() error { return app.ServeHTTP(ctx, listener.Address(), router) })
+	group.Go(func() error { return dependencies.ServeAPI(ctx, listener.Address(), router) })
 	return group.Wait()
 }

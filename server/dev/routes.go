@@ -21,6 +21,9 @@ func registerDevRoutes(router *echo.Echo, dependencies app.Dependencies, fakeSet
 	router.GET("/dev/mail", func(c echo.Context) error {
 		return c.JSON(http.StatusOK, echo.Map{"items": fakeSet.Mail.ListMessages(), "nextCursor": nil})
 	})
+	router.GET("/dev/pushes", func(c echo.Context) error {
+		return c.JSON(http.StatusOK, echo.Map{"items": fakeSet.Push.ListMessages(), "nextCursor": nil})
+	})
 }
 
 func createClub(c echo.Context, dependencies app.Dependencies) error {

@@ -14,6 +14,7 @@ import (
 	"splitline/server/internal/database"
 	"splitline/server/internal/jobs"
 	"splitline/server/internal/mail"
+	"splitline/server/internal/push"
 )
 
 // withDependencies returns an action that builds the production dependencies and passes them to run.
@@ -24,6 +25,10 @@ func withDependencies(run func(context.Context, config.Service, app.Dependencies
 			return err
 		}
 		mailer, err := mail.NewSMTPMailer(settings.SMTP)
+		if err != nil {
+			return err
+		}
+		pushGateway, err := push.NewRelayGateway(settings.Push)
 		if err != nil {
 			return err
 		}
@@ -40,6 +45,7 @@ func withDependencies(run func(context.Context, config.Service, app.Dependencies
 			BcryptCost:  bcrypt.DefaultCost,
 			Now:         time.Now,
 			Mailer:      mailer,
+			PushGateway: pushGateway,
 		})
 	}
 }
@@ -49,7 +55,7 @@ func runServer(ctx context.Context, settings config.Service, dependencies app.De
 	if err != nil {
 		return err
 	}
-	return app.ServeHTTP(ctx, settings.Listener.Address(), router)
+	return dependencies.ServeAPI(ctx, settings.Listener.Address(), router)
 }
 
 func runWorker(ctx context.Context, settings config.Service, dependencies app.Dependencies) error {

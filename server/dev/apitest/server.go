@@ -3,6 +3,7 @@ package apitest
 
 import (
 	"net/http/httptest"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -18,6 +19,8 @@ type Server struct {
 	Fakes        *fakes.Set
 	Dependencies app.Dependencies
 	t            testing.TB
+	// startHub is called by the first socket, because a running hub holds a database connection.
+	startHub func()
 }
 
 // NewServer starts a Server on the package's shared database.
@@ -36,9 +39,13 @@ func NewServerOn(t testing.TB, testDatabase dbtest.Database, overrides ...func(*
 	}
 	router, err := dependencies.NewRouter()
 	require.NoError(t, err)
+	hub := dependencies.MountHub(router)
+	var hubGroup sync.WaitGroup
+	t.Cleanup(hubGroup.Wait)
+	startHub := sync.OnceFunc(func() { hubGroup.Go(func() { hub.Run(t.Context()) }) })
 	httpServer := httptest.NewServer(router)
 	t.Cleanup(httpServer.Close)
-	return &Server{URL: httpServer.URL, Fakes: fakeSet, Dependencies: dependencies, t: t}
+	return &Server{URL: httpServer.URL, Fakes: fakeSet, Dependencies: dependencies, t: t, startHub: startHub}
 }
 
 // NewClient returns a Client that sends token, or no token if it is empty.

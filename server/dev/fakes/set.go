@@ -11,6 +11,7 @@ import (
 type Set struct {
 	Clock Clock
 	Mail  MailRecorder
+	Push  PushRecorder
 }
 
 // NewDependencies returns dependencies that use the real database and the stand-ins of s.
@@ -22,5 +23,6 @@ func (s *Set) NewDependencies(db *gorm.DB, databaseURL string) app.Dependencies 
 		BcryptCost:  bcrypt.MinCost,
 		Now:         s.Clock.Now,
 		Mailer:      &s.Mail,
+		PushGateway: &s.Push,
 	}
 }

@@ -12,6 +12,7 @@ import (
 	"splitline/server/internal/httpapi"
 	"splitline/server/internal/jobs"
 	"splitline/server/internal/mail"
+	"splitline/server/internal/push"
 )
 
 // Dependencies holds everything that differs between production, development and tests.
@@ -22,6 +23,7 @@ type Dependencies struct {
 	BcryptCost  int
 	Now         func() time.Time
 	Mailer      mail.Mailer
+	PushGateway push.Gateway
 }
 
 // NewAuthService returns the auth.Service for d.
@@ -42,5 +44,6 @@ func (d Dependencies) NewRouter() (*echo.Echo, error) {
 func (d Dependencies) NewJobHandlers() jobs.Handlers {
 	handlers := jobs.Handlers{}
 	d.NewAuthService().RegisterJobs(handlers)
+	push.Sender{DB: d.DB, Gateway: d.PushGateway, Now: d.Now}.RegisterJobs(handlers)
 	return handlers
 }
