@@ -166,6 +166,213 @@ paths:
                 $ref: "#/components/schemas/InvitationResult"
         default:
           $ref: "#/components/responses/Failure"
+  /club:
+    put:
+      operationId: updateClub
+      summary: Sets the club's name and time zone. Admins only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ClubInput"
+      responses:
+        "200":
+          description: The club.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Club"
+        default:
+          $ref: "#/components/responses/Failure"
+  /seasons:
+    get:
+      operationId: listSeasons
+      summary: Lists every season, earliest first.
+      responses:
+        "200":
+          description: The seasons, in one page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SeasonPage"
+        default:
+          $ref: "#/components/responses/Failure"
+    post:
+      operationId: startSeason
+      summary: Adds a season after all others. Admins only.
+      description: A season that would still be running on startsOn ends on the day before.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SeasonInput"
+      responses:
+        "201":
+          description: The season.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Season"
+        default:
+          $ref: "#/components/responses/Failure"
+  /seasons/{id}:
+    parameters:
+      - $ref: "#/components/parameters/PathId"
+    put:
+      operationId: updateSeason
+      summary: Sets a season's name and dates, which may not overlap another season.
+        Admins only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SeasonInput"
+      responses:
+        "200":
+          description: The season.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Season"
+        default:
+          $ref: "#/components/responses/Failure"
+  /visibility:
+    get:
+      operationId: listVisibilityRules
+      summary: Lists the roles that may see each resource.
+      responses:
+        "200":
+          description: The rules, in one page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/VisibilityRulePage"
+        default:
+          $ref: "#/components/responses/Failure"
+    patch:
+      operationId: setVisibility
+      summary: Sets one cell of the matrix. A coach may set it for athletes and
+        guardians only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VisibilityInput"
+      responses:
+        "200":
+          description: The resource's rule.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/VisibilityRule"
+        default:
+          $ref: "#/components/responses/Failure"
+  /members:
+    get:
+      operationId: listMembers
+      summary: Lists the members, archived ones included.
+      parameters:
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page of members.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberPage"
+        default:
+          $ref: "#/components/responses/Failure"
+    post:
+      operationId: createMember
+      summary: Creates an account without a password. A coach may create athletes only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewMemberInput"
+      responses:
+        "201":
+          description: The member.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        default:
+          $ref: "#/components/responses/Failure"
+  /members/{id}:
+    put:
+      operationId: updateMember
+      summary: Edits a member. A coach may edit the name and group of an active
+        athlete only.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MemberInput"
+      responses:
+        "200":
+          description: The member.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        default:
+          $ref: "#/components/responses/Failure"
+  /members/{id}/archive:
+    post:
+      operationId: archiveMember
+      summary: Ends a member's sessions and codes, and keeps the history. Admins only.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The member is archived.
+        default:
+          $ref: "#/components/responses/Failure"
+  /members/{id}/restore:
+    post:
+      operationId: restoreMember
+      summary: Lets an archived member sign in again. Admins only.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The member is active.
+        default:
+          $ref: "#/components/responses/Failure"
+  /members/{id}/guardians/{guardianId}:
+    parameters:
+      - $ref: "#/components/parameters/PathId"
+      - name: guardianId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    put:
+      operationId: linkGuardian
+      summary: Makes an adult a guardian of an athlete. Admins only.
+      responses:
+        "204":
+          description: The link exists.
+        default:
+          $ref: "#/components/responses/Failure"
+    delete:
+      operationId: unlinkGuardian
+      summary: Removes a guardian link. Admins only.
+      responses:
+        "204":
+          description: The link does not exist.
+        default:
+          $ref: "#/components/responses/Failure"
   /me/push-registration:
     put:
       operationId: registerPushDevice
@@ -180,6 +387,93 @@ paths:
       responses:
         "204":
           description: The registration is saved. It ends with the session.
+        default:
+          $ref: "#/components/responses/Failure"
+  /signup-slots:
+    get:
+      operationId: listUpcomingSignupSlots
+      summary: Lists the slots of every event that has not ended.
+      parameters:
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page of slots.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignupSlotPage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /events/{id}/signup-slots:
+    parameters:
+      - $ref: "#/components/parameters/PathId"
+    get:
+      operationId: listEventSignupSlots
+      summary: Lists an event's slots in their order.
+      responses:
+        "200":
+          description: The slots, in one page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignupSlotPage"
+        default:
+          $ref: "#/components/responses/Failure"
+    patch:
+      operationId: editEventSignupSlots
+      summary: Adds, renames and removes slots. Staff only.
+      description: Slots that the request does not name stay, a renamed slot keeps its
+        claim, and a repeated request changes nothing. An event has at most 50
+        slots.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SignupSlotEdits"
+      responses:
+        "200":
+          description: The event's slots, in one page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignupSlotPage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /signup-slots/{id}/claims/{userId}:
+    parameters:
+      - $ref: "#/components/parameters/PathId"
+      - name: userId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    put:
+      operationId: claimSignupSlot
+      summary: Claims an open slot for the viewer or a linked child.
+      description: Answers 409 slot_taken if another member holds the slot, and 409
+        signup_closed if the event has ended or is cancelled or deleted.
+      responses:
+        "200":
+          description: The slot.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignupSlot"
+        default:
+          $ref: "#/components/responses/Failure"
+    delete:
+      operationId: releaseSignupSlot
+      summary: Releases the slot if userId holds it. Staff may release any member's
+        claim.
+      responses:
+        "200":
+          description: The slot.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignupSlot"
         default:
           $ref: "#/components/responses/Failure"
 components:
@@ -441,6 +735,73 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/Role"
+    ClubInput:
+      type: object
+      required:
+        - name
+        - timeZone
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        timeZone:
+          type: string
+          maxLength: 64
+    SeasonInput:
+      type: object
+      required:
+        - name
+        - startsOn
+        - endsOn
+      properties:
+        name:
+          type: string
+          maxLength: 40
+        startsOn:
+          type: string
+          format: date
+        endsOn:
+          type: string
+          format: date
+    SeasonPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Season"
+        nextCursor:
+          type: string
+          nullable: true
+    VisibilityInput:
+      type: object
+      required:
+        - resource
+        - role
+        - isVisible
+      properties:
+        resource:
+          $ref: "#/components/schemas/VisibilityResource"
+        role:
+          $ref: "#/components/schemas/Role"
+        isVisible:
+          type: boolean
+    VisibilityRulePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/VisibilityRule"
+        nextCursor:
+          type: string
+          nullable: true
     EventKind:
       type: string
       enum:
@@ -639,6 +1000,82 @@ components:
         athleteId:
           type: string
           format: uuid
+    MemberPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Member"
+        nextCursor:
+          type: string
+          nullable: true
+    MemberAccountInput:
+      type: object
+      required:
+        - role
+        - email
+        - locale
+      properties:
+        role:
+          $ref: "#/components/schemas/Role"
+        email:
+          type: string
+          maxLength: 254
+          description: Empty for an athlete without a login.
+        locale:
+          $ref: "#/components/schemas/Locale"
+    MemberInput:
+      type: object
+      description: Without account, the role, email and locale stay as they are.
+      required:
+        - name
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        group:
+          $ref: "#/components/schemas/TrainingGroup"
+        account:
+          $ref: "#/components/schemas/MemberAccountInput"
+    NewMemberInput:
+      type: object
+      required:
+        - id
+        - name
+        - account
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client. A repeated request returns the stored member.
+        name:
+          type: string
+          maxLength: 200
+        group:
+          $ref: "#/components/schemas/TrainingGroup"
+        account:
+          $ref: "#/components/schemas/MemberAccountInput"
+        guardian:
+          $ref: "#/components/schemas/NewGuardianInput"
+    NewGuardianInput:
+      type: object
+      description: Links a new athlete to the adult with this email, who is created if
+        absent. Errors are reported at the fields guardianName and
+        guardianEmail.
+      required:
+        - name
+        - email
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        email:
+          type: string
+          maxLength: 254
     AttendanceStatus:
       type: string
       enum:
@@ -844,6 +1281,71 @@ components:
         athleteId:
           type: string
           format: uuid
+    SignupSlot:
+      type: object
+      required:
+        - id
+        - eventId
+        - label
+        - sortOrder
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        label:
+          type: string
+        sortOrder:
+          type: integer
+        userId:
+          type: string
+          format: uuid
+          description: Absent while the slot is open.
+    SignupSlotPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SignupSlot"
+        nextCursor:
+          type: string
+          nullable: true
+    SignupSlotInput:
+      type: object
+      required:
+        - id
+        - label
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client for a new slot.
+        label:
+          type: string
+          maxLength: 100
+    SignupSlotEdits:
+      type: object
+      required:
+        - savedSlots
+        - removedSlotIds
+      properties:
+        savedSlots:
+          type: array
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/SignupSlotInput"
+        removedSlotIds:
+          type: array
+          maxItems: 1000
+          items:
+            type: string
+            format: uuid
     WritableTable:
       type: string
       enum:

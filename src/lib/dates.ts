@@ -12,7 +12,7 @@ dayjs.extend(timezone);
 export type Instant = string | number;
 
 const PATTERNS = {
-  time: { en: 'h:mm\u00a0A', es: 'h:mm\u00a0A' },
+  time: { en: 'h:mm\u00a0A', es: 'H:mm' },
   weekday: { en: 'ddd', es: 'ddd' },
   fullWeekday: { en: 'dddd', es: 'dddd' },
   day: { en: 'MMM D', es: 'D MMM' },
@@ -26,10 +26,8 @@ const PATTERNS = {
 export type DateStyle = keyof typeof PATTERNS;
 
 function formatDayjs(value: Dayjs, style: DateStyle, locale: Locale): string {
-  const text = value.locale(locale).format(PATTERNS[style][locale]);
-  if (locale === 'en') return text;
-  // dayjs ends a short Spanish weekday with a period, and has no Spanish meridiem.
-  return text.replace('.', '').replace('AM', 'a.\u00a0m.').replace('PM', 'p.\u00a0m.');
+  // dayjs ends a short Spanish weekday with a period.
+  return value.locale(locale).format(PATTERNS[style][locale]).replace('.', '');
 }
 
 export function formatInstant(
@@ -41,7 +39,7 @@ export function formatInstant(
   return formatDayjs(dayjs(instant).tz(timeZone), style, locale);
 }
 
-/** Formats "4:30–6:00 PM": a meridiem that both times share is written once. */
+/** Formats "4:30–6:00 PM" or "16:30–18:00". A meridiem that both times share is written once. */
 export function formatTimeRange(
   start: Instant,
   end: Instant,
@@ -50,7 +48,7 @@ export function formatTimeRange(
 ): string {
   const startText = formatInstant(start, 'time', locale, timeZone);
   const endText = formatInstant(end, 'time', locale, timeZone);
-  const endMeridiem = endText.slice(endText.indexOf('\u00a0'));
+  const endMeridiem = /\u00a0.+/.exec(endText)?.[0] ?? '';
   return `${startText.replace(endMeridiem, '')}–${endText}`;
 }
 
@@ -81,4 +79,19 @@ export function getZonedInstant(date: string, time: string, timeZone: string): s
 
 export function addDays(date: string, dayCount: number): string {
   return dayjs.utc(date).add(dayCount, 'day').format('YYYY-MM-DD');
+}
+
+/** A day that the resulting month lacks becomes that month's last day. */
+export function addMonths(date: string, monthCount: number): string {
+  return dayjs.utc(date).add(monthCount, 'month').format('YYYY-MM-DD');
+}
+
+/** Negative if `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
+}
+
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekday(date: string): number {
+  return dayjs.utc(date).day();
 }

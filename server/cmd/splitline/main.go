@@ -36,6 +36,7 @@ func newRootCommand() *cli.Command {
 			{Name: "worker", Usage: "run background jobs", Action: withDependencies(runWorker)},
 			{Name: "migrate", Usage: "apply pending database migrations", Action: runMigrations},
 			newCreateClubCommand(),
+			newSetRenderSlotsCommand(),
 		},
 	}
 }

@@ -43,6 +43,7 @@ var steps = []func(tx *gorm.DB, seeded *Club) error{
 	insertAttendance,
 	insertMarks,
 	insertWorkouts,
+	insertSignupSlots,
 }
 
 // Options describes a club to create.

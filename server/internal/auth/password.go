@@ -74,5 +74,5 @@ func replacePassword(tx *gorm.DB, userID uuid.UUID, passwordHash string, retaine
 	if err := tx.Exec("DELETE FROM auth_attempts WHERE user_id = ?", userID).Error; err != nil {
 		return fmt.Errorf("delete attempts of user %s: %w", userID, err)
 	}
-	return revokeAccessExcept(tx, userID, retainedSessionID)
+	return RevokeAccessExcept(tx, userID, retainedSessionID)
 }

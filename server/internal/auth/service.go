@@ -5,12 +5,12 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"splitline/server/internal/database"
 	"splitline/server/internal/mail"
 	"splitline/server/internal/model"
 	"splitline/server/internal/textutil"
@@ -32,15 +32,11 @@ type Service struct {
 }
 
 func (s Service) findClubID(ctx context.Context, clubCode string) (uuid.UUID, error) {
-	var clubIDs []uuid.UUID
-	normalizedCode := strings.ToUpper(textutil.NormalizeLine(clubCode))
-	if err := s.DB.WithContext(ctx).Raw("SELECT find_club_id_by_code(?)", normalizedCode).Scan(&clubIDs).Error; err != nil {
-		return uuid.Nil, fmt.Errorf("find club by code: %w", err)
-	}
-	if len(clubIDs) == 0 {
+	clubID, err := database.FindClubID(ctx, s.DB, clubCode)
+	if errors.Is(err, database.ErrUnknownClubCode) {
 		return uuid.Nil, errUnknownAccount
 	}
-	return clubIDs[0], nil
+	return clubID, err
 }
 
 // lockActiveUser returns the active user that matches condition, locked until the end of tx.

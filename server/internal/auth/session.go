@@ -102,10 +102,11 @@ func EndSession(tx *gorm.DB, sessionID uuid.UUID) error {
 
 // RevokeAccess ends every session of userID and invalidates every code that was issued for it.
 func RevokeAccess(tx *gorm.DB, userID uuid.UUID) error {
-	return revokeAccessExcept(tx, userID, uuid.Nil)
+	return RevokeAccessExcept(tx, userID, uuid.Nil)
 }
 
-func revokeAccessExcept(tx *gorm.DB, userID, retainedSessionID uuid.UUID) error {
+// RevokeAccessExcept is RevokeAccess that keeps the session with retainedSessionID.
+func RevokeAccessExcept(tx *gorm.DB, userID, retainedSessionID uuid.UUID) error {
 	if err := tx.Exec("DELETE FROM account_codes WHERE user_id = ?", userID).Error; err != nil {
 		return fmt.Errorf("delete codes of user %s: %w", userID, err)
 	}

@@ -4,7 +4,7 @@ export const more: typeof en.more = {
   clubCode: 'Código del club {{code}}',
   sections: { club: 'Gestión del club', family: 'Mis hijos', phone: 'Este teléfono' },
   filmRoom: { title: 'Sala de video', subtitle: 'Compara clips' },
-  timeline: { title: 'Muro', subtitle: 'Novedades' },
+  timeline: { title: 'Novedades', subtitle: 'Del club' },
   leaderboards: { title: 'Clasificación', subtitle: 'Temporada' },
   members: { title: 'Miembros', subtitle: 'Cuentas y tutores' },
   rosterImport: { title: 'Importar lista', subtitle: 'Desde un archivo CSV o Excel' },
