@@ -10,6 +10,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"path/filepath"
 	"syscall"
 	"time"
 
@@ -24,6 +25,7 @@ import (
 	"splitline/server/internal/config"
 	"splitline/server/internal/database"
 	"splitline/server/internal/jobs"
+	"splitline/server/internal/objectstore"
 )
 
 func main() {
@@ -58,8 +60,25 @@ func runDevServer(ctx context.Context, isTemporary bool) (err error) {
 	}
 	defer func() { err = errors.Join(err, database.Close(db)) }()
 
+	objectDirectory, err := filepath.Abs(".dev-data")
+	if err != nil {
+		return err
+	}
+	if isTemporary {
+		if objectDirectory, err = os.MkdirTemp("", "splitline-objects-"); err != nil {
+			return err
+		}
+		defer func() { err = errors.Join(err, os.RemoveAll(objectDirectory)) }()
+	}
+	s3Server, err := fakes.StartS3Server(objectDirectory)
+	if err != nil {
+		return err
+	}
+	defer s3Server.Close()
+
 	fakeSet := &fakes.Set{}
 	dependencies := fakeSet.NewDependencies(db, databaseURL)
+	dependencies.Objects = objectstore.New(s3Server.Config)
 	if !isTemporary {
 		if err := seed.EnsureDefaultClubs(ctx, dependencies); err != nil {
 			return err

@@ -14,6 +14,7 @@ import (
 	"splitline/server/internal/database"
 	"splitline/server/internal/jobs"
 	"splitline/server/internal/mail"
+	"splitline/server/internal/objectstore"
 	"splitline/server/internal/push"
 )
 
@@ -46,6 +47,7 @@ func withDependencies(run func(context.Context, config.Service, app.Dependencies
 			Now:         time.Now,
 			Mailer:      mailer,
 			PushGateway: pushGateway,
+			Objects:     objectstore.New(settings.S3),
 		})
 	}
 }

@@ -24,5 +24,6 @@ func (s *Set) NewDependencies(db *gorm.DB, databaseURL string) app.Dependencies 
 		Now:         s.Clock.Now,
 		Mailer:      &s.Mail,
 		PushGateway: &s.Push,
+		Objects:     getMemoryStore(),
 	}
 }

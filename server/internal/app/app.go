@@ -12,6 +12,8 @@ import (
 	"splitline/server/internal/httpapi"
 	"splitline/server/internal/jobs"
 	"splitline/server/internal/mail"
+	"splitline/server/internal/media"
+	"splitline/server/internal/objectstore"
 	"splitline/server/internal/push"
 )
 
@@ -24,6 +26,7 @@ type Dependencies struct {
 	Now         func() time.Time
 	Mailer      mail.Mailer
 	PushGateway push.Gateway
+	Objects     *objectstore.Store
 }
 
 // NewAuthService returns the auth.Service for d.
@@ -31,12 +34,18 @@ func (d Dependencies) NewAuthService() auth.Service {
 	return auth.Service{DB: d.DB, Secret: d.Secret, BcryptCost: d.BcryptCost, Mailer: d.Mailer, Now: d.Now}
 }
 
+// NewMediaService returns the media.Service for d.
+func (d Dependencies) NewMediaService() media.Service {
+	return media.Service{DB: d.DB, Objects: d.Objects, Now: d.Now, TranscodeListeners: []media.TranscodeListener{}}
+}
+
 // NewRouter returns the HTTP API.
 func (d Dependencies) NewRouter() (*echo.Echo, error) {
 	return httpapi.NewRouter(&httpapi.Server{
-		DB:   d.DB,
-		Auth: d.NewAuthService(),
-		Now:  d.Now,
+		DB:    d.DB,
+		Auth:  d.NewAuthService(),
+		Media: d.NewMediaService(),
+		Now:   d.Now,
 	})
 }
 
@@ -45,5 +54,6 @@ func (d Dependencies) NewJobHandlers() jobs.Handlers {
 	handlers := jobs.Handlers{}
 	d.NewAuthService().RegisterJobs(handlers)
 	push.Sender{DB: d.DB, Gateway: d.PushGateway, Now: d.Now}.RegisterJobs(handlers)
+	d.NewMediaService().RegisterJobs(handlers)
 	return handlers
 }

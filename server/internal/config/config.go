@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"splitline/server/internal/mail"
+	"splitline/server/internal/objectstore"
 	"splitline/server/internal/push"
 )
 
@@ -55,8 +56,9 @@ func (l Listener) Address() string { return net.JoinHostPort(l.Host, l.Port) }
 type Service struct {
 	Accounts
 	Listener         Listener
-	RedisURL         string           `env:"REDIS_URL,notEmpty"`
-	JobLeaseDuration time.Duration    `env:"JOB_LEASE_DURATION" envDefault:"30s"`
-	SMTP             mail.SMTPConfig  `envPrefix:"SMTP_"`
-	Push             push.RelayConfig `envPrefix:"PUSH_"`
+	RedisURL         string             `env:"REDIS_URL,notEmpty"`
+	JobLeaseDuration time.Duration      `env:"JOB_LEASE_DURATION" envDefault:"30s"`
+	SMTP             mail.SMTPConfig    `envPrefix:"SMTP_"`
+	Push             push.RelayConfig   `envPrefix:"PUSH_"`
+	S3               objectstore.Config `envPrefix:"S3_"`
 }

@@ -15,13 +15,15 @@ import (
 	"splitline/server/internal/access"
 	"splitline/server/internal/auth"
 	"splitline/server/internal/database"
+	"splitline/server/internal/media"
 )
 
 // Server implements api.StrictServerInterface, with one file of handlers per resource.
 type Server struct {
-	DB   *gorm.DB
-	Auth auth.Service
-	Now  func() time.Time
+	DB    *gorm.DB
+	Auth  auth.Service
+	Media media.Service
+	Now   func() time.Time
 }
 
 // NewRouter returns the Echo instance that routes every API operation to server.
