@@ -271,6 +271,210 @@ paths:
                 $ref: "#/components/schemas/VisibilityRule"
         default:
           $ref: "#/components/responses/Failure"
+  /events:
+    get:
+      operationId: listEvents
+      summary: Lists meets and practices, hidden ones included.
+      parameters:
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page, ordered by id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EventList"
+        default:
+          $ref: "#/components/responses/Failure"
+    post:
+      operationId: createEvent
+      summary: Adds an event.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EventInput"
+      responses:
+        "201":
+          description: The stored row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Event"
+        default:
+          $ref: "#/components/responses/Failure"
+  /events/{id}:
+    get:
+      operationId: getEvent
+      summary: Returns one event.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Event"
+        default:
+          $ref: "#/components/responses/Failure"
+    put:
+      operationId: updateEvent
+      summary: Replaces an event.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EventInput"
+      responses:
+        "200":
+          description: The stored row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Event"
+        default:
+          $ref: "#/components/responses/Failure"
+    delete:
+      operationId: deleteEvent
+      summary: Sets isHidden on an event. Its records stay.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The event is hidden.
+        default:
+          $ref: "#/components/responses/Failure"
+  /disciplines:
+    get:
+      operationId: listDisciplines
+      summary: Lists the club's disciplines.
+      parameters:
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page, ordered by id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DisciplineList"
+        default:
+          $ref: "#/components/responses/Failure"
+    post:
+      operationId: createDiscipline
+      summary: Adds a discipline. A name that is in use gets discipline_exists.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DisciplineInput"
+      responses:
+        "201":
+          description: The stored row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Discipline"
+        default:
+          $ref: "#/components/responses/Failure"
+  /marks:
+    get:
+      operationId: listMarks
+      summary: Lists the marks that the viewer may read.
+      parameters:
+        - name: athleteId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: disciplineId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: eventId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page, ordered by id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MarkList"
+        default:
+          $ref: "#/components/responses/Failure"
+    post:
+      operationId: createMark
+      summary: Adds a mark and recomputes the PR.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MarkInput"
+      responses:
+        "201":
+          description: The stored row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Mark"
+        default:
+          $ref: "#/components/responses/Failure"
+  /marks/{id}:
+    get:
+      operationId: getMark
+      summary: Returns one mark.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Mark"
+        default:
+          $ref: "#/components/responses/Failure"
+    put:
+      operationId: updateMark
+      summary: Replaces a mark and recomputes the PR.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MarkInput"
+      responses:
+        "200":
+          description: The stored row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Mark"
+        default:
+          $ref: "#/components/responses/Failure"
+    delete:
+      operationId: deleteMark
+      summary: Deletes a mark and recomputes the PR.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The row is deleted.
+        default:
+          $ref: "#/components/responses/Failure"
   /media/upload:
     post:
       operationId: uploadMedia
@@ -450,6 +654,192 @@ paths:
           description: The link does not exist.
         default:
           $ref: "#/components/responses/Failure"
+  /attendance:
+    get:
+      operationId: listAttendance
+      summary: Lists the attendance rows that the viewer may read.
+      parameters:
+        - name: eventId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: athleteId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page, ordered by id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AttendanceList"
+        default:
+          $ref: "#/components/responses/Failure"
+    post:
+      operationId: saveAttendance
+      summary: Sets an athlete's status at an event.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AttendanceInput"
+      responses:
+        "201":
+          description: The stored row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Attendance"
+        default:
+          $ref: "#/components/responses/Failure"
+  /attendance/{id}:
+    delete:
+      operationId: deleteAttendance
+      summary: Clears an athlete's status.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The row is deleted.
+        default:
+          $ref: "#/components/responses/Failure"
+  /notes:
+    get:
+      operationId: listNotes
+      summary: Lists practice notes. Staff only.
+      parameters:
+        - name: eventId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page, ordered by id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PracticeNoteList"
+        default:
+          $ref: "#/components/responses/Failure"
+    post:
+      operationId: saveNote
+      summary: Sets the viewer's note for an event.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PracticeNoteInput"
+      responses:
+        "201":
+          description: The stored row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PracticeNote"
+        default:
+          $ref: "#/components/responses/Failure"
+  /notes/{id}:
+    delete:
+      operationId: deleteNote
+      summary: Deletes a note of the viewer.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The row is deleted.
+        default:
+          $ref: "#/components/responses/Failure"
+  /stopwatch-sessions:
+    get:
+      operationId: listStopwatchSessions
+      summary: Lists stopwatch sessions with the laps that the viewer may read.
+      parameters:
+        - name: eventId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page, ordered by id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StopwatchSessionList"
+        default:
+          $ref: "#/components/responses/Failure"
+    post:
+      operationId: createStopwatchSession
+      summary: Adds a stopwatch session.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StopwatchSessionInput"
+      responses:
+        "201":
+          description: The stored row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StopwatchSession"
+        default:
+          $ref: "#/components/responses/Failure"
+  /stopwatch-sessions/{id}:
+    get:
+      operationId: getStopwatchSession
+      summary: Returns one stopwatch session with the laps that the viewer may read.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StopwatchSession"
+        default:
+          $ref: "#/components/responses/Failure"
+    put:
+      operationId: updateStopwatchSession
+      summary: Replaces a stopwatch session.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StopwatchSessionInput"
+      responses:
+        "200":
+          description: The stored row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StopwatchSession"
+        default:
+          $ref: "#/components/responses/Failure"
+    delete:
+      operationId: deleteStopwatchSession
+      summary: Deletes a stopwatch session.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The row is deleted.
+        default:
+          $ref: "#/components/responses/Failure"
   /me/push-registration:
     put:
       operationId: registerPushDevice
@@ -551,6 +941,46 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/SignupSlot"
+        default:
+          $ref: "#/components/responses/Failure"
+  /sync:
+    post:
+      operationId: pushChanges
+      summary: Applies a batch of offline changes. Each change gets its own status.
+      x-handler-validates-body: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SyncBatch"
+      responses:
+        "200":
+          description: One result per change, in the order of the batch.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SyncPushResponse"
+        default:
+          $ref: "#/components/responses/Failure"
+  /sync/changes:
+    get:
+      operationId: pullChanges
+      summary: Returns the rows and tombstones after a cursor, filtered for the viewer.
+      parameters:
+        - name: cursor
+          in: query
+          description: The cursor of the previous response. Omitted for the first pull.
+          schema:
+            type: string
+            maxLength: 200
+      responses:
+        "200":
+          description: At most 5,000 rows and tombstones.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SyncPullResponse"
         default:
           $ref: "#/components/responses/Failure"
 components:
@@ -933,6 +1363,60 @@ components:
         changedAt:
           type: string
           format: date-time
+    EventInput:
+      type: object
+      required:
+        - kind
+        - startsAt
+        - endsAt
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Makes a repeated POST harmless.
+        kind:
+          $ref: "#/components/schemas/EventKind"
+        title:
+          type: string
+          maxLength: 200
+          x-go-type-skip-optional-pointer: true
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        location:
+          type: string
+          maxLength: 200
+          x-go-type-skip-optional-pointer: true
+        milesFromHome:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 25000
+        seriesId:
+          type: string
+          format: uuid
+        isCancelled:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        isHidden:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+    EventList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Event"
+        nextCursor:
+          type: string
+          nullable: true
     MarkUnit:
       type: string
       enum:
@@ -1033,6 +1517,99 @@ components:
         changedAt:
           type: string
           format: date-time
+    DisciplineInput:
+      type: object
+      required:
+        - name
+        - unit
+      properties:
+        name:
+          type: string
+          maxLength: 80
+        nameEs:
+          type: string
+          maxLength: 80
+          x-go-type-skip-optional-pointer: true
+          description: Defaults to name.
+        unit:
+          $ref: "#/components/schemas/MarkUnit"
+        lowerIsBetter:
+          type: boolean
+          description: Defaults to true for seconds.
+        group:
+          $ref: "#/components/schemas/TrainingGroup"
+        hasWind:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        distanceMeters:
+          type: number
+          format: double
+          minimum: 1
+          maximum: 100000
+    DisciplineList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Discipline"
+        nextCursor:
+          type: string
+          nullable: true
+    MarkInput:
+      type: object
+      required:
+        - athleteId
+        - disciplineId
+        - eventId
+        - value
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Makes a repeated POST harmless.
+        athleteId:
+          type: string
+          format: uuid
+        disciplineId:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        value:
+          type: number
+          format: double
+          description: Above 0, and below 36000 seconds or 120 meters.
+        wind:
+          type: number
+          format: double
+          description: From -20 to 20. Rounded up to 0.1.
+        isHandTimed:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        isImperial:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        createdAt:
+          type: string
+          format: date-time
+    MarkList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Mark"
+        nextCursor:
+          type: string
+          nullable: true
     MediaKind:
       type: string
       enum:
@@ -1353,6 +1930,129 @@ components:
         changedAt:
           type: string
           format: date-time
+    AttendanceInput:
+      type: object
+      required:
+        - eventId
+        - athleteId
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Read only by a delete without eventId.
+        eventId:
+          type: string
+          format: uuid
+        athleteId:
+          type: string
+          format: uuid
+        status:
+          $ref: "#/components/schemas/AttendanceStatus"
+        isBulkFill:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        recordedAt:
+          type: string
+          format: date-time
+    AttendanceList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Attendance"
+        nextCursor:
+          type: string
+          nullable: true
+    PracticeNoteInput:
+      type: object
+      required:
+        - eventId
+        - body
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Read only by a delete without eventId.
+        eventId:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+          description: Must be the viewer.
+        body:
+          type: string
+          maxLength: 10000
+    PracticeNoteList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/PracticeNote"
+        nextCursor:
+          type: string
+          nullable: true
+    StopwatchSessionInput:
+      type: object
+      description: The viewer who first stores a session becomes its coach.
+      required:
+        - mode
+        - startedAt
+        - laps
+        - state
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Makes a repeated POST harmless.
+        eventId:
+          type: string
+          format: uuid
+        disciplineId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        distanceMeters:
+          type: integer
+          minimum: 1
+          maximum: 100000
+        mode:
+          $ref: "#/components/schemas/StopwatchMode"
+        startedAt:
+          type: integer
+          format: int64
+          description: Unix time in milliseconds.
+        laps:
+          type: array
+          maxItems: 2000
+          items:
+            $ref: "#/components/schemas/Lap"
+        state:
+          $ref: "#/components/schemas/StopwatchState"
+    StopwatchSessionList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/StopwatchSession"
+        nextCursor:
+          type: string
+          nullable: true
     PushCategory:
       type: string
       enum:
@@ -1530,6 +2230,9 @@ components:
           type: string
           description: The reason for a 4xx. Clients drop a change that gets
             athlete_deleted.
+        message:
+          type: string
+          description: Technical English; not for display.
     SyncPushResponse:
       type: object
       required:
@@ -1646,3 +2349,9 @@ components:
         id:
           type: string
           format: uuid
+    SyncBatch:
+      type: array
+      maxItems: 1000
+      x-go-type: "[]json.RawMessage"
+      items:
+        $ref: "#/components/schemas/SyncChange"

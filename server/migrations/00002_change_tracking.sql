@@ -6,11 +6,13 @@ CREATE TABLE tombstones (
   table_name text NOT NULL,
   row_id uuid NOT NULL,
   change_seq bigint NOT NULL DEFAULT current_change_seq(),
-  -- Compared with the changedAt of a later edit of the deleted row.
+  -- The next three columns describe the delete, and decide its conflict with a late edit.
   changed_at timestamptz NOT NULL DEFAULT now(),
+  client_id uuid NOT NULL DEFAULT gen_random_uuid(),
+  is_bulk_fill boolean NOT NULL DEFAULT false,
   PRIMARY KEY (club_id, table_name, row_id)
 );
-CREATE INDEX ON tombstones (club_id, change_seq);
+CREATE INDEX ON tombstones (club_id, change_seq, row_id);
 CALL enable_club_isolation('tombstones');
 
 -- +goose StatementBegin

@@ -1,3 +1,33 @@
+paths:
+  /sync:
+    post:
+      operationId: pushChanges
+      summary: Applies a batch of offline changes. Each change gets its own status.
+      x-handler-validates-body: true
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SyncBatch' } } }
+      responses:
+        '200':
+          description: One result per change, in the order of the batch.
+          content:
+            { application/json: { schema: { $ref: '#/components/schemas/SyncPushResponse' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /sync/changes:
+    get:
+      operationId: pullChanges
+      summary: Returns the rows and tombstones after a cursor, filtered for the viewer.
+      parameters:
+        - name: cursor
+          in: query
+          description: The cursor of the previous response. Omitted for the first pull.
+          schema: { type: string, maxLength: 200 }
+      responses:
+        '200':
+          description: At most 5,000 rows and tombstones.
+          content:
+            { application/json: { schema: { $ref: '#/components/schemas/SyncPullResponse' } } }
+        default: { $ref: '#/components/responses/Failure' }
 components:
   schemas:
     WritableTable: { type: string, enum: [events, attendance, marks, notes, stopwatchSessions] }
@@ -26,6 +56,7 @@ components:
         code:
           type: string
           description: The reason for a 4xx. Clients drop a change that gets athlete_deleted.
+        message: { type: string, description: Technical English; not for display. }
     SyncPushResponse:
       type: object
       required: [results, rows, tombstones, serverTime]
@@ -73,3 +104,8 @@ components:
           type: string
           enum: [seasons, members, guardianLinks, attendance, marks, notes, stopwatchSessions]
         id: { type: string, format: uuid }
+    SyncBatch:
+      type: array
+      maxItems: 1000
+      x-go-type: '[]json.RawMessage'
+      items: { $ref: '#/components/schemas/SyncChange' }

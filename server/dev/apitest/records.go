@@ -73,9 +73,7 @@ func (c *Club) AddStopwatchSession(event model.Event, athletes ...Member) model.
 	session := model.StopwatchSession{
 		ID: uuid.New(), CoachID: c.Coach.ID, EventID: &event.ID, Mode: api.StopwatchModeReps,
 		StartedAtMs: event.StartsAt.UnixMilli(), State: api.StopwatchStateSaved, Version: newPastVersion(),
-		Laps: model.ConvertRows(athletes, func(athlete Member) api.Lap {
-			return api.Lap{Ms: 28_400, AthleteID: &athlete.ID, Rep: new(1)}
-		}),
+		Laps: newLaps(athletes),
 	}
 	c.Insert(&session)
 	return session

@@ -39,3 +39,9 @@ func ConvertRows[Row, Item any](rows []Row, convert func(Row) Item) []Item {
 	}
 	return items
 }
+
+// NormalizeTime returns value in UTC and in whole milliseconds, the resolution of the app.
+// PostgreSQL rejects some UTC offsets that RFC 3339 allows.
+func NormalizeTime(value time.Time) time.Time {
+	return value.UTC().Truncate(time.Millisecond)
+}

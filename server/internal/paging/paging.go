@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"splitline/server/internal/apperror"
 )
@@ -54,6 +55,17 @@ func ListNewestFirst[Row any](query *gorm.DB, cursor *string, pageSize int, getK
 		createdAt, id := getKey(row)
 		return createdAt.UTC().Format(time.RFC3339Nano) + cursorSeparator + id.String()
 	})
+}
+
+// FilterByID is a GORM scope for an optional filter: it keeps the rows whose column equals id, or
+// all rows if id is nil.
+func FilterByID(column string, id *uuid.UUID) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		if id == nil {
+			return query
+		}
+		return query.Where(clause.Eq{Column: column, Value: *id})
+	}
 }
 
 func readPage[Row any](query *gorm.DB, pageSize int, formatCursor func(Row) string) (Page[Row], error) {

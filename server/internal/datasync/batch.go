@@ -1,0 +1,152 @@
+package datasync
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"splitline/server/api"
+	"splitline/server/internal/access"
+	"splitline/server/internal/database"
+	"splitline/server/internal/marks"
+	"splitline/server/internal/model"
+)
+
+// maxClockSkew is how far a changedAt may be ahead of the server's clock.
+const maxClockSkew = time.Minute
+
+// batch is the state that the tables of one write share.
+type batch struct {
+	Writer
+	changes []*change
+	// appliedClientIDs holds the accepted clientIds, from earlier batches and from this one.
+	appliedClientIDs map[uuid.UUID]bool
+	tombstones       []api.Tombstone
+}
+
+// applyChanges writes events first, so that the other tables can refer to an event of the batch.
+func (w Writer) applyChanges(changes []*change) (Outcome, error) {
+	b, err := w.startBatch(changes)
+	if err != nil {
+		return Outcome{}, err
+	}
+	eventResult, err := eventTable.applyChanges(b)
+	if err != nil {
+		return Outcome{}, err
+	}
+	attendanceResult, err := attendanceTable.applyChanges(b)
+	if err != nil {
+		return Outcome{}, err
+	}
+	markResult, err := markTable.applyChanges(b)
+	if err != nil {
+		return Outcome{}, err
+	}
+	noteResult, err := noteTable.applyChanges(b)
+	if err != nil {
+		return Outcome{}, err
+	}
+	sessionResult, err := stopwatchSessionTable.applyChanges(b)
+	if err != nil {
+		return Outcome{}, err
+	}
+	resultingMarks, err := b.recomputePRs(eventResult.revisions, markResult)
+	if err != nil {
+		return Outcome{}, err
+	}
+	if err := b.recordClientIDs(); err != nil {
+		return Outcome{}, err
+	}
+	return Outcome{Tombstones: b.tombstones, Rows: api.SyncRows{
+		Events:            model.ConvertRows(eventResult.rows, model.Event.ToAPI),
+		Attendance:        model.ConvertRows(attendanceResult.rows, model.Attendance.ToAPI),
+		Marks:             model.ConvertRows(resultingMarks, model.Mark.ToAPI),
+		Notes:             model.ConvertRows(noteResult.rows, model.PracticeNote.ToAPI),
+		StopwatchSessions: model.ConvertRows(sessionResult.rows, model.StopwatchSession.ToAPI),
+	}}, nil
+}
+
+// startBatch finds the replays and leaves out the changes to tables that the viewer may not write.
+// Such a change is rejected, unless it was applied while the viewer still had the permission.
+func (w Writer) startBatch(changes []*change) (*batch, error) {
+	var replayedClientIDs []uuid.UUID
+	err := w.Tx.Table("applied_changes").Where("client_id = ANY(?)", listPushedClientIDs(changes)).Pluck("client_id", &replayedClientIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("find replayed changes: %w", err)
+	}
+	b := &batch{Writer: w, appliedClientIDs: make(map[uuid.UUID]bool, len(changes)), tombstones: []api.Tombstone{}}
+	for _, clientID := range replayedClientIDs {
+		b.appliedClientIDs[clientID] = true
+	}
+	for _, change := range changes {
+		if change.err != nil {
+			continue
+		}
+		if w.Viewer.CanWriteTable(change.Table) {
+			b.changes = append(b.changes, change)
+		} else if !b.appliedClientIDs[change.ClientID] {
+			change.err = access.ErrDenied
+		}
+	}
+	return b, nil
+}
+
+func (b *batch) recordClientIDs() error {
+	err := b.Tx.Exec("INSERT INTO applied_changes (client_id) SELECT unnest(?::uuid[]) ON CONFLICT DO NOTHING", listPushedClientIDs(b.changes)).Error
+	if err != nil {
+		return fmt.Errorf("record applied changes: %w", err)
+	}
+	return nil
+}
+
+// listPushedClientIDs returns the clientIds of the changes that a phone sent and that are not rejected.
+func listPushedClientIDs(changes []*change) database.UUIDArray {
+	var clientIDs database.UUIDArray
+	for _, change := range changes {
+		if change.err == nil && !change.isServerTimed {
+			clientIDs = append(clientIDs, change.ClientID)
+		}
+	}
+	return clientIDs
+}
+
+// resolveVersion returns the version with which change competes against storedVersion. A time from
+// a clock that runs ahead is replaced, because it would otherwise defeat every later edit.
+func (b *batch) resolveVersion(change *change, storedVersion model.Version) model.Version {
+	changedAt := change.ChangedAt
+	if change.isServerTimed || changedAt.After(b.Now.Add(maxClockSkew)) {
+		changedAt = storedVersion.ChangedAt.Add(time.Millisecond)
+		if b.Now.After(changedAt) {
+			changedAt = b.Now
+		}
+	}
+	return model.Version{ChangedAt: model.NormalizeTime(changedAt), ClientID: change.ClientID}
+}
+
+// recomputePRs returns the marks that the batch named and the marks whose PR flag changed.
+func (b *batch) recomputePRs(eventRevisions []model.Revision[model.Event], markResult tableResult[model.Mark]) ([]model.Mark, error) {
+	// The start of an event decides a tie between two marks.
+	var movedEventIDs database.UUIDArray
+	for _, revision := range eventRevisions {
+		if revision.Previous != nil && !revision.Previous.StartsAt.Equal(revision.Current.StartsAt) {
+			movedEventIDs = append(movedEventIDs, revision.Current.ID)
+		}
+	}
+	affectedMarks, err := findByIDs[model.Mark](b.Tx, "event_id", movedEventIDs)
+	if err != nil {
+		return nil, err
+	}
+	for _, revision := range markResult.revisions {
+		for _, mark := range []*model.Mark{revision.Previous, revision.Current} {
+			if mark != nil {
+				affectedMarks = append(affectedMarks, *mark)
+			}
+		}
+	}
+	reflaggedIDs, err := marks.RecomputePRs(b.Tx, affectedMarks)
+	if err != nil {
+		return nil, err
+	}
+	return findByIDs[model.Mark](b.Tx, "id", append(reflaggedIDs, model.ConvertRows(markResult.rows, model.Mark.GetID)...))
+}
