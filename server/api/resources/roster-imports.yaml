@@ -66,7 +66,8 @@ components:
         isParentEmail:
           type: boolean
           description: The email belongs to a guardian, and the athlete gets no login.
-        parentName: { type: string, description: The name of the guardian that isParentEmail makes. }
+        parentName:
+          { type: string, description: The name of the guardian that isParentEmail makes. }
     RosterPreview:
       type: object
       required: [rows, columns, newMemberCount]

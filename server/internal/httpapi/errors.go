@@ -42,6 +42,9 @@ func describeError(err error) (int, api.ErrorBody) {
 	if tooLargeErr, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		err = apperror.New(apperror.TooLarge, "body_too_large", "the request body exceeds %d bytes", tooLargeErr.Limit)
 	}
+	if errors.Is(err, http.ErrNotMultipart) || errors.Is(err, http.ErrMissingBoundary) {
+		err = apperror.New(apperror.Invalid, "invalid_request", "the request body is not multipart/form-data")
+	}
 	if database.IsUnstorableText(err) {
 		err = apperror.New(apperror.Invalid, "invalid_text", "a text value contains a NUL character or invalid UTF-8")
 	}
