@@ -9,6 +9,7 @@ import type { PlatformServices } from '@/platform/types';
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { downloadFileSharer } from './browser/downloadFileSharer';
 import { indexedDbKeyValueStore } from './browser/indexedDbKeyValueStore';
+import { intervalBackgroundScheduler } from './browser/intervalBackgroundScheduler';
 import { localStorageTokenStore } from './browser/localStorageTokenStore';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '8080';
@@ -19,6 +20,7 @@ function createBrowserServices(): PlatformServices {
     apiUrl: localStorage.getItem('splitline.apiUrl') ?? `http://${location.hostname}:${API_PORT}`,
     keyValueStore: indexedDbKeyValueStore,
     tokenStore: localStorageTokenStore,
+    backgroundScheduler: intervalBackgroundScheduler,
     fileSharer: downloadFileSharer,
     DateTimePicker: BrowserDateTimePicker,
   };

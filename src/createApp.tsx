@@ -17,14 +17,17 @@ import { i18n } from '@/i18n/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { setPlatformServices } from '@/platform/platformServices';
 import type { PlatformServices } from '@/platform/types';
-import { restoreSessions } from '@/services/session';
+import { enableSessionServices, restoreSessions } from '@/services/session';
+import { startSyncTriggers, syncInBackground } from '@/services/syncTriggers';
 import { loadSettings } from '@/stores/settingsStore';
+import { showErrorToast } from '@/stores/toastStore';
 import { ThemeContext } from '@/theme/ThemeContext';
 import { FONT_FILES } from '@/theme/typography';
 
 /** Returns the root component. Each entry point calls it once, with its own services. */
 export function createApp(services: PlatformServices): ComponentType {
   setPlatformServices(services);
+  services.backgroundScheduler.registerTask(syncInBackground).catch(showErrorToast);
   void SplashScreen.preventAutoHideAsync();
   return App;
 }
@@ -33,7 +36,7 @@ function initializeApp(): Promise<unknown> {
   return Promise.all([
     loadFonts({ ...FONT_FILES, ...ICON_FONT_FILES }),
     loadSettings(),
-    restoreSessions(),
+    restoreSessions().then(enableSessionServices),
   ]);
 }
 
@@ -63,7 +66,9 @@ function App(): ReactElement {
 function StartupGate(): ReactElement | null {
   const isReady = useStartup(initializeApp);
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
+    if (!isReady) return;
+    SplashScreen.hide();
+    return startSyncTriggers();
   }, [isReady]);
   return isReady ? <RootNavigator /> : null;
 }

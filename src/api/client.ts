@@ -11,7 +11,7 @@ export type ApiClient = Client<paths>;
 
 export interface ApiCredentials {
   token: string;
-  onUnauthorized: (error: ApiError) => void;
+  onUnauthorized?: (error: ApiError) => void;
 }
 
 interface ApiClientOptions {
@@ -35,7 +35,7 @@ export function createApiClient({
       if (response.ok) return response;
       const isJson = response.headers.get('content-type')?.includes('json');
       const error = new ApiError(response.status, isJson ? await response.json() : {});
-      if (error.status === 401) credentials?.onUnauthorized(error);
+      if (error.status === 401) credentials?.onUnauthorized?.(error);
       throw error;
     } finally {
       clearTimeout(timeoutId);
@@ -57,6 +57,17 @@ export function setActiveCredentials(credentials: ApiCredentials | undefined): v
 /** Returns a client for the active club's session. */
 export function getApi(): ApiClient {
   return createApiClient({ baseUrl: getPlatformServices().apiUrl, credentials: activeCredentials });
+}
+
+/** Returns a client for `token`, which need not be the active session's. */
+export function createSessionApi(
+  token: string,
+  onUnauthorized?: ApiCredentials['onUnauthorized'],
+): ApiClient {
+  return createApiClient({
+    baseUrl: getPlatformServices().apiUrl,
+    credentials: { token, onUnauthorized },
+  });
 }
 
 /** Returns a client without a token, whose 401 ends no session. */

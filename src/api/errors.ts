@@ -33,6 +33,10 @@ export function isNetworkError(error: unknown): boolean {
   return getErrorCode(error) === 'network';
 }
 
+export function isUnauthorizedError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
+}
+
 /** Returns the sentence to show for `error`, in the current language. */
 export function getErrorMessage(error: unknown): string {
   return translateErrorCode(getErrorCode(error));

@@ -21,8 +21,9 @@ export function useIsRowPending(rowId: string | undefined): boolean {
   return useSyncStore((state) => collectRowIds(state.pendingChanges).has(rowId ?? ''));
 }
 
+/** Several pending changes of one row count once. */
 export function usePendingCount(): number {
-  return useSyncStore((state) => state.pendingChanges.length);
+  return useSyncStore((state) => collectRowIds(state.pendingChanges).size);
 }
 
 export function useFailedCount(): number {

@@ -1,4 +1,5 @@
 import { asyncStorageKeyValueStore } from './asyncStorageKeyValueStore';
+import { deviceBackgroundScheduler } from './deviceBackgroundScheduler';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceFileSharer } from './deviceFileSharer';
 import { keychainTokenStore } from './keychainTokenStore';
@@ -9,6 +10,7 @@ export function createDeviceServices(apiUrl: string): PlatformServices {
     apiUrl,
     keyValueStore: asyncStorageKeyValueStore,
     tokenStore: keychainTokenStore,
+    backgroundScheduler: deviceBackgroundScheduler,
     fileSharer: deviceFileSharer,
     DateTimePicker: DeviceDateTimePicker,
   };

@@ -2,24 +2,24 @@ import * as Keychain from 'react-native-keychain';
 
 import type { TokenStore } from './types';
 
-function getServiceName(clubId: string): string {
-  return `app.splitline.session.${clubId}`;
+function getServiceName(key: string): string {
+  return `app.splitline.session.${key}`;
 }
 
 export const keychainTokenStore: TokenStore = {
-  async getToken(clubId) {
-    const credentials = await Keychain.getGenericPassword({ service: getServiceName(clubId) });
+  async getToken(key) {
+    const credentials = await Keychain.getGenericPassword({ service: getServiceName(key) });
     return credentials ? credentials.password : null;
   },
-  async setToken(clubId, token) {
-    await Keychain.setGenericPassword(clubId, token, {
-      service: getServiceName(clubId),
+  async setToken(key, token) {
+    await Keychain.setGenericPassword(key, token, {
+      service: getServiceName(key),
       // The background sync reads the token while the phone is locked.
       accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
     });
   },
-  async removeToken(clubId) {
-    await Keychain.resetGenericPassword({ service: getServiceName(clubId) });
+  async removeToken(key) {
+    await Keychain.resetGenericPassword({ service: getServiceName(key) });
   },
 };

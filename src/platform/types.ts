@@ -5,6 +5,7 @@ export interface PlatformServices {
   apiUrl: string;
   keyValueStore: KeyValueStore;
   tokenStore: TokenStore;
+  backgroundScheduler: BackgroundScheduler;
   fileSharer: FileSharer;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
@@ -20,11 +21,19 @@ export interface KeyValueStore {
   listKeys(): Promise<readonly string[]>;
 }
 
-/** Holds one session token per club. */
+/** Holds secrets. A session's token has its club's id as `key`. */
 export interface TokenStore {
-  getToken(clubId: string): Promise<string | null>;
-  setToken(clubId: string, token: string): Promise<void>;
-  removeToken(clubId: string): Promise<void>;
+  getToken(key: string): Promise<string | null>;
+  setToken(key: string, token: string): Promise<void>;
+  removeToken(key: string): Promise<void>;
+}
+
+export interface BackgroundScheduler {
+  /**
+   * Has the system run `task` periodically; `task` resolves to its success. It must be called
+   * while the bundle is evaluated, because a headless launch mounts no component.
+   */
+  registerTask(task: () => Promise<boolean>): Promise<void>;
 }
 
 export interface FileSharer {

@@ -2,6 +2,7 @@ import type { Session } from '@/api/schema';
 import { getPlatformServices } from '@/platform/platformServices';
 
 import { readJson, STORAGE_FORMAT_VERSION, writeJson } from './jsonStorage';
+import { CACHE_KEY_PREFIX, getCacheKey } from './sessionStorageKeys';
 
 const SESSIONS_KEY = `${STORAGE_FORMAT_VERSION}:sessions`;
 
@@ -45,4 +46,15 @@ export async function writeSessions(next: SessionSet, previous: SessionSet): Pro
     if (!next.sessions.some((session) => session.club.id === club.id))
       await tokenStore.removeToken(club.id);
   }
+}
+
+/** Removes the cached data of every user who has none of `sessions`. */
+export async function eraseOtherCaches(sessions: Session[]): Promise<void> {
+  const { keyValueStore } = getPlatformServices();
+  const keptPrefixes = sessions.map((session) => getCacheKey(session, ''));
+  const erasedKeys = (await keyValueStore.listKeys()).filter(
+    (key) =>
+      key.startsWith(CACHE_KEY_PREFIX) && !keptPrefixes.some((prefix) => key.startsWith(prefix)),
+  );
+  await keyValueStore.removeItems(erasedKeys);
 }

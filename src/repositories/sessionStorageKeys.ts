@@ -1,5 +1,7 @@
 import { STORAGE_FORMAT_VERSION } from './jsonStorage';
 
+export const CACHE_KEY_PREFIX = `${STORAGE_FORMAT_VERSION}:cache:`;
+
 /** A Session and a Viewer both have this shape. */
 export interface StorageOwner {
   club: { id: string };
@@ -8,7 +10,7 @@ export interface StorageOwner {
 
 /** Returns the key of data that is erased when the session of `owner` ends. */
 export function getCacheKey({ club, user }: StorageOwner, name: string): string {
-  return `${STORAGE_FORMAT_VERSION}:cache:${club.id}:${user.id}:${name}`;
+  return `${CACHE_KEY_PREFIX}${club.id}:${user.id}:${name}`;
 }
 
 /** Returns the key of unsent work, which is kept for the next sign-in of `owner`. */

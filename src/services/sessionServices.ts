@@ -1,6 +1,9 @@
 import type { Session } from '@/api/schema';
 import { startSelectedChildPersistence } from '@/stores/selectedChildStore';
 
+import { startLocaleSync } from './localeSync';
+import { startQueryPersistence } from './queryPersistence';
+
 /**
  * Starts work for the active session, whose token getApi() already sends. The returned function
  * stops it at sign-out, at a club switch and when the token is replaced.
@@ -8,6 +11,7 @@ import { startSelectedChildPersistence } from '@/stores/selectedChildStore';
 export type SessionService = (session: Session) => () => void;
 
 export const SESSION_SERVICES: SessionService[] = [
-  // A background launch starts none of these.
+  startQueryPersistence,
+  startLocaleSync,
   startSelectedChildPersistence,
 ];

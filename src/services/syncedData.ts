@@ -2,21 +2,13 @@ import { CodedError } from '@/api/errors';
 import type { WritableTable } from '@/api/schema';
 import type { RowDraft } from '@/lib/sync/types';
 
-interface ActiveEngine {
-  saveRows<Table extends WritableTable>(table: Table, drafts: RowDraft<Table>[]): Promise<void>;
-  deleteRows<Table extends WritableTable>(table: Table, rows: RowDraft<Table>[]): Promise<void>;
-  sync(): Promise<boolean>;
-}
+import { getActiveEngine } from './sync/engines';
+import type { SyncEngine } from './sync/SyncEngine';
 
-let activeEngine: ActiveEngine | undefined;
-
-export function setActiveEngine(engine: ActiveEngine | undefined): void {
-  activeEngine = engine;
-}
-
-function getActiveEngine(): ActiveEngine {
-  if (!activeEngine) throw new CodedError('save_failed', 'No session is active');
-  return activeEngine;
+function requireEngine(): SyncEngine {
+  const engine = getActiveEngine();
+  if (!engine) throw new CodedError('save_failed', 'No session is active');
+  return engine;
 }
 
 /**
@@ -27,7 +19,7 @@ export async function saveRows<Table extends WritableTable>(
   table: Table,
   drafts: RowDraft<Table>[],
 ): Promise<void> {
-  await getActiveEngine().saveRows(table, drafts);
+  await requireEngine().saveRows(table, drafts);
 }
 
 export function saveRow<Table extends WritableTable>(
@@ -42,7 +34,7 @@ export async function deleteRows<Table extends WritableTable>(
   table: Table,
   rows: RowDraft<Table>[],
 ): Promise<void> {
-  await getActiveEngine().deleteRows(table, rows);
+  await requireEngine().deleteRows(table, rows);
 }
 
 export function deleteRow<Table extends WritableTable>(
@@ -54,5 +46,13 @@ export function deleteRow<Table extends WritableTable>(
 
 /** Runs a flush and a pull that start after this call. Resolves to false if either fails. */
 export async function syncNow(): Promise<boolean> {
-  return (await activeEngine?.sync()) ?? false;
+  return (await getActiveEngine()?.sync()) ?? false;
+}
+
+export async function retryFailedChanges(clientIds: string[]): Promise<void> {
+  await requireEngine().retryChanges(clientIds);
+}
+
+export async function discardFailedChanges(clientIds: string[]): Promise<void> {
+  await requireEngine().discardChanges(clientIds);
 }

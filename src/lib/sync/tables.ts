@@ -10,6 +10,7 @@ import type {
   Season,
   StopwatchSession,
   VisibilityRule,
+  WritableTable,
 } from '@/api/schema';
 
 import { memoizeByIdentity } from '../memoize';
@@ -53,7 +54,27 @@ export const EMPTY_TABLES: SyncedTables = {
   stopwatchSessions: new Map(),
 };
 
+export const TABLE_NAMES = Object.keys(EMPTY_TABLES) as TableName[];
+
 const NO_ROWS: never[] = [];
+
+export function getPartitionKey(row: object): string {
+  return (row as { eventId?: string }).eventId ?? NO_EVENT;
+}
+
+/** Identifies a row within `table`. Two phones may create one row under different ids. */
+export function getRowKey(table: TableName, row: object): string {
+  switch (table) {
+    case 'visibility':
+      return (row as VisibilityRule).resource;
+    case 'attendance':
+      return `${getPartitionKey(row)}:${(row as Attendance).athleteId}`;
+    case 'notes':
+      return `${getPartitionKey(row)}:${(row as PracticeNote).authorId}`;
+    default:
+      return (row as { id: string }).id;
+  }
+}
 
 export function getPartitionRows<Row>(partitions: Partitions<Row>, partitionKey: string): Row[] {
   return partitions.get(partitionKey) ?? NO_ROWS;
@@ -78,4 +99,18 @@ export function getRowsById<Row extends { id: string }>(
   partitions: Partitions<Row>,
 ): ReadonlyMap<string, Row> {
   return indexPartitions(partitions) as Map<string, Row>;
+}
+
+/** Returns the row of `table` that has the key of `row`. */
+export function findRow<Table extends WritableTable>(
+  tables: SyncedTables,
+  table: Table,
+  row: { id: string },
+): RowByTable[Table] | undefined {
+  const partitions: Partitions<RowByTable[Table]> = tables[table];
+  const rowKey = getRowKey(table, row);
+  if (rowKey === row.id) return getRowsById(partitions).get(row.id);
+  return getPartitionRows(partitions, getPartitionKey(row)).find(
+    (candidate) => getRowKey(table, candidate) === rowKey,
+  );
 }

@@ -16,7 +16,7 @@ export type PendingChange = {
     changedAt: string;
     /** Orders the queue. */
     sequence: number;
-    /** The number of requests that have included the change. */
+    /** The number of requests that have included the change since launch. */
     attempts: number;
     /** The code of the server's 4xx. A failed change is neither shown nor sent. */
     failureCode?: string;
@@ -37,6 +37,8 @@ export interface SyncState {
   syncError: unknown;
   lastSyncedAtMs: number | null;
   nextRetryAtMs: number | null;
+  /** A storage write failed, so the pulled records are held in memory only. */
+  isStorageFull: boolean;
 }
 
 export const INITIAL_SYNC_STATE: SyncState = {
@@ -48,4 +50,5 @@ export const INITIAL_SYNC_STATE: SyncState = {
   syncError: null,
   lastSyncedAtMs: null,
   nextRetryAtMs: null,
+  isStorageFull: false,
 };

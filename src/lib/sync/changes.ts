@@ -1,0 +1,125 @@
+import type { SyncChange, WritableTable } from '@/api/schema';
+
+import { findRow, getPartitionKey, getRowKey, type SyncedTables } from './tables';
+import type { PendingChange } from './types';
+
+export const MAX_BATCH_CHANGE_COUNT = 1000;
+const MAX_BATCH_BYTE_COUNT = 1_000_000;
+
+export interface RowEdits {
+  table: WritableTable;
+  rows: { id: string }[];
+  isDelete: boolean;
+}
+
+export interface EditContext {
+  pulledTables: SyncedTables;
+  pendingChanges: PendingChange[];
+  /** The deletes that the server has acknowledged since launch. An undo must follow them. */
+  acknowledgedDeletes: PendingChange[];
+  serverNowMs: number;
+  firstSequence: number;
+  createId: () => string;
+}
+
+export function getChangeRowKey({
+  table,
+  payload,
+}: {
+  table: WritableTable;
+  payload: object;
+}): string {
+  return `${table}:${getRowKey(table, payload)}`;
+}
+
+export function getLastChangesByRow(changes: PendingChange[]): Map<string, PendingChange> {
+  return new Map(changes.map((change) => [getChangeRowKey(change), change]));
+}
+
+/** Each `changedAt` is at least 1 ms after every version of its row that the phone holds. */
+export function createChanges(
+  { table, rows, isDelete }: RowEdits,
+  context: EditContext,
+): PendingChange[] {
+  const lastChanges = getLastChangesByRow([
+    ...context.acknowledgedDeletes,
+    ...context.pendingChanges,
+  ]);
+  return rows.map((row, index) => {
+    const rowKey = getChangeRowKey({ table, payload: row });
+    const lastChange = lastChanges.get(rowKey);
+    const pulledRow = findRow(context.pulledTables, table, row);
+    const earliestTimesMs = [lastChange, pulledRow].map((version) =>
+      version ? Date.parse(version.changedAt) + 1 : 0,
+    );
+    const changedAt = new Date(Math.max(context.serverNowMs, ...earliestTimesMs)).toISOString();
+    const isExisting = lastChange
+      ? lastChange.op !== 'delete' || table === 'events'
+      : pulledRow !== undefined;
+    const saveOperation = isExisting ? 'update' : 'insert';
+    const change = {
+      clientId: context.createId(),
+      table,
+      op: isDelete ? 'delete' : saveOperation,
+      payload: {
+        ...row,
+        ...(isDelete && table === 'events' && { isHidden: true }),
+        id: (pulledRow ?? lastChange?.payload ?? row).id,
+        changedAt,
+      },
+      changedAt,
+      sequence: context.firstSequence + index,
+      attempts: 0,
+    } as PendingChange;
+    lastChanges.set(rowKey, change);
+    return change;
+  });
+}
+
+/** Returns `newChanges`, of which each that replaces a change in `queue` has that change's sequence. */
+export function coalesceChanges(
+  queue: PendingChange[],
+  newChanges: PendingChange[],
+): PendingChange[] {
+  const lastChanges = getLastChangesByRow(queue);
+  return newChanges.map((change) => {
+    const previous = lastChanges.get(getChangeRowKey(change));
+    if (!previous || !canReplace(previous, change)) return change;
+    const op = previous.op === 'insert' && change.op === 'update' ? 'insert' : change.op;
+    return { ...change, op, sequence: previous.sequence };
+  });
+}
+
+function canReplace(previous: PendingChange, change: PendingChange): boolean {
+  if (previous.attempts > 0 || previous.failureCode) return false;
+  // The server ignores the insert of an event that exists, and would ignore the edit with it.
+  if (previous.table === 'events' && previous.op === 'insert') return false;
+  // A bulk fill takes effect only if the delete of the tapped status is sent before it.
+  if (change.table === 'attendance' && change.payload.isBulkFill && previous.op === 'delete')
+    return false;
+  // The insert of the row's new event may come after `previous` in the queue.
+  return getPartitionKey(previous.payload) === getPartitionKey(change.payload);
+}
+
+export function toSyncChange({
+  clientId,
+  table,
+  op,
+  payload,
+  changedAt,
+}: PendingChange): SyncChange {
+  return { clientId, table, op, payload, changedAt };
+}
+
+/** Returns the longest prefix of `changes` within the limits of one request, and at least one change. */
+export function selectBatch(changes: PendingChange[]): PendingChange[] {
+  const encoder = new TextEncoder();
+  const batch: PendingChange[] = [];
+  let byteCount = '['.length;
+  for (const change of changes.slice(0, MAX_BATCH_CHANGE_COUNT)) {
+    byteCount += encoder.encode(JSON.stringify(toSyncChange(change))).length + ','.length;
+    if (byteCount > MAX_BATCH_BYTE_COUNT && batch.length > 0) break;
+    batch.push(change);
+  }
+  return batch;
+}
