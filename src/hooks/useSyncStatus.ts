@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 
 import { memoizeByIdentity } from '@/lib/memoize';
 import type { LoadedScope, PendingChange } from '@/lib/sync/types';
+import { useAuthStore } from '@/stores/authStore';
 import { useSyncStore } from '@/stores/syncStore';
 
 export type RequiredScope = Exclude<LoadedScope, 'none'>;
@@ -41,4 +42,14 @@ export function useLoadStatus(scope: RequiredScope = 'all'): 'loading' | 'failed
 /** Code outside React reads and subscribes to TanStack Query's `onlineManager` directly. */
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+/** `unreliable` means that the phone has a connection and the last sync failed. */
+export function useConnectionState(): 'online' | 'unreliable' | 'offline' | 'expired' {
+  const isOnline = useIsOnline();
+  const isSessionExpired = useAuthStore((state) => state.isSessionExpired);
+  const hasSyncFailed = useSyncStore((state) => state.syncError !== null);
+  if (!isOnline) return 'offline';
+  if (isSessionExpired) return 'expired';
+  return hasSyncFailed ? 'unreliable' : 'online';
 }

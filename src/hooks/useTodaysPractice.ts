@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import type { Event } from '@/api/schema';
 import {
   createUnscheduledPractice,
-  filterPracticesOnDate,
+  filterHeldEvents,
   findCurrentPractice,
 } from '@/lib/events';
 import { saveRow } from '@/services/syncedData';
@@ -27,7 +27,7 @@ export function useTodaysPractice(): TodaysPractice {
   const today = useToday();
   const [mountedAtMs] = useState(Date.now);
   const practices = useMemo(
-    () => filterPracticesOnDate(events, today, club.timeZone),
+    () => filterHeldEvents(events, 'practice', today, club.timeZone),
     [events, today, club.timeZone],
   );
   const practice = findCurrentPractice(practices, mountedAtMs);

@@ -1,6 +1,6 @@
 import { v5 } from 'uuid';
 
-import type { Club, Event } from '@/api/schema';
+import type { Club, Event, EventKind } from '@/api/schema';
 
 import { addDays, getCalendarDate, getZonedInstant } from './dates';
 import type { RowDraft } from './sync/types';
@@ -14,12 +14,12 @@ export function sortEventsByStart(events: Event[]): Event[] {
     .map(({ event }) => event);
 }
 
-/** Returns the practices that start on `date` (YYYY-MM-DD) and are not cancelled. */
-export function filterPracticesOnDate(events: Event[], date: string, timeZone: string): Event[] {
+/** Returns the events of `kind` that start on `date` (YYYY-MM-DD) and are not cancelled. */
+export function filterHeldEvents(events: Event[], kind: EventKind, date: string, timeZone: string): Event[] {
   const dayStartMs = Date.parse(getZonedInstant(date, '00:00', timeZone));
   const dayEndMs = Date.parse(getZonedInstant(addDays(date, 1), '00:00', timeZone));
   return events.filter((event) => {
-    if (event.kind !== 'practice' || event.isCancelled) return false;
+    if (event.kind !== kind || event.isCancelled) return false;
     const startMs = Date.parse(event.startsAt);
     return startMs >= dayStartMs && startMs < dayEndMs;
   });

@@ -1,9 +1,9 @@
 import type { SyncChange, WritableTable } from '@/api/schema';
 
 import { findRow, getPartitionKey, getRowKey, type SyncedTables } from './tables';
-import type { PendingChange } from './types';
+import type { PendingChange, WritableRow } from './types';
 
-export const MAX_BATCH_CHANGE_COUNT = 1000;
+const MAX_BATCH_CHANGE_COUNT = 1000;
 const MAX_BATCH_BYTE_COUNT = 1_000_000;
 
 export interface RowEdits {
@@ -30,6 +30,10 @@ export function getChangeRowKey({
   payload: object;
 }): string {
   return `${table}:${getRowKey(table, payload)}`;
+}
+
+export function isBulkFill(row: WritableRow): boolean {
+  return 'isBulkFill' in row && row.isBulkFill;
 }
 
 export function getLastChangesByRow(changes: PendingChange[]): Map<string, PendingChange> {
@@ -94,9 +98,8 @@ function canReplace(previous: PendingChange, change: PendingChange): boolean {
   if (previous.attempts > 0 || previous.failureCode) return false;
   // The server ignores the insert of an event that exists, and would ignore the edit with it.
   if (previous.table === 'events' && previous.op === 'insert') return false;
-  // A bulk fill takes effect only if the delete of the tapped status is sent before it.
-  if (change.table === 'attendance' && change.payload.isBulkFill && previous.op === 'delete')
-    return false;
+  // The server may ignore a bulk fill, so it cannot stand in for a tap or a tap's delete.
+  if (isBulkFill(change.payload) && !isBulkFill(previous.payload)) return false;
   // The insert of the row's new event may come after `previous` in the queue.
   return getPartitionKey(previous.payload) === getPartitionKey(change.payload);
 }

@@ -2,9 +2,9 @@ import type { WritableTable } from '@/api/schema';
 
 import { groupBy } from '../groupBy';
 import { updatePartitions } from './applyRows';
-import { getLastChangesByRow } from './changes';
+import { getChangeRowKey, isBulkFill } from './changes';
 import { findRow, type Partitions, type SyncedRow, type SyncedTables, TABLE_NAMES } from './tables';
-import type { PendingChange } from './types';
+import type { PendingChange, WritableRow } from './types';
 
 export interface Overlay {
   pulledTables: SyncedTables;
@@ -43,22 +43,18 @@ function overlayTable(
 ): Partitions<SyncedRow> {
   const rows: SyncedRow[] = [];
   const deletedIds: string[] = [];
-  for (const change of getLastChangesByRow(changes).values()) {
-    if (isSuperseded(change, pulledTables)) continue;
-    if (change.op !== 'delete' || table === 'events') {
-      rows.push(change.payload);
-      continue;
-    }
-    const pulledRow = findRow(pulledTables, table, change.payload);
-    if (pulledRow) deletedIds.push(pulledRow.id);
+  for (const rowChanges of groupBy(changes, getChangeRowKey).values()) {
+    const pulledRow = rowChanges[0] && findRow(pulledTables, table, rowChanges[0].payload);
+    const row = rowChanges.reduce(applyChange, pulledRow);
+    if (row) rows.push(row);
+    else if (pulledRow) deletedIds.push(pulledRow.id);
   }
   return updatePartitions(table, pulledTables[table], rows, deletedIds);
 }
 
-/** True if the server will keep the pulled row whatever the `changedAt` of `change` is. */
-function isSuperseded(change: PendingChange, pulledTables: SyncedTables): boolean {
-  if (change.table === 'events')
-    return change.op === 'insert' && findRow(pulledTables, 'events', change.payload) !== undefined;
-  if (change.table !== 'attendance' || !change.payload.isBulkFill) return false;
-  return findRow(pulledTables, 'attendance', change.payload)?.isBulkFill === false;
+/** Follows those conflict rules of the server that do not depend on `changedAt`. */
+function applyChange(row: WritableRow | undefined, change: PendingChange): WritableRow | undefined {
+  if (change.table === 'events') return change.op === 'insert' && row ? row : change.payload;
+  if (row && isBulkFill(change.payload) && !isBulkFill(row)) return row;
+  return change.op === 'delete' ? undefined : change.payload;
 }

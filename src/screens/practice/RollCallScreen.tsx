@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SyncedDataBoundary } from '@/components/SyncedDataBoundary';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { useEvent } from '@/hooks/useEvents';
+import type { ScreenProps } from '@/navigation/types';
+
+import { EventRecords, EventRecordsSkeleton } from './EventRecords';
+import { PracticeActions } from './PracticeActions';
+
+export function RollCallScreen({ route }: ScreenProps<'RollCall'>): ReactElement {
+  const { t } = useTranslation();
+  const event = useEvent(route.params.eventId);
+  return (
+    <ScreenLayout
+      title={t(`common.eventKinds.${event?.kind ?? 'practice'}`)}
+      isScrollable={false}
+      isFullWidth
+      footer={event && <PracticeActions eventId={event.id} />}
+    >
+      <SyncedDataBoundary skeleton={<EventRecordsSkeleton />}>
+        {event ? (
+          <EventRecords event={event} />
+        ) : (
+          <EmptyState icon="calendar" title={t('practice.eventMissing')} message={t('common.errors.access_denied')} />
+        )}
+      </SyncedDataBoundary>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,96 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ListCardCell } from '@/components/ui/ListCardCell';
+import { PrimaryButton } from '@/components/ui/PrimaryButton';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TextButton } from '@/components/ui/TextButton';
+import { useSessionRenewal } from '@/hooks/useSessionRenewal';
+import { useConnectionState } from '@/hooks/useSyncStatus';
+import { getLastChangesByRow } from '@/lib/sync/changes';
+import type { PendingChange } from '@/lib/sync/types';
+import { discardFailedChanges, retryFailedChanges, syncNow } from '@/services/syncedData';
+import { useSyncStore } from '@/stores/syncStore';
+import { showErrorToast } from '@/stores/toastStore';
+
+import { FailedChangeCard } from './FailedChangeCard';
+import { LastSyncCaption } from './LastSyncCaption';
+import { PendingChangeRow } from './PendingChangeRow';
+import { SyncSummaryCard } from './SyncSummaryCard';
+
+function retryChanges(changes: readonly PendingChange[]): void {
+  retryFailedChanges(changes.map((change) => change.clientId)).catch(showErrorToast);
+}
+
+async function syncAndReportFailure(): Promise<void> {
+  if (!(await syncNow())) showErrorToast(useSyncStore.getState().syncError);
+}
+
+export function SyncStatusScreen(): ReactElement {
+  const { t } = useTranslation();
+  const pendingChanges = useSyncStore((state) => state.pendingChanges);
+  const failedChanges = useSyncStore((state) => state.failedChanges);
+  const [discardedId, setDiscardedId] = useState<string | null>(null);
+  const sections = [
+    { key: 'failed' as const, data: failedChanges },
+    { key: 'waiting' as const, data: [...getLastChangesByRow(pendingChanges).values()] },
+  ].filter(({ data }) => data.length > 0);
+
+  function confirmDiscard(): void {
+    if (discardedId) discardFailedChanges([discardedId]).catch(showErrorToast);
+    setDiscardedId(null);
+  }
+
+  return (
+    <ScreenLayout title={t('more.syncStatus')} isScrollable={false} footer={<SyncAction />}>
+      <SectionList
+        sections={sections}
+        keyExtractor={(change) => change.clientId}
+        stickySectionHeadersEnabled={false}
+        showsVerticalScrollIndicator={false}
+        ListHeaderComponent={SyncSummaryCard}
+        ListFooterComponent={LastSyncCaption}
+        renderSectionHeader={({ section: { key, data } }) => (
+          <View style={styles.sectionHeader}>
+            <SectionHeader
+              title={`${t(`sync.sections.${key}`)} · ${data.length}`}
+              trailing={key === 'failed' && data.length > 1 && <TextButton label={t('sync.retryAll')} onPress={() => retryChanges(data)} />}
+            />
+          </View>
+        )}
+        renderItem={({ item, index, section }) =>
+          section.key === 'failed' ? (
+            <FailedChangeCard change={item} onRetry={() => retryChanges([item])} onDiscard={() => setDiscardedId(item.clientId)} />
+          ) : (
+            <ListCardCell isFirst={index === 0} isLast={index === section.data.length - 1}>
+              <PendingChangeRow change={item} />
+            </ListCardCell>
+          )
+        }
+      />
+      <ConfirmSheet
+        isOpen={discardedId !== null}
+        onClose={() => setDiscardedId(null)}
+        title={t('sync.discardTitle')}
+        message={t('sync.discardMessage')}
+        action={{ label: t('common.discard'), icon: 'delete', hue: 'danger', onPress: confirmDiscard }}
+      />
+    </ScreenLayout>
+  );
+}
+
+function SyncAction(): ReactElement {
+  const { t } = useTranslation();
+  const renewSession = useSessionRenewal();
+  const isSyncing = useSyncStore((state) => state.isSyncing);
+  return useConnectionState() === 'expired' ? (
+    <PrimaryButton label={t('sync.signInAgain')} icon="arrowForward" onPress={renewSession} />
+  ) : (
+    <PrimaryButton label={t('sync.syncNow')} icon="sync" isSubmitting={isSyncing} onPress={syncAndReportFailure} />
+  );
+}
+
+const styles = StyleSheet.create({ sectionHeader: { paddingTop: 12 } });
