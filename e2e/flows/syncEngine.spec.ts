@@ -1,30 +1,29 @@
 import { createClub, openApiSession } from '../support/club';
 import { dropResponse, forwardRequest, SimulatedPhone } from '../support/sync/SimulatedPhone';
-import { expect, test as baseTest } from '../support/test';
+import { expect, test } from '../support/test';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-interface Phones {
-  coach: SimulatedPhone;
-  admin: SimulatedPhone;
-  /** The practice that `coach` has started and not synced. */
-  eventId: string;
-  /** Signs in on a new phone, which therefore holds exactly the server's rows. */
-  pullServerRows: () => Promise<SimulatedPhone>;
+async function setUpPhones() {
+  const club = await createClub('demo');
+  const coach = await SimulatedPhone.signIn(await openApiSession(club, 'coach'));
+  const admin = await SimulatedPhone.signIn(await openApiSession(club, 'admin'));
+  return {
+    coach,
+    admin,
+    /** The practice that `coach` has started and not synced. */
+    eventId: await coach.startPractice(),
+    /** Signs in on a new phone, which therefore holds exactly the server's rows. */
+    pullServerRows: () => SimulatedPhone.signIn(admin.session),
+  };
 }
 
-const test = baseTest.extend<{ phones: Phones }>({
-  async phones({}, provide) {
-    const club = await createClub('demo');
-    const coach = await SimulatedPhone.signIn(await openApiSession(club, 'coach'));
-    const admin = await SimulatedPhone.signIn(await openApiSession(club, 'admin'));
-    const eventId = await coach.startPractice();
-    await provide({ coach, admin, eventId, pullServerRows: () => SimulatedPhone.signIn(admin.session) });
-  },
-});
-
-for (const arrivalOrder of [['coach', 'admin'], ['admin', 'coach']] as const) {
-  test(`two offline coaches converge on one practice when the ${arrivalOrder[0]} syncs first`, async ({ phones }) => {
+for (const arrivalOrder of [
+  ['coach', 'admin'],
+  ['admin', 'coach'],
+] as const) {
+  test(`two offline coaches converge on one practice when the ${arrivalOrder[0]} syncs first`, async () => {
+    const phones = await setUpPhones();
     const { coach, admin, eventId } = phones;
     const expectedEventCount = coach.getRows('events').length;
     await coach.recordStatus(eventId, 0, 'absent');
@@ -44,8 +43,8 @@ for (const arrivalOrder of [['coach', 'admin'], ['admin', 'coach']] as const) {
   });
 }
 
-test('a batch that is delivered twice is stored once', async ({ phones }) => {
-  const { coach, eventId, pullServerRows } = phones;
+test('a batch that is delivered twice is stored once', async () => {
+  const { coach, eventId, pullServerRows } = await setUpPhones();
   await coach.engine.saveRows('marks', coach.buildMarks(eventId, 3));
   coach.interceptor = async (sendRequest) => (await Promise.all([sendRequest(), sendRequest()]))[1];
 
@@ -54,8 +53,8 @@ test('a batch that is delivered twice is stored once', async ({ phones }) => {
   expect((await pullServerRows()).engine.state.tables.marks.get(eventId)).toHaveLength(3);
 });
 
-test('a batch whose reply was lost does not undo a later edit when it is sent again', async ({ phones }) => {
-  const { coach, admin, eventId } = phones;
+test('a batch whose reply was lost does not undo a later edit when it is sent again', async () => {
+  const { coach, admin, eventId } = await setUpPhones();
   coach.clockSkewMs = DAY_MS;
   await coach.recordStatus(eventId, 0, 'absent');
   coach.interceptor = dropResponse;
@@ -71,8 +70,8 @@ test('a batch whose reply was lost does not undo a later edit when it is sent ag
   expect(coach.engine.state.pendingChanges).toEqual([]);
 });
 
-test('an edit made during a flush stays visible and is sent by the next one', async ({ phones }) => {
-  const { coach, eventId, pullServerRows } = phones;
+test('an edit made during a flush stays visible and is sent by the next one', async () => {
+  const { coach, eventId, pullServerRows } = await setUpPhones();
   await coach.recordStatus(eventId, 0, 'absent');
   coach.interceptor = async (sendRequest) => {
     coach.interceptor = forwardRequest;
@@ -88,8 +87,8 @@ test('an edit made during a flush stays visible and is sent by the next one', as
   expect((await pullServerRows()).listStatuses(eventId)).toEqual(['late']);
 });
 
-test('an edit beats the row that its author saw after the clock was set back', async ({ phones }) => {
-  const { coach, admin, eventId } = phones;
+test('an edit beats the row that its author saw after the clock was set back', async () => {
+  const { coach, admin, eventId } = await setUpPhones();
   await coach.recordStatus(eventId, 0, 'absent');
   await coach.syncOrThrow();
   await admin.syncOrThrow();
@@ -100,8 +99,8 @@ test('an edit beats the row that its author saw after the clock was set back', a
   expect((await admin.syncOrThrow()).listStatuses(eventId)).toEqual(['late']);
 });
 
-test('the later of two offline edits wins on a phone whose clock is a day behind', async ({ phones }) => {
-  const { coach, admin, eventId } = phones;
+test('the later of two offline edits wins on a phone whose clock is a day behind', async () => {
+  const { coach, admin, eventId } = await setUpPhones();
   await coach.syncOrThrow();
   admin.clockSkewMs = -DAY_MS;
   await (await admin.syncOrThrow()).launchEngine();
@@ -114,8 +113,8 @@ test('the later of two offline edits wins on a phone whose clock is a day behind
   expect((await coach.syncOrThrow()).listStatuses(eventId)).toEqual(['late']);
 });
 
-test('changes made with a refused token are sent after the next sign-in', async ({ phones }) => {
-  const { coach, eventId, pullServerRows } = phones;
+test('changes made with a refused token are sent after the next sign-in', async () => {
+  const { coach, eventId, pullServerRows } = await setUpPhones();
   const validSession = coach.session;
   coach.session = { ...validSession, token: 'expired' };
   await coach.launchEngine();
@@ -128,8 +127,8 @@ test('changes made with a refused token are sent after the next sign-in', async 
   expect((await pullServerRows()).listStatuses(eventId)).toEqual(['late']);
 });
 
-test('one invalid mark among 500 fails alone', async ({ phones }) => {
-  const { coach, eventId, pullServerRows } = phones;
+test('one invalid mark among 500 fails alone', async () => {
+  const { coach, eventId, pullServerRows } = await setUpPhones();
   const marks = coach.buildMarks(eventId, 500);
   marks[250]!.value = -1;
   await coach.engine.saveRows('marks', marks);

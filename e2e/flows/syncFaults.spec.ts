@@ -13,12 +13,20 @@ const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 4);
 const STEP_COUNT = 150;
 
 function serializeRows(phone: SimulatedPhone) {
-  return TABLE_NAMES.flatMap((table) => phone.getRows(table).map((row) => `${table} ${JSON.stringify(row)}`)).sort();
+  return TABLE_NAMES.flatMap((table) =>
+    phone.getRows(table).map((row) => `${table} ${JSON.stringify(row)}`),
+  ).sort();
 }
 
-function expectNoLostOrDuplicateRow(server: SimulatedPhone, { editLog, eventIds }: FaultSimulation) {
+function expectNoLostOrDuplicateRow(
+  server: SimulatedPhone,
+  { editLog, eventIds }: FaultSimulation,
+) {
   const rows = EDITED_TABLES.flatMap((table) =>
-    server.getRows(table).filter((row) => eventIds.has(row.eventId ?? '')).map((payload) => ({ table, payload })),
+    server
+      .getRows(table)
+      .filter((row) => eventIds.has(row.eventId ?? ''))
+      .map((payload) => ({ table, payload })),
   );
   const rowsByKey = groupBy(rows, getChangeRowKey);
   expect(rowsByKey.size).toBe(rows.length);
@@ -29,15 +37,23 @@ function expectNoLostOrDuplicateRow(server: SimulatedPhone, { editLog, eventIds 
 }
 
 function expectOnePersonalRecordEach(server: SimulatedPhone) {
-  const histories = groupBy(server.getRows('marks'), (mark) => `${mark.athleteId} ${mark.disciplineId}`);
-  const recordCounts = [...histories.values()].map((marks) => marks.filter((mark) => mark.isPR).length);
+  const histories = groupBy(
+    server.getRows('marks'),
+    (mark) => `${mark.athleteId} ${mark.disciplineId}`,
+  );
+  const recordCounts = [...histories.values()].map(
+    (marks) => marks.filter((mark) => mark.isPR).length,
+  );
   expect(new Set(recordCounts)).toEqual(new Set([1]));
 }
 
 for (let seed = FIRST_SEED; seed < FIRST_SEED + SEED_COUNT; seed++) {
   test(`four phones and the server converge under faults with seed ${seed}`, async () => {
     const club = await createClub('demo', { randomSeed: seed });
-    const [coach, admin] = await Promise.all([openApiSession(club, 'coach'), openApiSession(club, 'admin')]);
+    const [coach, admin] = await Promise.all([
+      openApiSession(club, 'coach'),
+      openApiSession(club, 'admin'),
+    ]);
     const phones = await Promise.all([coach, coach, admin, admin].map(SimulatedPhone.signIn));
     const simulation = new FaultSimulation(seed, phones);
 

@@ -13,7 +13,12 @@ import { Icon } from './ui/Icon';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
 
-const CONNECTION_ICONS = { online: 'synced', unreliable: 'uploadOutline', offline: 'offline', expired: 'lockOutline' } as const;
+const CONNECTION_ICONS = {
+  online: 'synced',
+  unreliable: 'uploadOutline',
+  offline: 'offline',
+  expired: 'lockOutline',
+} as const;
 
 /** Hidden while syncs succeed, because appearing after each tap would move the rows under the thumb. */
 export function OfflineBanner(): ReactElement | null {
@@ -40,8 +45,14 @@ export function OfflineBanner(): ReactElement | null {
       style={[styles.target, { marginHorizontal: isTablet ? TABLET_GUTTER : PHONE_GUTTER }]}
     >
       <View style={[styles.banner, { backgroundColor: hues[hue].tint }]}>
-        <Icon name={failedCount > 0 ? 'alert' : CONNECTION_ICONS[connection]} size={17} color={hue} />
-        <Text variant="label" color={hue} style={styles.label}>{parts.filter(Boolean).join(' · ')}</Text>
+        <Icon
+          name={failedCount > 0 ? 'alert' : CONNECTION_ICONS[connection]}
+          size={17}
+          color={hue}
+        />
+        <Text variant="label" color={hue} style={styles.label}>
+          {parts.filter(Boolean).join(' · ')}
+        </Text>
         <Icon name="chevronRight" size={16} color={hue} />
       </View>
     </Touchable>
@@ -50,6 +61,14 @@ export function OfflineBanner(): ReactElement | null {
 
 const styles = StyleSheet.create({
   target: { paddingVertical: 6 },
-  banner: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 36, paddingHorizontal: 12, paddingVertical: 4, borderRadius: RADII.smallTile },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: 36,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: RADII.smallTile,
+  },
   label: { flex: 1 },
 });

@@ -1,11 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import type { Event } from '@/api/schema';
-import {
-  createUnscheduledPractice,
-  filterHeldEvents,
-  findCurrentPractice,
-} from '@/lib/events';
+import { createUnscheduledPractice, filterHeldEvents, findCurrentPractice } from '@/lib/events';
 import { saveRow } from '@/services/syncedData';
 
 import { useEvents } from './useEvents';

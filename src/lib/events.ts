@@ -15,7 +15,12 @@ export function sortEventsByStart(events: Event[]): Event[] {
 }
 
 /** Returns the events of `kind` that start on `date` (YYYY-MM-DD) and are not cancelled. */
-export function filterHeldEvents(events: Event[], kind: EventKind, date: string, timeZone: string): Event[] {
+export function filterHeldEvents(
+  events: Event[],
+  kind: EventKind,
+  date: string,
+  timeZone: string,
+): Event[] {
   const dayStartMs = Date.parse(getZonedInstant(date, '00:00', timeZone));
   const dayEndMs = Date.parse(getZonedInstant(addDays(date, 1), '00:00', timeZone));
   return events.filter((event) => {

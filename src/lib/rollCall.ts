@@ -12,7 +12,8 @@ export const STATUSES_BY_EVENT_KIND: Record<EventKind, AttendanceStatus[]> = {
 
 /** `attendance` holds the rows of one event. */
 export const indexByAthlete = memoizeByIdentity(
-  (attendance: Attendance[]): ReadonlyMap<string, Attendance> => new Map(attendance.map((row) => [row.athleteId, row])),
+  (attendance: Attendance[]): ReadonlyMap<string, Attendance> =>
+    new Map(attendance.map((row) => [row.athleteId, row])),
 );
 
 export function countStatuses(athletes: Member[], attendance: Attendance[]): RollCallCounts {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { useIsTablet } from '@/hooks/useIsTablet';
 
 /** Surrounds every tab: applies the safe area and shows the banners that top each of them. */
@@ -15,7 +16,12 @@ export function TabFrame({ children }: { children: ReactNode }): ReactElement {
     paddingLeft: isTablet ? 0 : insets.left,
     paddingBottom: isTablet ? insets.bottom : 0,
   };
-  return <View style={[styles.frame, padding]}>{children}</View>;
+  return (
+    <View style={[styles.frame, padding]}>
+      <OfflineBanner />
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -4,7 +4,13 @@ import { buildAttendance, buildNote, buildStopwatchSession } from '@test/builder
 
 import { type EditedRow, type EditedTable, EditLog } from './EditLog';
 import { SeededRandom } from './SeededRandom';
-import { dropRequest, dropResponse, forwardRequest, type Interceptor, type SimulatedPhone } from './SimulatedPhone';
+import {
+  dropRequest,
+  dropResponse,
+  forwardRequest,
+  type Interceptor,
+  type SimulatedPhone,
+} from './SimulatedPhone';
 
 // Few athletes and events make the phones edit the same rows.
 const ATHLETE_COUNT = 4;
@@ -26,7 +32,10 @@ export class FaultSimulation {
   private readonly random: SeededRandom;
   private editCount = 0;
 
-  constructor(seed: number, private readonly phones: SimulatedPhone[]) {
+  constructor(
+    seed: number,
+    private readonly phones: SimulatedPhone[],
+  ) {
     this.random = new SeededRandom(String(seed));
     phones.forEach((phone, index) => {
       // Concurrent syncs would draw from a shared sequence in a varying order.
@@ -50,8 +59,11 @@ export class FaultSimulation {
       [1, () => (storage.capacity = Infinity)],
       [2, () => (phone.clockSkewMs = random.pickItem(CLOCK_SKEWS_MS))],
     ];
-    await random.pickItem(weightedActions.flatMap(([weight, action]) => Array<() => unknown>(weight).fill(action)))();
-    for (const crashedPhone of phones.filter((other) => other.storage.hasCrashed)) await crashedPhone.launchEngine();
+    await random.pickItem(
+      weightedActions.flatMap(([weight, action]) => Array<() => unknown>(weight).fill(action)),
+    )();
+    for (const crashedPhone of phones.filter((other) => other.storage.hasCrashed))
+      await crashedPhone.launchEngine();
   }
 
   /** Removes every fault, and syncs until each phone has pulled the changes of all others. */
@@ -90,28 +102,51 @@ export class FaultSimulation {
   private buildRandomRows(phone: SimulatedPhone, eventId: string): [EditedTable, EditedRow[]] {
     const { random } = this;
     const editNumber = ++this.editCount;
-    const statuses = phone.listAthleteIds().slice(0, ATHLETE_COUNT).map((athleteId) =>
-      buildAttendance({ eventId, athleteId, recordedAt: new Date(Date.UTC(2026, 0, 1, 0, editNumber)).toISOString() }),
-    );
+    const statuses = phone
+      .listAthleteIds()
+      .slice(0, ATHLETE_COUNT)
+      .map((athleteId) =>
+        buildAttendance({
+          eventId,
+          athleteId,
+          recordedAt: new Date(Date.UTC(2026, 0, 1, 0, editNumber)).toISOString(),
+        }),
+      );
     const pickRowOrNew = <Row extends EditedRow>(rows: Row[], newRow: Row) =>
       random.pickItem([newRow, ...rows.filter((row) => this.eventIds.has(row.eventId ?? ''))]);
 
-    switch (random.pickItem(['tap', 'tap', 'tap', 'bulkFill', 'mark', 'mark', 'note', 'session'] as const)) {
+    switch (
+      random.pickItem(['tap', 'tap', 'tap', 'bulkFill', 'mark', 'mark', 'note', 'session'] as const)
+    ) {
       case 'tap':
-        return ['attendance', [{ ...random.pickItem(statuses), status: random.pickItem(['late', 'absent'] as const) }]];
+        return [
+          'attendance',
+          [{ ...random.pickItem(statuses), status: random.pickItem(['late', 'absent'] as const) }],
+        ];
       case 'bulkFill': {
-        const unmarked = statuses.filter((row) => !findRow(phone.engine.state.tables, 'attendance', row));
+        const unmarked = statuses.filter(
+          (row) => !findRow(phone.engine.state.tables, 'attendance', row),
+        );
         return ['attendance', unmarked.map((row) => ({ ...row, isBulkFill: true }))];
       }
       case 'mark': {
-        const mark = pickRowOrNew(phone.getRows('marks'), random.pickItem(phone.buildMarks(eventId, 2)));
+        const mark = pickRowOrNew(
+          phone.getRows('marks'),
+          random.pickItem(phone.buildMarks(eventId, 2)),
+        );
         return ['marks', [{ ...mark, eventId, value: (500 + editNumber) / 100 }]];
       }
       case 'note':
-        return ['notes', [buildNote({ eventId, authorId: phone.session.user.id, body: `Edit ${editNumber}` })]];
+        return [
+          'notes',
+          [buildNote({ eventId, authorId: phone.session.user.id, body: `Edit ${editNumber}` })],
+        ];
       case 'session': {
         const session = pickRowOrNew(phone.getRows('stopwatchSessions'), buildStopwatchSession());
-        return ['stopwatchSessions', [{ ...session, eventId, startedAt: Date.UTC(2026, 0, 1) + editNumber }]];
+        return [
+          'stopwatchSessions',
+          [{ ...session, eventId, startedAt: Date.UTC(2026, 0, 1) + editNumber }],
+        ];
       }
     }
   }
@@ -128,7 +163,10 @@ export class FaultSimulation {
     } finally {
       if (isConfirmed || storage.hasCrashed) {
         rows.forEach((row, index) =>
-          this.editLog.recordEdit({ table, row, isDelete: Boolean(deletedRow), seenRow: seenRows[index] }, isConfirmed),
+          this.editLog.recordEdit(
+            { table, row, isDelete: Boolean(deletedRow), seenRow: seenRows[index] },
+            isConfirmed,
+          ),
         );
       }
     }

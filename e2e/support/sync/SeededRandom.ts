@@ -9,7 +9,9 @@ export class SeededRandom {
   /** Returns an integer in [0, limit). */
   pickIndex(limit: number) {
     this.counter += 1;
-    return createHash('sha256').update(`${this.seed}:${this.counter}`).digest().readUInt32BE() % limit;
+    return (
+      createHash('sha256').update(`${this.seed}:${this.counter}`).digest().readUInt32BE() % limit
+    );
   }
 
   pickItem<Item>(items: readonly Item[]) {

@@ -11,10 +11,14 @@ import { API_URL } from '../environment';
 const PRACTICE_TIME_MS = Date.parse('2040-05-12T18:00:00Z');
 
 /** Stands between the engine and the server. `sendRequest` may be called any number of times. */
-export type Interceptor = (sendRequest: () => Promise<Response>, request: Request) => Promise<Response>;
+export type Interceptor = (
+  sendRequest: () => Promise<Response>,
+  request: Request,
+) => Promise<Response>;
 
 export const forwardRequest: Interceptor = (sendRequest) => sendRequest();
-export const dropRequest: Interceptor = () => Promise.reject(new TypeError('The request was dropped'));
+export const dropRequest: Interceptor = () =>
+  Promise.reject(new TypeError('The request was dropped'));
 export const dropResponse: Interceptor = async (sendRequest) => {
   await (await sendRequest()).arrayBuffer();
   throw new TypeError('The response was dropped');
@@ -55,14 +59,25 @@ export class SimulatedPhone extends EngineHost {
 
   /** Starts the unscheduled practice of a fixed date, unless the phone has it. Returns its id. */
   async startPractice(dayOffset = 0) {
-    const practice = createUnscheduledPractice(this.session.club, PRACTICE_TIME_MS + dayOffset * 86_400_000);
-    if (!this.getRows('events').some(({ id }) => id === practice.id)) await this.engine.saveRows('events', [practice]);
+    const practice = createUnscheduledPractice(
+      this.session.club,
+      PRACTICE_TIME_MS + dayOffset * 86_400_000,
+    );
+    if (!this.getRows('events').some(({ id }) => id === practice.id))
+      await this.engine.saveRows('events', [practice]);
     return practice.id;
   }
 
-  recordStatus(eventId: string, athleteIndex: number, status: AttendanceStatus, isBulkFill = false) {
+  recordStatus(
+    eventId: string,
+    athleteIndex: number,
+    status: AttendanceStatus,
+    isBulkFill = false,
+  ) {
     const athleteId = this.listAthleteIds()[athleteIndex];
-    return this.engine.saveRows('attendance', [buildAttendance({ eventId, athleteId, status, isBulkFill })]);
+    return this.engine.saveRows('attendance', [
+      buildAttendance({ eventId, athleteId, status, isBulkFill }),
+    ]);
   }
 
   /** Returns the statuses of `eventId` in the order of listAthleteIds. */
@@ -76,7 +91,9 @@ export class SimulatedPhone extends EngineHost {
   /** Returns valid marks, spread over every athlete and the timed disciplines. */
   buildMarks(eventId: string, markCount: number): Mark[] {
     const athleteIds = this.listAthleteIds();
-    const disciplines = this.getRows('disciplines').filter(({ unit }) => unit === 'seconds').slice(0, 12);
+    const disciplines = this.getRows('disciplines')
+      .filter(({ unit }) => unit === 'seconds')
+      .slice(0, 12);
     return Array.from({ length: markCount }, (_, index) =>
       buildMark({
         eventId,

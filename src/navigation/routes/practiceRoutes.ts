@@ -7,5 +7,9 @@ import type { AreaRoutes } from '../types';
 
 export const practiceRoutes: AreaRoutes = {
   tabs: { Practice: PracticeScreen },
-  stack: { RollCall: RollCallScreen, PracticeNotes: PracticeNotesScreen, SyncStatus: SyncStatusScreen },
+  stack: {
+    RollCall: RollCallScreen,
+    PracticeNotes: PracticeNotesScreen,
+    SyncStatus: SyncStatusScreen,
+  },
 };

@@ -27,19 +27,35 @@ export function AttendanceRing({ eventId }: { eventId: string }): ReactElement {
   const segments = SEGMENTS.filter((segment) => counts[segment] > 0);
   const gap = segments.length > 1 ? SEGMENT_GAP : 0;
   return (
-    <View accessible aria-label={t('practice.markedOfTotal', { markedCount, totalCount })} style={styles.frame}>
-      <View style={styles.ring}><Svg width={DIAMETER} height={DIAMETER} fill="none" strokeWidth={STROKE_WIDTH}>
-        {segments.map((segment, index) => (
-          <Circle
-            key={segment}
-            {...CIRCLE}
-            stroke={colors[segment === 'unmarked' ? 'borderEmphasis' : STATUS_APPEARANCE[segment].fill]}
-            strokeDasharray={[Math.max(counts[segment] * lengthPerAthlete - gap, 1), CIRCUMFERENCE]}
-            strokeDashoffset={-lengthPerAthlete * segments.slice(0, index).reduce((sum, earlier) => sum + counts[earlier], 0)}
-          />
-        ))}
-      </Svg></View>
-      <Text variant="numeral" allowFontScaling={false}>{markedCount}</Text>
+    <View
+      accessible
+      aria-label={t('practice.markedOfTotal', { markedCount, totalCount })}
+      style={styles.frame}
+    >
+      <View style={styles.ring}>
+        <Svg width={DIAMETER} height={DIAMETER} fill="none" strokeWidth={STROKE_WIDTH}>
+          {segments.map((segment, index) => (
+            <Circle
+              key={segment}
+              {...CIRCLE}
+              stroke={
+                colors[segment === 'unmarked' ? 'borderEmphasis' : STATUS_APPEARANCE[segment].fill]
+              }
+              strokeDasharray={[
+                Math.max(counts[segment] * lengthPerAthlete - gap, 1),
+                CIRCUMFERENCE,
+              ]}
+              strokeDashoffset={
+                -lengthPerAthlete *
+                segments.slice(0, index).reduce((sum, earlier) => sum + counts[earlier], 0)
+              }
+            />
+          ))}
+        </Svg>
+      </View>
+      <Text variant="numeral" allowFontScaling={false}>
+        {markedCount}
+      </Text>
       <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.total}>
         {t('practice.ofTotal', { totalCount })}
       </Text>

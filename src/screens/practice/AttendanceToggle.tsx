@@ -18,7 +18,12 @@ interface AttendanceToggleProps {
   onToggle: (status: AttendanceStatus) => void;
 }
 
-export function AttendanceToggle({ athleteName, statuses, value, onToggle }: AttendanceToggleProps): ReactElement {
+export function AttendanceToggle({
+  athleteName,
+  statuses,
+  value,
+  onToggle,
+}: AttendanceToggleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -37,7 +42,11 @@ export function AttendanceToggle({ athleteName, statuses, value, onToggle }: Att
             onPress={() => onToggle(status)}
             style={[styles.cell, isSelected && { backgroundColor: colors[fill] }]}
           >
-            <Icon name={isSelected ? selectedIcon : icon} size={22} color={isSelected ? onFill : 'textSecondary'} />
+            <Icon
+              name={isSelected ? selectedIcon : icon}
+              size={22}
+              color={isSelected ? onFill : 'textSecondary'}
+            />
           </Touchable>
         );
       })}
@@ -46,6 +55,16 @@ export function AttendanceToggle({ athleteName, statuses, value, onToggle }: Att
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  toggle: { flexDirection: 'row', borderRadius: RADII.control, backgroundColor: colors.surfaceRaised },
-  cell: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.control },
+  toggle: {
+    flexDirection: 'row',
+    borderRadius: RADII.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+  cell: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+  },
 }));

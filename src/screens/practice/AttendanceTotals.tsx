@@ -18,7 +18,10 @@ export function AttendanceTotals({ event }: { event: Event }): ReactElement {
     <View style={styles.row}>
       {([...STATUSES_BY_EVENT_KIND[event.kind], 'unmarked'] as const).map((status) => (
         <Text key={status} variant="caption" color="textSecondary" style={styles.total}>
-          <Text variant="numeral" color={status === 'unmarked' ? 'text' : STATUS_APPEARANCE[status].color}>
+          <Text
+            variant="numeral"
+            color={status === 'unmarked' ? 'text' : STATUS_APPEARANCE[status].color}
+          >
             {counts[status]}
           </Text>
           {` ${t(`practice.totals.${status}`, { count: counts[status] })}`}
@@ -29,6 +32,13 @@ export function AttendanceTotals({ event }: { event: Event }): ReactElement {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: 4, paddingTop: 10, borderTopWidth: 1, borderColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: 4,
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   total: { flexShrink: 1, lineHeight: 26 },
 }));

@@ -34,14 +34,20 @@ export function EventHero({ event, onOpenPicker }: EventHeroProps): ReactElement
   const description = (
     <>
       <Text variant="overline" color={hue}>
-        {isToday ? `${t('common.today')} · ${formatInstant(event.startsAt, 'weekdayAndDay')}` : formatInstant(event.startsAt, 'fullDate')}
+        {isToday
+          ? `${t('common.today')} · ${formatInstant(event.startsAt, 'weekdayAndDay')}`
+          : formatInstant(event.startsAt, 'fullDate')}
       </Text>
       <View style={styles.titleLine}>
-        <Text variant="title" numberOfLines={3} style={styles.title}>{formatEventTitle(event)}</Text>
+        <Text variant="title" numberOfLines={3} style={styles.title}>
+          {formatEventTitle(event)}
+        </Text>
         {onOpenPicker && <Icon name="chevronDown" size={18} color="textSecondary" />}
       </View>
       <Text variant="bodySmall" color="textSecondary">
-        {[formatTimeRange(event.startsAt, event.endsAt), event.location].filter(Boolean).join(' · ')}
+        {[formatTimeRange(event.startsAt, event.endsAt), event.location]
+          .filter(Boolean)
+          .join(' · ')}
       </Text>
     </>
   );
@@ -50,7 +56,12 @@ export function EventHero({ event, onOpenPicker }: EventHeroProps): ReactElement
     <HeroCard hue={hue} contentStyle={styles.content}>
       <View style={styles.top}>
         {onOpenPicker ? (
-          <Touchable testID="event-picker" accessibilityHint={t('practice.openAnother')} onPress={onOpenPicker} style={styles.description}>
+          <Touchable
+            testID="event-picker"
+            accessibilityHint={t('practice.openAnother')}
+            onPress={onOpenPicker}
+            style={styles.description}
+          >
             {description}
           </Touchable>
         ) : (

@@ -36,10 +36,21 @@ export function EventPickerSheet(sheetProps: EventPickerSheetProps): ReactElemen
         value: event.id,
         label: formatEventTitle(event),
         caption: `${formatInstant(event.startsAt, 'weekdayAndDay')} · ${formatInstant(event.startsAt, 'time')}`,
-        leading: event.kind === 'meet' ? <IconTile icon="flag" hue="throws" /> : <IconTile icon="stopwatch" hue="sprints" />,
+        leading:
+          event.kind === 'meet' ? (
+            <IconTile icon="flag" hue="throws" />
+          ) : (
+            <IconTile icon="stopwatch" hue="sprints" />
+          ),
       }));
   }, [events, today, timeZone, formatEventTitle, formatInstant]);
   return (
-    <OptionSheet {...sheetProps} title={t('practice.picker.title')} subtitle={t('practice.picker.subtitle')} emptyMessage={t('practice.picker.empty')} options={options} />
+    <OptionSheet
+      {...sheetProps}
+      title={t('practice.picker.title')}
+      subtitle={t('practice.picker.subtitle')}
+      emptyMessage={t('practice.picker.empty')}
+      options={options}
+    />
   );
 }

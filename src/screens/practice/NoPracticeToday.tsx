@@ -48,7 +48,9 @@ export function NoPracticeToday({ onStart, onOpenPicker }: NoPracticeTodayProps)
         message={t('practice.noPracticeMessage')}
         action={{ label: t('practice.start'), icon: 'play', onPress: onStart }}
       >
-        {events.length > 0 && <TextButton label={t('practice.openAnother')} onPress={onOpenPicker} />}
+        {events.length > 0 && (
+          <TextButton label={t('practice.openAnother')} onPress={onOpenPicker} />
+        )}
       </EmptyState>
     </ScrollView>
   );

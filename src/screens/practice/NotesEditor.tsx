@@ -49,11 +49,15 @@ export function NotesEditor({ eventId }: { eventId: string }): ReactElement {
         hint={ownNote ? savedHint : t('practice.notes.hint')}
         error={saveError}
       />
-      {saveError ? <Button icon="retry" label={t('common.tryAgain')} onPress={() => updateBody(body)} /> : null}
+      {saveError ? (
+        <Button icon="retry" label={t('common.tryAgain')} onPress={() => updateBody(body)} />
+      ) : null}
       {otherNotes.length > 0 && (
         <Section title={t('practice.notes.others')}>
           <View style={styles.stack}>
-            {otherNotes.map((note) => <OtherNote key={note.id} note={note} />)}
+            {otherNotes.map((note) => (
+              <OtherNote key={note.id} note={note} />
+            ))}
           </View>
         </Section>
       )}

@@ -16,14 +16,19 @@ export function NotesPreview({ eventId }: { eventId: string }): ReactElement {
   const navigation = useNavigation();
   const { ownNote, isOwnNotePending, otherNotes } = usePracticeNotes(eventId);
   return (
-    <Touchable onPress={() => navigation.navigate('PracticeNotes', { eventId })} style={styles.card}>
+    <Touchable
+      onPress={() => navigation.navigate('PracticeNotes', { eventId })}
+      style={styles.card}
+    >
       <Icon name="edit" color="accent" />
       <Text variant="label">{t('practice.notes.title')}</Text>
       <Text variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.preview}>
         {ownNote?.body.trim() || t('practice.notes.add')}
       </Text>
       {otherNotes.length > 0 && (
-        <Text variant="badge" color="sprints">{t('practice.notes.otherCount', { count: otherNotes.length })}</Text>
+        <Text variant="badge" color="sprints">
+          {t('practice.notes.otherCount', { count: otherNotes.length })}
+        </Text>
       )}
       {isOwnNotePending && <Icon name="uploadOutline" size={14} color="textSecondary" />}
     </Touchable>
@@ -31,6 +36,16 @@ export function NotesPreview({ eventId }: { eventId: string }): ReactElement {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14, borderRadius: RADII.control, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 14,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   preview: { flex: 1 },
 }));

@@ -16,9 +16,17 @@ export function PracticeActions({ eventId }: { eventId: string | undefined }): R
   return (
     <ButtonRow>
       {canSee('marks') && (
-        <Button icon="ruler" label={t('practice.marks')} onPress={() => navigation.navigate('MarkEntry', { eventId })} />
+        <Button
+          icon="ruler"
+          label={t('practice.marks')}
+          onPress={() => navigation.navigate('MarkEntry', { eventId })}
+        />
       )}
-      <StopwatchButton icon="stopwatch" label={t('practice.stopwatch')} onPress={() => navigation.navigate('Stopwatch', { eventId })} />
+      <StopwatchButton
+        icon="stopwatch"
+        label={t('practice.stopwatch')}
+        onPress={() => navigation.navigate('Stopwatch', { eventId })}
+      />
     </ButtonRow>
   );
 }

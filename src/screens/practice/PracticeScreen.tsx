@@ -31,11 +31,19 @@ export function PracticeScreen(): ReactElement {
         {event ? (
           <EventRecords event={event} onOpenPicker={openPicker} />
         ) : (
-          <NoPracticeToday onStart={() => ensurePractice().catch(showErrorToast)} onOpenPicker={openPicker} />
+          <NoPracticeToday
+            onStart={() => ensurePractice().catch(showErrorToast)}
+            onOpenPicker={openPicker}
+          />
         )}
       </SyncedDataBoundary>
       {pickerState !== 'unused' && (
-        <EventPickerSheet isOpen={pickerState === 'open'} onClose={() => setPickerState('closed')} selected={event?.id} onSelect={openEvent} />
+        <EventPickerSheet
+          isOpen={pickerState === 'open'}
+          onClose={() => setPickerState('closed')}
+          selected={event?.id}
+          onSelect={openEvent}
+        />
       )}
     </ScreenLayout>
   );

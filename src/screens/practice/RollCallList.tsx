@@ -29,10 +29,21 @@ export function RollCallList({ event, header }: RollCallListProps): ReactElement
       sections={athletes.length > 0 ? [{ data: listedAthletes }] : []}
       keyExtractor={(athlete) => athlete.id}
       renderItem={({ item, index }) => (
-        <RollCallRow eventId={event.id} eventKind={event.kind} athlete={item} isFirst={index === 0} isLast={index === listedAthletes.length - 1} />
+        <RollCallRow
+          eventId={event.id}
+          eventKind={event.kind}
+          athlete={item}
+          isFirst={index === 0}
+          isLast={index === listedAthletes.length - 1}
+        />
       )}
       renderSectionHeader={() => (
-        <RollCallToolbar eventId={event.id} listedAthletes={listedAthletes} selectedGroup={group} onSelectGroup={setGroup} />
+        <RollCallToolbar
+          eventId={event.id}
+          listedAthletes={listedAthletes}
+          selectedGroup={group}
+          onSelectGroup={setGroup}
+        />
       )}
       stickySectionHeadersEnabled
       ListHeaderComponent={header}
@@ -52,7 +63,11 @@ function EmptyRoster(): ReactElement {
       icon="members"
       title={t('practice.noAthletes')}
       message={t('practice.noAthletesMessage')}
-      action={{ label: t('practice.addAthletes'), icon: 'addMember', onPress: () => navigation.navigate('Members') }}
+      action={{
+        label: t('practice.addAthletes'),
+        icon: 'addMember',
+        onPress: () => navigation.navigate('Members'),
+      }}
     />
   );
 }

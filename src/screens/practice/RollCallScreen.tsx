@@ -24,7 +24,11 @@ export function RollCallScreen({ route }: ScreenProps<'RollCall'>): ReactElement
         {event ? (
           <EventRecords event={event} />
         ) : (
-          <EmptyState icon="calendar" title={t('practice.eventMissing')} message={t('common.errors.access_denied')} />
+          <EmptyState
+            icon="calendar"
+            title={t('practice.eventMissing')}
+            message={t('common.errors.access_denied')}
+          />
         )}
       </SyncedDataBoundary>
     </ScreenLayout>

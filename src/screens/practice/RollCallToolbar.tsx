@@ -8,7 +8,6 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useActiveAthletes } from '@/hooks/useMembers';
-import { TRAINING_GROUPS } from '@/lib/disciplines';
 import { playHaptic } from '@/platform/haptics';
 import { useSyncStore } from '@/stores/syncStore';
 import { showErrorToast, showToast } from '@/stores/toastStore';
@@ -24,28 +23,38 @@ interface RollCallToolbarProps {
   onSelectGroup: (group: TrainingGroup | null) => void;
 }
 
-export function RollCallToolbar({ eventId, listedAthletes, selectedGroup, onSelectGroup }: RollCallToolbarProps): ReactElement {
+export function RollCallToolbar({
+  eventId,
+  listedAthletes,
+  selectedGroup,
+  onSelectGroup,
+}: RollCallToolbarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const athletes = useActiveAthletes();
-  const hasUnmarked = useSyncStore((state) => listedAthletes.some(({ id }) => !selectAttendance(state, eventId, id)));
-  const groups = TRAINING_GROUPS.filter(
-    (group) => group === selectedGroup || athletes.some((athlete) => athlete.group === group),
+  const hasUnmarked = useSyncStore((state) =>
+    listedAthletes.some(({ id }) => !selectAttendance(state, eventId, id)),
   );
+  const groups = [...new Set(athletes.flatMap((athlete) => athlete.group ?? []))];
 
   async function fillUnmarked(): Promise<void> {
     const athleteIds = await markRestPresent(eventId, listedAthletes);
     playHaptic('success');
     showToast({
       message: t('practice.markedPresent', { count: athleteIds.length }),
-      action: { label: t('common.undo'), onPress: () => undoMarkRestPresent(eventId, athleteIds).catch(showErrorToast) },
+      action: {
+        label: t('common.undo'),
+        onPress: () => undoMarkRestPresent(eventId, athleteIds).catch(showErrorToast),
+      },
     });
   }
 
   return (
     <View style={styles.toolbar}>
       <View style={styles.titleRow}>
-        <Text role="heading" variant="heading">{t('practice.rollCall')}</Text>
+        <Text role="heading" variant="heading">
+          {t('practice.rollCall')}
+        </Text>
         <TextButton
           icon="checkAll"
           label={t('practice.markRestPresent')}
@@ -56,9 +65,20 @@ export function RollCallToolbar({ eventId, listedAthletes, selectedGroup, onSele
       </View>
       {groups.length > 0 && (
         <ChipRow>
-          <Chip label={t('practice.allAthletes')} count={athletes.length} isSelected={selectedGroup === null} onPress={() => onSelectGroup(null)} />
+          <Chip
+            label={t('practice.allAthletes')}
+            count={athletes.length}
+            isSelected={selectedGroup === null}
+            onPress={() => onSelectGroup(null)}
+          />
           {groups.map((group) => (
-            <Chip key={group} label={t(`common.groups.${group}`)} dotHue={group} isSelected={group === selectedGroup} onPress={() => onSelectGroup(group)} />
+            <Chip
+              key={group}
+              label={t(`common.groups.${group}`)}
+              dotHue={group}
+              isSelected={group === selectedGroup}
+              onPress={() => onSelectGroup(group)}
+            />
           ))}
         </ChipRow>
       )}
@@ -68,6 +88,12 @@ export function RollCallToolbar({ eventId, listedAthletes, selectedGroup, onSele
 
 const useStyles = createStyleHook(({ colors }) => ({
   toolbar: { paddingBottom: 6, backgroundColor: colors.background },
-  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12, paddingHorizontal: 2 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 12,
+    paddingHorizontal: 2,
+  },
   action: { flexShrink: 1 },
 }));

@@ -6,16 +6,35 @@ import { createId } from '@/platform/createId';
 import { deleteRow, deleteRows, saveRow, saveRows } from '@/services/syncedData';
 import { useSyncStore } from '@/stores/syncStore';
 
-export function selectAttendance({ tables }: SyncState, eventId: string, athleteId: string): Attendance | undefined {
+export function selectAttendance(
+  { tables }: SyncState,
+  eventId: string,
+  athleteId: string,
+): Attendance | undefined {
   return indexByAthlete(getPartitionRows(tables.attendance, eventId)).get(athleteId);
 }
 
-function createDraft(eventId: string, athleteId: string, status: AttendanceStatus): RowDraft<'attendance'> {
-  return { id: createId(), eventId, athleteId, status, isBulkFill: false, recordedAt: new Date().toISOString() };
+function createDraft(
+  eventId: string,
+  athleteId: string,
+  status: AttendanceStatus,
+): RowDraft<'attendance'> {
+  return {
+    id: createId(),
+    eventId,
+    athleteId,
+    status,
+    isBulkFill: false,
+    recordedAt: new Date().toISOString(),
+  };
 }
 
 /** Records `status`, or clears it if the athlete already has it. */
-export function toggleStatus(eventId: string, athleteId: string, status: AttendanceStatus): Promise<void> {
+export function toggleStatus(
+  eventId: string,
+  athleteId: string,
+  status: AttendanceStatus,
+): Promise<void> {
   const row = selectAttendance(useSyncStore.getState(), eventId, athleteId);
   return row?.status === status
     ? deleteRow('attendance', row)
@@ -25,8 +44,13 @@ export function toggleStatus(eventId: string, athleteId: string, status: Attenda
 /** Marks the unmarked ones of `athletes` present, and resolves to their ids. */
 export async function markRestPresent(eventId: string, athletes: Member[]): Promise<string[]> {
   const state = useSyncStore.getState();
-  const athleteIds = athletes.map(({ id }) => id).filter((id) => !selectAttendance(state, eventId, id));
-  await saveRows('attendance', athleteIds.map((id) => ({ ...createDraft(eventId, id, 'present'), isBulkFill: true })));
+  const athleteIds = athletes
+    .map(({ id }) => id)
+    .filter((id) => !selectAttendance(state, eventId, id));
+  await saveRows(
+    'attendance',
+    athleteIds.map((id) => ({ ...createDraft(eventId, id, 'present'), isBulkFill: true })),
+  );
   return athleteIds;
 }
 
@@ -34,5 +58,8 @@ export async function markRestPresent(eventId: string, athletes: Member[]): Prom
 export function undoMarkRestPresent(eventId: string, athleteIds: string[]): Promise<void> {
   const state = useSyncStore.getState();
   const rows = athleteIds.flatMap((id) => selectAttendance(state, eventId, id) ?? []);
-  return deleteRows('attendance', rows.filter((row) => row.isBulkFill));
+  return deleteRows(
+    'attendance',
+    rows.filter((row) => row.isBulkFill),
+  );
 }

@@ -11,7 +11,25 @@ interface StatusAppearance {
 }
 
 export const STATUS_APPEARANCE: Record<AttendanceStatus, StatusAppearance> = {
-  present: { color: 'accent', fill: 'accent', onFill: 'onAccent', icon: 'check', selectedIcon: 'checkBold' },
-  late: { color: 'warning', fill: 'warningFill', onFill: 'onPersonalRecord', icon: 'clockOutline', selectedIcon: 'clock' },
-  absent: { color: 'danger', fill: 'danger', onFill: 'onAccent', icon: 'close', selectedIcon: 'closeBold' },
+  present: {
+    color: 'accent',
+    fill: 'accent',
+    onFill: 'onAccent',
+    icon: 'check',
+    selectedIcon: 'checkBold',
+  },
+  late: {
+    color: 'warning',
+    fill: 'warningFill',
+    onFill: 'onPersonalRecord',
+    icon: 'clockOutline',
+    selectedIcon: 'clock',
+  },
+  absent: {
+    color: 'danger',
+    fill: 'danger',
+    onFill: 'onAccent',
+    icon: 'close',
+    selectedIcon: 'closeBold',
+  },
 };

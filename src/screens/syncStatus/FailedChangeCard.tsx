@@ -19,18 +19,37 @@ interface FailedChangeCardProps {
   onDiscard: () => void;
 }
 
-export function FailedChangeCard({ change, onRetry, onDiscard }: FailedChangeCardProps): ReactElement {
+export function FailedChangeCard({
+  change,
+  onRetry,
+  onDiscard,
+}: FailedChangeCardProps): ReactElement {
   const { t } = useTranslation();
   const { title, caption } = useChangeDescription(change);
-  const reason = change.failureCode === 'access_denied' ? t('sync.notAllowed') : translateErrorCode(change.failureCode ?? 'unknown');
+  const reason =
+    change.failureCode === 'access_denied'
+      ? t('sync.notAllowed')
+      : translateErrorCode(change.failureCode ?? 'unknown');
   return (
     <Card hue="danger" style={styles.card}>
-      <ListRow title={title} subtitle={caption} leading={<IconTile icon="alert" hue="danger" size={40} />} />
+      <ListRow
+        title={title}
+        subtitle={caption}
+        leading={<IconTile icon="alert" hue="danger" size={40} />}
+      />
       <View style={styles.details}>
         {change.table === 'notes' && <Text selectable>{change.payload.body}</Text>}
-        <Text variant="bodySmall" color="textSecondary">{`${reason} ${t('sync.othersStillSync')}`}</Text>
+        <Text
+          variant="bodySmall"
+          color="textSecondary"
+        >{`${reason} ${t('sync.othersStillSync')}`}</Text>
         <ButtonRow>
-          <Button icon="deleteOutline" hue="danger" label={t('common.discard')} onPress={onDiscard} />
+          <Button
+            icon="deleteOutline"
+            hue="danger"
+            label={t('common.discard')}
+            onPress={onDiscard}
+          />
           <Button icon="retry" hue="accent" label={t('common.retry')} onPress={onRetry} />
         </ButtonRow>
       </View>

@@ -20,7 +20,10 @@ export function LastSyncCaption(): ReactElement {
         <View style={styles.line}>
           <Icon name="checkCircle" size={16} color="accent" />
           <Text variant="bodySmall" color="textSecondary" style={styles.text}>
-            {t('sync.lastSynced', { day: formatRelativeDay(syncedAtMs), time: formatInstant(syncedAtMs, 'time') })}
+            {t('sync.lastSynced', {
+              day: formatRelativeDay(syncedAtMs),
+              time: formatInstant(syncedAtMs, 'time'),
+            })}
           </Text>
         </View>
       )}

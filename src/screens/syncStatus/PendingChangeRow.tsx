@@ -10,6 +10,11 @@ import { useChangeDescription } from './useChangeDescription';
 export function PendingChangeRow({ change }: { change: PendingChange }): ReactElement {
   const { title, caption, tile } = useChangeDescription(change);
   return (
-    <ListRow title={title} subtitle={caption} leading={<IconTile {...tile} size={40} />} trailing={<Icon name="uploadOutline" color="warning" />} />
+    <ListRow
+      title={title}
+      subtitle={caption}
+      leading={<IconTile {...tile} size={40} />}
+      trailing={<Icon name="uploadOutline" color="warning" />}
+    />
   );
 }

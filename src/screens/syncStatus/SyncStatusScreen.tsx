@@ -57,13 +57,22 @@ export function SyncStatusScreen(): ReactElement {
           <View style={styles.sectionHeader}>
             <SectionHeader
               title={`${t(`sync.sections.${key}`)} · ${data.length}`}
-              trailing={key === 'failed' && data.length > 1 && <TextButton label={t('sync.retryAll')} onPress={() => retryChanges(data)} />}
+              trailing={
+                key === 'failed' &&
+                data.length > 1 && (
+                  <TextButton label={t('sync.retryAll')} onPress={() => retryChanges(data)} />
+                )
+              }
             />
           </View>
         )}
         renderItem={({ item, index, section }) =>
           section.key === 'failed' ? (
-            <FailedChangeCard change={item} onRetry={() => retryChanges([item])} onDiscard={() => setDiscardedId(item.clientId)} />
+            <FailedChangeCard
+              change={item}
+              onRetry={() => retryChanges([item])}
+              onDiscard={() => setDiscardedId(item.clientId)}
+            />
           ) : (
             <ListCardCell isFirst={index === 0} isLast={index === section.data.length - 1}>
               <PendingChangeRow change={item} />
@@ -76,7 +85,12 @@ export function SyncStatusScreen(): ReactElement {
         onClose={() => setDiscardedId(null)}
         title={t('sync.discardTitle')}
         message={t('sync.discardMessage')}
-        action={{ label: t('common.discard'), icon: 'delete', hue: 'danger', onPress: confirmDiscard }}
+        action={{
+          label: t('common.discard'),
+          icon: 'delete',
+          hue: 'danger',
+          onPress: confirmDiscard,
+        }}
       />
     </ScreenLayout>
   );
@@ -89,7 +103,12 @@ function SyncAction(): ReactElement {
   return useConnectionState() === 'expired' ? (
     <PrimaryButton label={t('sync.signInAgain')} icon="arrowForward" onPress={renewSession} />
   ) : (
-    <PrimaryButton label={t('sync.syncNow')} icon="sync" isSubmitting={isSyncing} onPress={syncAndReportFailure} />
+    <PrimaryButton
+      label={t('sync.syncNow')}
+      icon="sync"
+      isSubmitting={isSyncing}
+      onPress={syncAndReportFailure}
+    />
   );
 }
 

@@ -26,10 +26,33 @@ export function SyncSummaryCard(): ReactElement {
 
   function getSummary(): Summary {
     const caption = t('sync.safeOnPhone');
-    if (pendingCount > 0) return { hue: 'warning', icon: 'upload', title: t('sync.waitingCount', { count: pendingCount }), caption };
-    if (failedCount > 0) return { hue: 'danger', icon: 'alert', title: t('sync.failedCount', { count: failedCount }), caption };
-    if (connection !== 'online') return { hue: 'warning', icon: 'offline', title: t('sync.nothingWaiting'), caption: t('sync.showingSavedData') };
-    return { hue: 'accent', icon: 'synced', title: t('sync.allSynced'), caption: t('sync.allSyncedCaption') };
+    if (pendingCount > 0)
+      return {
+        hue: 'warning',
+        icon: 'upload',
+        title: t('sync.waitingCount', { count: pendingCount }),
+        caption,
+      };
+    if (failedCount > 0)
+      return {
+        hue: 'danger',
+        icon: 'alert',
+        title: t('sync.failedCount', { count: failedCount }),
+        caption,
+      };
+    if (connection !== 'online')
+      return {
+        hue: 'warning',
+        icon: 'offline',
+        title: t('sync.nothingWaiting'),
+        caption: t('sync.showingSavedData'),
+      };
+    return {
+      hue: 'accent',
+      icon: 'synced',
+      title: t('sync.allSynced'),
+      caption: t('sync.allSyncedCaption'),
+    };
   }
 
   const { hue, icon, title, caption } = getSummary();
@@ -37,11 +60,17 @@ export function SyncSummaryCard(): ReactElement {
     <HeroCard hue={hue} contentStyle={styles.content}>
       <IconTile icon={icon} hue={hue} size={52} />
       <View style={styles.texts}>
-        <Text variant="overline" color={hue}>{t(`sync.connection.${connection}`)}</Text>
-        <Text role="heading" aria-live="polite" variant="title">{title}</Text>
+        <Text variant="overline" color={hue}>
+          {t(`sync.connection.${connection}`)}
+        </Text>
+        <Text role="heading" aria-live="polite" variant="title">
+          {title}
+        </Text>
         <Text variant="bodySmall" color="textSecondary">
           {caption}
-          {connection === 'unreliable' && nextRetryAtMs !== null && <RetryCountdown retryAtMs={nextRetryAtMs} />}
+          {connection === 'unreliable' && nextRetryAtMs !== null && (
+            <RetryCountdown retryAtMs={nextRetryAtMs} />
+          )}
         </Text>
       </View>
     </HeroCard>

@@ -46,7 +46,9 @@ export function useChangeDescription(change: PendingChange): ChangeDescription {
         const discipline = disciplines.get(payload.disciplineId);
         return [
           members.get(payload.athleteId)?.name,
-          discipline ? `${getDisciplineName(discipline, locale)} ${formatMark(payload, discipline)}` : String(payload.value),
+          discipline
+            ? `${getDisciplineName(discipline, locale)} ${formatMark(payload, discipline)}`
+            : String(payload.value),
         ];
       }
       case 'notes': {
