@@ -7,8 +7,10 @@ import { createDeviceServices } from '@/platform/createDeviceServices';
 import type { PlatformServices } from '@/platform/types';
 
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
+import { browserMediaPicker } from './browser/browserMediaPicker';
 import { downloadFileSharer } from './browser/downloadFileSharer';
 import { indexedDbKeyValueStore } from './browser/indexedDbKeyValueStore';
+import { indexedDbMediaFiles } from './browser/indexedDbMediaFiles';
 import { intervalBackgroundScheduler } from './browser/intervalBackgroundScheduler';
 import { localStorageTokenStore } from './browser/localStorageTokenStore';
 
@@ -22,6 +24,8 @@ function createBrowserServices(): PlatformServices {
     tokenStore: localStorageTokenStore,
     backgroundScheduler: intervalBackgroundScheduler,
     fileSharer: downloadFileSharer,
+    mediaPicker: browserMediaPicker,
+    mediaFiles: indexedDbMediaFiles,
     DateTimePicker: BrowserDateTimePicker,
   };
 }

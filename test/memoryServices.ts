@@ -1,3 +1,4 @@
+import type { MediaFiles } from '@/platform/mediaTypes';
 import { setPlatformServices } from '@/platform/platformServices';
 import type { KeyValueStore, PlatformServices, TokenStore } from '@/platform/types';
 
@@ -21,12 +22,32 @@ function createMemoryTokenStore(): TokenStore {
   };
 }
 
+/** Its uploads get no response. `stagedFileNames` is the content of the staging directory. */
+export function createMemoryMediaFiles(
+  stagedFileNames = new Set<string>(),
+  directoryUri = 'file:///uploads',
+): MediaFiles {
+  return {
+    async stageFile(_sourceUri, fileName) {
+      stagedFileNames.add(fileName);
+      return `${directoryUri}/${fileName}`;
+    },
+    findStagedUri: async (fileName) =>
+      stagedFileNames.has(fileName) ? `${directoryUri}/${fileName}` : null,
+    deleteStagedFile: async (fileName) => void stagedFileNames.delete(fileName),
+    uploadFile: () => Promise.reject(new Error('The network is unavailable')),
+    resolveVideoSource: async (source) => source,
+    clearCaches: async () => undefined,
+  };
+}
+
 /** Installs empty in-memory storage. A test passes any other service that it needs. */
 export function installMemoryServices(overrides: Partial<PlatformServices> = {}) {
   const services = {
     apiUrl: 'http://localhost',
     keyValueStore: createMemoryKeyValueStore(),
     tokenStore: createMemoryTokenStore(),
+    mediaFiles: createMemoryMediaFiles(),
     DateTimePicker: () => null,
     ...overrides,
   } as PlatformServices;

@@ -2,6 +2,8 @@ import { asyncStorageKeyValueStore } from './asyncStorageKeyValueStore';
 import { deviceBackgroundScheduler } from './deviceBackgroundScheduler';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceFileSharer } from './deviceFileSharer';
+import { deviceMediaFiles } from './deviceMediaFiles';
+import { deviceMediaPicker } from './deviceMediaPicker';
 import { keychainTokenStore } from './keychainTokenStore';
 import type { PlatformServices } from './types';
 
@@ -12,6 +14,8 @@ export function createDeviceServices(apiUrl: string): PlatformServices {
     tokenStore: keychainTokenStore,
     backgroundScheduler: deviceBackgroundScheduler,
     fileSharer: deviceFileSharer,
+    mediaPicker: deviceMediaPicker,
+    mediaFiles: deviceMediaFiles,
     DateTimePicker: DeviceDateTimePicker,
   };
 }

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { MediaFiles, MediaPicker } from './mediaTypes';
+
 /** Everything that differs between a phone, the browser preview and tests. */
 export interface PlatformServices {
   apiUrl: string;
@@ -7,6 +9,8 @@ export interface PlatformServices {
   tokenStore: TokenStore;
   backgroundScheduler: BackgroundScheduler;
   fileSharer: FileSharer;
+  mediaPicker: MediaPicker;
+  mediaFiles: MediaFiles;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 

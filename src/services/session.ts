@@ -3,6 +3,7 @@ import type { ApiError } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
 import type { Session } from '@/api/schema';
 import { createMutex } from '@/lib/mutex';
+import { getPlatformServices } from '@/platform/platformServices';
 import {
   eraseOtherCaches,
   readSessions,
@@ -68,6 +69,8 @@ async function updateSessions(update: (current: SessionSet) => SessionSet): Prom
     await enqueueSignOuts(endedSessions.map(({ token }) => token));
     await writeSessions(next, previous);
     await applySessions(next);
+    if (endedSessions.length > 0)
+      getPlatformServices().mediaFiles.clearCaches().catch(showErrorToast);
   });
   void syncSessions();
 }

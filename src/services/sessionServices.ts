@@ -3,6 +3,7 @@ import { startSelectedChildPersistence } from '@/stores/selectedChildStore';
 
 import { startLocaleSync } from './localeSync';
 import { startQueryPersistence } from './queryPersistence';
+import { startUploadQueue } from './uploads/uploads';
 
 /**
  * Starts work for the active session, whose token getApi() already sends. The returned function
@@ -13,5 +14,6 @@ export type SessionService = (session: Session) => () => void;
 export const SESSION_SERVICES: SessionService[] = [
   startQueryPersistence,
   startLocaleSync,
+  startUploadQueue,
   startSelectedChildPersistence,
 ];

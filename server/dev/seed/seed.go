@@ -44,6 +44,7 @@ var steps = []func(tx *gorm.DB, seeded *Club) error{
 	insertMarks,
 	insertWorkouts,
 	insertSignupSlots,
+	insertPosts,
 }
 
 // Options describes a club to create.

@@ -15,6 +15,7 @@ import (
 	"splitline/server/internal/media"
 	"splitline/server/internal/objectstore"
 	"splitline/server/internal/push"
+	"splitline/server/internal/timeline"
 )
 
 // Dependencies holds everything that differs between production, development and tests.
@@ -36,7 +37,9 @@ func (d Dependencies) NewAuthService() auth.Service {
 
 // NewMediaService returns the media.Service for d.
 func (d Dependencies) NewMediaService() media.Service {
-	return media.Service{DB: d.DB, Objects: d.Objects, Now: d.Now, TranscodeListeners: []media.TranscodeListener{}}
+	return media.Service{DB: d.DB, Objects: d.Objects, Now: d.Now, TranscodeListeners: []media.TranscodeListener{
+		timeline.PublishTranscodeResult,
+	}}
 }
 
 // NewRouter returns the HTTP API.

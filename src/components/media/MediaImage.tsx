@@ -1,0 +1,82 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { getMediaSource } from '@/api/media';
+import type { MediaVariant } from '@/api/schema';
+import { Icon } from '@/components/ui/Icon';
+import { useSession } from '@/hooks/useSession';
+import { useIsOnline } from '@/hooks/useSyncStatus';
+import { computeRetryDelayMs } from '@/lib/backoff';
+import { DURATIONS_MS } from '@/theme/motion';
+
+interface MediaImageProps {
+  /** Names a file whose state is `ready`. */
+  storageKey: string;
+  variant?: MediaVariant;
+  contentFit?: ImageContentFit;
+  /** False for an image that is layered over another one. */
+  hasErrorIcon?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A stored picture, fetched with the session token and cached on disk. A failed load is retried. */
+export function MediaImage({
+  storageKey,
+  variant = 'preview',
+  contentFit = 'cover',
+  hasErrorIcon = true,
+  style,
+}: MediaImageProps): ReactElement {
+  const { token, club } = useSession();
+  const isOnline = useIsOnline();
+  const [attemptCount, setAttemptCount] = useState(1);
+  const [hasFailed, setHasFailed] = useState(false);
+  const source = useMemo(
+    () => ({
+      ...getMediaSource(token, storageKey, variant),
+      cacheKey: `${club.id}/${storageKey}/${variant}`,
+    }),
+    [token, club.id, storageKey, variant],
+  );
+
+  useEffect(() => {
+    if (!hasFailed || !isOnline) return;
+    const timeoutId = setTimeout(
+      () => {
+        setHasFailed(false);
+        setAttemptCount(attemptCount + 1);
+      },
+      computeRetryDelayMs(attemptCount, Math.random()),
+    );
+    return () => clearTimeout(timeoutId);
+  }, [hasFailed, isOnline, attemptCount]);
+
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      {hasFailed ? (
+        hasErrorIcon && <Icon name="offline" size={28} color="controlBorder" />
+      ) : (
+        <Image
+          source={source}
+          contentFit={contentFit}
+          cachePolicy="memory-disk"
+          // The full variant is zoomed, so it keeps more pixels than its view has.
+          allowDownscaling={variant !== 'full'}
+          transition={DURATIONS_MS.fade}
+          style={StyleSheet.absoluteFill}
+          onError={() => setHasFailed(true)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});
