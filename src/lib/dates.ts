@@ -57,6 +57,12 @@ export function formatCalendarDate(date: string, style: DateStyle, locale: Local
   return formatDayjs(dayjs.utc(date), style, locale);
 }
 
+/** Formats "Mar 1 – Jul 31, 2027". A year that both dates share is written once. */
+export function formatDateRange(startDate: string, endDate: string, locale: Locale): string {
+  const startStyle = startDate.slice(0, 4) === endDate.slice(0, 4) ? 'day' : 'dayAndYear';
+  return `${formatCalendarDate(startDate, startStyle, locale)} – ${formatCalendarDate(endDate, 'dayAndYear', locale)}`;
+}
+
 /** `time` is HH:mm. */
 export function formatTimeOfDay(time: string, locale: Locale): string {
   return formatDayjs(dayjs.utc(`2000-01-01T${time}`), 'time', locale);
@@ -94,4 +100,14 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(date: string): number {
   return dayjs.utc(date).day();
+}
+
+/** False for a name that this device's time zone database lacks. */
+export function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    return dayjs().tz(timeZone).isValid();
+  } catch (error) {
+    if (error instanceof Error && error.name === 'RangeError') return false;
+    throw error;
+  }
 }

@@ -5,27 +5,36 @@ import { translateErrorCode } from '@/i18n/translateErrorCode';
 
 import { TextField, type TextFieldProps } from './TextField';
 
-export interface FormTextFieldProps<Values> extends Omit<TextFieldProps, 'value' | 'onChangeText'> {
+export interface FormFieldBinding<Values> {
   form: Pick<FormikProps<Values>, 'getFieldMeta' | 'setFieldValue' | 'submitCount' | 'values'>;
   name: keyof Values & string;
 }
 
-/** A TextField bound to a Formik field. The field's error is a code, shown after a submit. */
+export interface FormTextFieldProps<Values>
+  extends FormFieldBinding<Values>, Omit<TextFieldProps, 'value' | 'onChangeText'> {}
+
+/** Translates the field's error code. Returns undefined before the first submit. */
+export function getFieldError<Values>({
+  form,
+  name,
+}: FormFieldBinding<Values>): string | undefined {
+  const { error } = form.getFieldMeta(name);
+  return form.submitCount > 0 && error ? translateErrorCode(error) : undefined;
+}
+
+/** A TextField bound to a Formik field. */
 export function FormTextField<Values>({
   form,
   name,
   error,
   ...props
 }: FormTextFieldProps<Values>): ReactElement {
-  const field = form.getFieldMeta<string>(name);
-  const fieldError =
-    form.submitCount > 0 && field.error ? translateErrorCode(field.error) : undefined;
   return (
     <TextField
       {...props}
-      value={field.value}
+      value={form.getFieldMeta<string>(name).value}
       onChangeText={(text) => void form.setFieldValue(name, text)}
-      error={fieldError ?? error}
+      error={getFieldError({ form, name }) ?? error}
     />
   );
 }

@@ -1,3 +1,67 @@
 import type { en } from '../en';
 
-export const club: typeof en.club = { errors: {} };
+export const club: typeof en.club = {
+  name: 'Nombre del club',
+  timeZone: 'Zona horaria',
+  timeZoneHint: 'Todos ven las horas en esta zona, esté donde esté su teléfono.',
+  timeZoneChangeHint:
+    'Los eventos que ya están en el calendario se convertirán a la nueva zona. Revisa sus horas después de guardar.',
+  timeZones: {
+    eastern: 'Este de EE. UU.',
+    central: 'Centro de EE. UU.',
+    mountain: 'Montaña de EE. UU.',
+    arizona: 'Arizona',
+    pacific: 'Pacífico de EE. UU.',
+    alaska: 'Alaska',
+    hawaii: 'Hawái',
+  },
+  saved: 'Ajustes del club guardados',
+  operatorSection: 'Los define quien opera el servidor',
+  codeCaption: 'Los miembros lo escriben para iniciar sesión',
+  renderSlots_one: '{{count}} espacio de procesamiento',
+  renderSlots_other: '{{count}} espacios de procesamiento',
+  renderSlotsCaption: 'Videos que la Sala de video procesa a la vez',
+  seasons: {
+    title: 'Temporadas',
+    current: 'Actual',
+    start: 'Empezar otra temporada',
+    newTitle: 'Nueva temporada',
+    newCaption:
+      'La mejora y la clasificación empiezan de cero. Los RP y las temporadas anteriores se conservan.',
+    editTitle: 'Editar temporada',
+    editCaption: 'Sus fechas deciden qué marcas y prácticas cuentan.',
+    name: 'Nombre de la temporada',
+    namePlaceholder: 'Aire libre, Pista cubierta o un año',
+    startsOn: 'Primer día',
+    endsOn: 'Último día',
+    shortens: '{{name}} ahora terminará el {{date}}.',
+    save: 'Guardar temporada',
+    saved: 'Temporada guardada',
+  },
+  visibility: {
+    adminIntro: 'Elige qué puede ver cada rol. Los admins siempre lo ven todo.',
+    coachIntro: 'Elige qué pueden ver atletas y tutores. Un admin decide qué ven los entrenadores.',
+    section: 'Sección',
+    columns: { coach: 'Entren.', athlete: 'Atleta', guardian: 'Tutor' },
+    pluralRoles: { coach: 'los entrenadores', athlete: 'los atletas', guardian: 'los tutores' },
+    resources: {
+      marks: 'Marcas',
+      attendance: 'Asistencia',
+      clips: 'Clips',
+      leaderboards: 'Clasificación',
+    },
+    list: '{{others}} y {{last}}',
+    summary: 'Lo que ven ahora {{roles}}',
+    shownCaption: 'A la vista en sus pantallas',
+    hiddenCaption: 'Fuera de sus pantallas',
+    shown: 'Ahora {{roles}} ven {{resource}}',
+    hidden: 'Ahora {{roles}} no ven {{resource}}',
+  },
+  errors: {
+    end_before_start: 'El final no puede ser antes del inicio.',
+    invalid_time_zone: 'Esa zona horaria no está disponible. Elige una ciudad cercana.',
+    season_name_taken: 'Otra temporada tiene este nombre.',
+    season_not_latest: 'La nueva temporada debe empezar después del inicio de la más reciente.',
+    season_overlap: 'Estas fechas se cruzan con otra temporada.',
+  },
+};
