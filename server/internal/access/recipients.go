@@ -1,6 +1,8 @@
 package access
 
 import (
+	"fmt"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 )
@@ -13,6 +15,15 @@ func ListUserIDs(tx *gorm.DB, isIncluded func(Viewer) bool) ([]uuid.UUID, error)
 		return nil, err
 	}
 	return SelectUserIDs(viewers, isIncluded), nil
+}
+
+// ListViewersByID returns a Viewer for each active member among userIDs.
+func ListViewersByID(tx *gorm.DB, userIDs []uuid.UUID) ([]Viewer, error) {
+	var viewers []Viewer
+	if err := tx.Raw(activeViewersQuery+" AND u.id IN ?", userIDs).Scan(&viewers).Error; err != nil {
+		return nil, fmt.Errorf("list %d viewers: %w", len(userIDs), err)
+	}
+	return viewers, nil
 }
 
 // SelectUserIDs is ListUserIDs for viewers that are already loaded.

@@ -4,6 +4,8 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -80,7 +82,7 @@ func buildMessages(tx *gorm.DB, queued queuedPush, now time.Time) ([]Message, er
 	if err != nil || len(devicesByUserID) == 0 {
 		return nil, err
 	}
-	viewers, err := access.ListViewers(tx)
+	viewers, err := access.ListViewersByID(tx, slices.Collect(maps.Keys(devicesByUserID)))
 	if err != nil {
 		return nil, err
 	}

@@ -1,0 +1,101 @@
+package messaging
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"splitline/server/api"
+	"splitline/server/internal/model"
+)
+
+// recipientStatesQuery has one row per message and athlete. The lateral lookups keep its cost
+// linear even when the planner has no statistics for a new club.
+const recipientStatesQuery = `
+	SELECT mr.message_id, mr.athlete_id, r.read_at, r.actor_id AS reader_id, v.option_index, v.actor_id AS voter_id
+	FROM message_recipients mr
+	LEFT JOIN LATERAL (
+		SELECT * FROM read_receipts WHERE message_id = mr.message_id AND athlete_id = mr.athlete_id LIMIT 1) r ON true
+	LEFT JOIN LATERAL (
+		SELECT * FROM votes
+		WHERE poll_id = (SELECT id FROM polls WHERE message_id = mr.message_id) AND athlete_id = mr.athlete_id LIMIT 1) v ON true
+	WHERE mr.message_id IN ?`
+
+// recipientGroup counts the recipients of one message who chose one option, or none.
+type recipientGroup struct {
+	MessageID      uuid.UUID
+	OptionIndex    *int
+	RecipientCount int
+	ReadCount      int
+	// LastReadAt is the latest receipt of the whole message.
+	LastReadAt *time.Time
+}
+
+func summarizeMessage(tx *gorm.DB, message model.Message, now time.Time) (api.Message, error) {
+	summaries, err := summarizeMessages(tx, []model.Message{message}, now)
+	if err != nil {
+		return api.Message{}, err
+	}
+	return summaries[0], nil
+}
+
+// summarizeMessages returns messages, in order, with their polls and their read and vote counts.
+func summarizeMessages(tx *gorm.DB, messages []model.Message, now time.Time) ([]api.Message, error) {
+	summaries := make([]api.Message, len(messages))
+	summaryByID := map[uuid.UUID]*api.Message{}
+	for index, message := range messages {
+		summaries[index] = api.Message{
+			ID: message.ID, AuthorID: message.AuthorID, RecipientID: message.RecipientID, Body: message.Body, CreatedAt: message.CreatedAt,
+		}
+		summaryByID[message.ID] = &summaries[index]
+	}
+	messageIDs := listMessageIDs(messages)
+
+	var polls []model.Poll
+	if err := tx.Find(&polls, "message_id IN ?", messageIDs).Error; err != nil {
+		return nil, fmt.Errorf("list polls: %w", err)
+	}
+	for _, poll := range polls {
+		summaryByID[poll.MessageID].Poll = &api.Poll{
+			ID: poll.ID, Options: poll.Options, VoteCounts: make([]int, len(poll.Options)),
+			ClosesAt: poll.ClosesAt, IsClosed: poll.IsClosedAt(now),
+		}
+	}
+
+	var groups []recipientGroup
+	err := tx.Raw(`
+		SELECT message_id, option_index, count(*) AS recipient_count, count(read_at) AS read_count,
+			max(max(read_at)) OVER (PARTITION BY message_id) AS last_read_at
+		FROM (`+recipientStatesQuery+`) states GROUP BY message_id, option_index`, messageIDs).Scan(&groups).Error
+	if err != nil {
+		return nil, fmt.Errorf("count receipts and votes: %w", err)
+	}
+	for _, group := range groups {
+		summary := summaryByID[group.MessageID]
+		summary.RecipientCount += group.RecipientCount
+		summary.ReadCount += group.ReadCount
+		summary.LastReadAt = group.LastReadAt
+		if group.OptionIndex != nil {
+			summary.Poll.VoteCounts[*group.OptionIndex] = group.RecipientCount
+		}
+	}
+	return summaries, nil
+}
+
+func listMessageIDs(messages []model.Message) []uuid.UUID {
+	messageIDs := make([]uuid.UUID, len(messages))
+	for index, message := range messages {
+		messageIDs[index] = message.ID
+	}
+	return messageIDs
+}
+
+func listRecipients(tx *gorm.DB, messageID uuid.UUID) ([]api.MessageRecipient, error) {
+	recipients := []api.MessageRecipient{}
+	if err := tx.Raw(recipientStatesQuery, []uuid.UUID{messageID}).Scan(&recipients).Error; err != nil {
+		return nil, fmt.Errorf("list recipients of message %s: %w", messageID, err)
+	}
+	return recipients, nil
+}
