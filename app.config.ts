@@ -23,6 +23,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: 'app.splitline',
+    // Android issues a push token only to a build that has this file.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would copy children's records off the phone, out of reach of a deletion.
     allowBackup: false,
     adaptiveIcon: {
@@ -36,7 +38,10 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-video',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#3FE0B6' }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: '#3FE0B6', defaultChannel: 'club' },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: BRAND_BACKGROUND },

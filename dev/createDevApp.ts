@@ -13,6 +13,7 @@ import { indexedDbKeyValueStore } from './browser/indexedDbKeyValueStore';
 import { indexedDbMediaFiles } from './browser/indexedDbMediaFiles';
 import { intervalBackgroundScheduler } from './browser/intervalBackgroundScheduler';
 import { localStorageTokenStore } from './browser/localStorageTokenStore';
+import { createFakePushGateway } from './fakePushGateway';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '8080';
 
@@ -26,13 +27,15 @@ function createBrowserServices(): PlatformServices {
     fileSharer: downloadFileSharer,
     mediaPicker: browserMediaPicker,
     mediaFiles: indexedDbMediaFiles,
+    pushGateway: createFakePushGateway(indexedDbKeyValueStore),
     DateTimePicker: BrowserDateTimePicker,
   };
 }
 
 function createPhoneServices(): PlatformServices {
   const bundlerHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
-  return createDeviceServices(`http://${bundlerHost}:${API_PORT}`);
+  const services = createDeviceServices(`http://${bundlerHost}:${API_PORT}`);
+  return { ...services, pushGateway: createFakePushGateway(services.keyValueStore) };
 }
 
 export function createDevApp(): ComponentType {

@@ -2,6 +2,8 @@ import type { MediaFiles } from '@/platform/mediaTypes';
 import { setPlatformServices } from '@/platform/platformServices';
 import type { KeyValueStore, PlatformServices, TokenStore } from '@/platform/types';
 
+import { createFakePushGateway } from '../dev/fakePushGateway';
+
 export function createMemoryKeyValueStore(entries = new Map<string, string>()): KeyValueStore {
   return {
     getItem: async (key) => entries.get(key) ?? null,
@@ -48,6 +50,7 @@ export function installMemoryServices(overrides: Partial<PlatformServices> = {})
     keyValueStore: createMemoryKeyValueStore(),
     tokenStore: createMemoryTokenStore(),
     mediaFiles: createMemoryMediaFiles(),
+    pushGateway: createFakePushGateway(createMemoryKeyValueStore()),
     DateTimePicker: () => null,
     ...overrides,
   } as PlatformServices;

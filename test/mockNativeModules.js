@@ -19,3 +19,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
 }));
+jest.mock('socket.io-client', () => ({
+  io: jest.fn(() => new (require('./FakeSocket').FakeSocket)()),
+}));

@@ -374,6 +374,84 @@ paths:
                 $ref: "#/components/schemas/Leaderboard"
         default:
           $ref: "#/components/responses/Failure"
+  /lockers:
+    get:
+      operationId: listLockers
+      summary: Counts the unread messages of the viewer and of each linked child that
+        has any.
+      responses:
+        "200":
+          description: The unread counts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LockerList"
+        default:
+          $ref: "#/components/responses/Failure"
+  /lockers/{athleteId}/messages:
+    get:
+      operationId: listLockerMessages
+      summary: Lists the messages of one athlete, newest first.
+      parameters:
+        - $ref: "#/components/parameters/LockerAthleteId"
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page of messages.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LockerPage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /lockers/{athleteId}/messages/{id}:
+    get:
+      operationId: getLockerMessage
+      summary: Returns one message of an athlete without marking it read.
+      parameters:
+        - $ref: "#/components/parameters/LockerAthleteId"
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The message.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LockerMessage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /messages/{id}/read-receipts/{athleteId}:
+    put:
+      operationId: markMessageRead
+      summary: Records that the athlete or a guardian opened the message. The first
+        receipt stays.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - $ref: "#/components/parameters/LockerAthleteId"
+      responses:
+        "204":
+          description: The receipt is saved.
+        default:
+          $ref: "#/components/responses/Failure"
+  /polls/{id}/votes/{athleteId}:
+    put:
+      operationId: castVote
+      summary: Sets the athlete's vote and marks the message read. A closed poll
+        answers 409.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - $ref: "#/components/parameters/LockerAthleteId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VoteInput"
+      responses:
+        "204":
+          description: The vote is saved.
+        default:
+          $ref: "#/components/responses/Failure"
   /disciplines:
     get:
       operationId: listDisciplines
@@ -677,6 +755,93 @@ paths:
       responses:
         "204":
           description: The link does not exist.
+        default:
+          $ref: "#/components/responses/Failure"
+  /messages:
+    get:
+      operationId: listMessages
+      summary: Lists the club's messages for staff, newest first.
+      parameters:
+        - $ref: "#/components/parameters/PageCursor"
+        - name: filter
+          in: query
+          schema:
+            $ref: "#/components/schemas/MessageFilter"
+        - name: search
+          in: query
+          description: Words that must all occur in the text or in the recipient's name.
+          schema:
+            type: string
+            maxLength: 100
+      responses:
+        "200":
+          description: One page of messages.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MessagePage"
+        default:
+          $ref: "#/components/responses/Failure"
+    post:
+      operationId: sendMessage
+      summary: Sends a message to one athlete or to the whole club.
+      description: Repeating a request with the same id sends nothing again. The same
+        id with other content gets 409 message_already_sent.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MessageInput"
+      responses:
+        "201":
+          description: The message.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Message"
+        default:
+          $ref: "#/components/responses/Failure"
+  /messages/{id}:
+    get:
+      operationId: getMessage
+      summary: Returns a message with each recipient's receipt and vote, for staff.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The message and its recipients.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MessageDetail"
+        default:
+          $ref: "#/components/responses/Failure"
+  /messages/{id}/reminders:
+    post:
+      operationId: remindUnreadRecipients
+      summary: Pushes the message again to the families that have not read it, once in
+        10 minutes.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "202":
+          description: The pushes are queued.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReminderResult"
+        default:
+          $ref: "#/components/responses/Failure"
+  /polls/{id}/close:
+    post:
+      operationId: closePoll
+      summary: Closes a poll now, unless it is closed already.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The poll is closed.
         default:
           $ref: "#/components/responses/Failure"
   /attendance:
@@ -1233,6 +1398,13 @@ components:
       schema:
         type: string
         maxLength: 200
+    LockerAthleteId:
+      name: athleteId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
   responses:
     Failure:
       description: The request failed.
@@ -1702,6 +1874,68 @@ components:
           description: The entries of the viewer and the viewer's children, at any rank.
           items:
             $ref: "#/components/schemas/LeaderboardEntry"
+    VoteInput:
+      type: object
+      required:
+        - optionIndex
+      properties:
+        optionIndex:
+          type: integer
+          minimum: 0
+    Locker:
+      type: object
+      required:
+        - athleteId
+        - unreadCount
+      properties:
+        athleteId:
+          type: string
+          format: uuid
+        unreadCount:
+          type: integer
+    LockerList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Locker"
+        nextCursor:
+          type: string
+          nullable: true
+    LockerMessage:
+      type: object
+      required:
+        - message
+        - recipient
+      properties:
+        message:
+          $ref: "#/components/schemas/Message"
+        recipient:
+          $ref: "#/components/schemas/MessageRecipient"
+    LockerPage:
+      type: object
+      required:
+        - items
+        - pinnedPolls
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/LockerMessage"
+        pinnedPolls:
+          type: array
+          description: The open polls, from any page, that are unanswered or were answered
+            in the last day.
+          items:
+            $ref: "#/components/schemas/LockerMessage"
+        nextCursor:
+          type: string
+          nullable: true
     MarkUnit:
       type: string
       enum:
@@ -2068,6 +2302,162 @@ components:
         email:
           type: string
           maxLength: 254
+    MessageFilter:
+      type: string
+      enum:
+        - all
+        - club
+        - direct
+        - polls
+    MessageInput:
+      type: object
+      required:
+        - id
+        - body
+      properties:
+        id:
+          type: string
+          format: uuid
+        recipientId:
+          type: string
+          format: uuid
+          description: Omit for the whole club.
+        body:
+          type: string
+          maxLength: 10000
+        poll:
+          $ref: "#/components/schemas/PollInput"
+    PollInput:
+      type: object
+      required:
+        - options
+      properties:
+        options:
+          type: array
+          minItems: 2
+          maxItems: 6
+          items:
+            type: string
+            maxLength: 100
+        closesAt:
+          type: string
+          format: date-time
+    Message:
+      type: object
+      required:
+        - id
+        - authorId
+        - body
+        - createdAt
+        - recipientCount
+        - readCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+        recipientId:
+          type: string
+          format: uuid
+          description: Absent for the whole club.
+        body:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        recipientCount:
+          type: integer
+        readCount:
+          type: integer
+        lastReadAt:
+          type: string
+          format: date-time
+        poll:
+          $ref: "#/components/schemas/Poll"
+    Poll:
+      type: object
+      required:
+        - id
+        - options
+        - voteCounts
+        - isClosed
+      properties:
+        id:
+          type: string
+          format: uuid
+        options:
+          type: array
+          items:
+            type: string
+        voteCounts:
+          type: array
+          items:
+            type: integer
+          description: One count per option.
+        closesAt:
+          type: string
+          format: date-time
+        isClosed:
+          type: boolean
+          description: By the server's clock.
+    MessagePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Message"
+        nextCursor:
+          type: string
+          nullable: true
+    MessageDetail:
+      type: object
+      required:
+        - message
+        - recipients
+      properties:
+        message:
+          $ref: "#/components/schemas/Message"
+        recipients:
+          type: array
+          items:
+            $ref: "#/components/schemas/MessageRecipient"
+        remindedAt:
+          type: string
+          format: date-time
+    MessageRecipient:
+      type: object
+      description: One athlete's receipt and vote. readerId and voterId name who acted.
+      required:
+        - athleteId
+      properties:
+        athleteId:
+          type: string
+          format: uuid
+        readAt:
+          type: string
+          format: date-time
+        readerId:
+          type: string
+          format: uuid
+        optionIndex:
+          type: integer
+        voterId:
+          type: string
+          format: uuid
+    ReminderResult:
+      type: object
+      required:
+        - remindedCount
+      properties:
+        remindedCount:
+          type: integer
+          description: The number of athletes.
     AttendanceStatus:
       type: string
       enum:

@@ -59,15 +59,17 @@ CALL enable_club_isolation('read_receipts');
 
 -- The athletes in whose Locker a message appears. A new athlete also gets the club messages of the
 -- 14 days before joining and the polls that were open then, but not the club's whole history.
-CREATE VIEW message_recipients WITH (security_invoker) AS
-  SELECT club_id, id AS message_id, recipient_id AS athlete_id FROM messages WHERE recipient_id IS NOT NULL
+-- The planner inlines the function, so a caller's conditions use the indexes.
+CREATE FUNCTION list_message_recipients() RETURNS TABLE (message_id uuid, athlete_id uuid)
+LANGUAGE sql STABLE AS $$
+  SELECT id, recipient_id FROM messages WHERE recipient_id IS NOT NULL
   UNION ALL
-  SELECT m.club_id, m.id, u.id
+  SELECT m.id, u.id
   FROM messages m JOIN users u ON u.role = 'athlete' AND u.archived_at IS NULL
   WHERE m.recipient_id IS NULL AND (
     u.created_at < m.created_at + interval '14 days'
-    OR u.created_at < (SELECT coalesce(p.closes_at, 'infinity') FROM polls p WHERE p.message_id = m.id));
-GRANT SELECT ON message_recipients TO splitline_app;
+    OR u.created_at < (SELECT coalesce(p.closes_at, 'infinity') FROM polls p WHERE p.message_id = m.id))
+$$;
 
 -- Removes case and accents for searching.
 CREATE FUNCTION fold_text(value text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE

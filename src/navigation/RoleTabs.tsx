@@ -8,6 +8,7 @@ import { TAB_SCREENS } from './routes';
 import { TabBar } from './TabBar';
 import { TabFrame } from './TabFrame';
 import type { TabParamList } from './types';
+import { usePushNavigation } from './usePushNavigation';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -17,6 +18,7 @@ const FAMILY_TABS = ['Locker', 'Progress', 'Timeline', 'Schedule', 'More'] as co
 export function RoleTabs(): ReactElement {
   const { isStaff } = useViewer();
   const isTablet = useIsTablet();
+  usePushNavigation();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

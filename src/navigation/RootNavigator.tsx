@@ -1,12 +1,14 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
 
 import { SessionContext } from '@/hooks/useSession';
 import { ActivationScreen } from '@/screens/auth/ActivationScreen';
 import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { startPushEvents } from '@/services/push/pushEvents';
+import { startPushRegistration } from '@/services/push/pushRegistration';
 import { selectActiveSession, useAuthStore } from '@/stores/authStore';
 import { useTheme } from '@/theme/ThemeContext';
 
@@ -28,6 +30,8 @@ export function RootNavigator(): ReactElement {
   const { colors, isDark } = useTheme();
   const session = useAuthStore(selectActiveSession);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  useEffect(() => startPushRegistration(), []);
+  useEffect(() => startPushEvents(), []);
   return (
     // The key discards every screen's state when the session changes.
     <SessionContext key={session?.token ?? 'signedOut'} value={session}>

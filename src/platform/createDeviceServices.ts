@@ -4,6 +4,7 @@ import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceFileSharer } from './deviceFileSharer';
 import { deviceMediaFiles } from './deviceMediaFiles';
 import { deviceMediaPicker } from './deviceMediaPicker';
+import { devicePushGateway } from './devicePushGateway';
 import { keychainTokenStore } from './keychainTokenStore';
 import type { PlatformServices } from './types';
 
@@ -16,6 +17,7 @@ export function createDeviceServices(apiUrl: string): PlatformServices {
     fileSharer: deviceFileSharer,
     mediaPicker: deviceMediaPicker,
     mediaFiles: deviceMediaFiles,
+    pushGateway: devicePushGateway,
     DateTimePicker: DeviceDateTimePicker,
   };
 }

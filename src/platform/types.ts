@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { MediaFiles, MediaPicker } from './mediaTypes';
+import type { PushGateway } from './pushGateway';
 
 /** Everything that differs between a phone, the browser preview and tests. */
 export interface PlatformServices {
@@ -11,6 +12,7 @@ export interface PlatformServices {
   fileSharer: FileSharer;
   mediaPicker: MediaPicker;
   mediaFiles: MediaFiles;
+  pushGateway: PushGateway;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 

@@ -3,6 +3,7 @@ import { startSelectedChildPersistence } from '@/stores/selectedChildStore';
 
 import { startLocaleSync } from './localeSync';
 import { startQueryPersistence } from './queryPersistence';
+import { startRealtime } from './realtime/realtime';
 import { startUploadQueue } from './uploads/uploads';
 
 /**
@@ -16,4 +17,5 @@ export const SESSION_SERVICES: SessionService[] = [
   startLocaleSync,
   startUploadQueue,
   startSelectedChildPersistence,
+  startRealtime,
 ];

@@ -45,6 +45,7 @@ var steps = []func(tx *gorm.DB, seeded *Club) error{
 	insertWorkouts,
 	insertSignupSlots,
 	insertPosts,
+	insertMessages,
 }
 
 // Options describes a club to create.

@@ -18,14 +18,14 @@ const answeredPollPinDuration = 24 * time.Hour
 
 // filterLocker returns a query for the messages in the Locker of athleteID.
 func filterLocker(tx *gorm.DB, athleteID uuid.UUID) *gorm.DB {
-	return tx.Where("id IN (SELECT message_id FROM message_recipients WHERE athlete_id = ?)", athleteID)
+	return tx.Where("id IN (SELECT message_id FROM list_message_recipients() WHERE athlete_id = ?)", athleteID)
 }
 
 // ListLockers returns the unread count of viewer and of each of viewer's children, omitting zeros.
 func ListLockers(tx *gorm.DB, viewer access.Viewer) ([]api.Locker, error) {
 	lockers := []api.Locker{}
 	err := tx.Raw(`
-		SELECT athlete_id, count(*) AS unread_count FROM message_recipients mr
+		SELECT athlete_id, count(*) AS unread_count FROM list_message_recipients() mr
 		WHERE athlete_id IN ? AND (
 			SELECT read_at FROM read_receipts WHERE message_id = mr.message_id AND athlete_id = mr.athlete_id) IS NULL
 		GROUP BY athlete_id ORDER BY athlete_id`, viewer.FamilyIDs()).Scan(&lockers).Error

@@ -15,7 +15,7 @@ import (
 // linear even when the planner has no statistics for a new club.
 const recipientStatesQuery = `
 	SELECT mr.message_id, mr.athlete_id, r.read_at, r.actor_id AS reader_id, v.option_index, v.actor_id AS voter_id
-	FROM message_recipients mr
+	FROM list_message_recipients() mr
 	LEFT JOIN LATERAL (
 		SELECT * FROM read_receipts WHERE message_id = mr.message_id AND athlete_id = mr.athlete_id LIMIT 1) r ON true
 	LEFT JOIN LATERAL (

@@ -16,6 +16,8 @@ import { signOut } from '@/services/session';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { showErrorToast } from '@/stores/toastStore';
 
+import { NotificationSection } from './NotificationSection';
+
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const { user } = useViewer();
@@ -47,6 +49,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onChange={(theme) => updateSettings({ theme }).catch(showErrorToast)}
         />
       </Section>
+      <NotificationSection />
       <Section title={t('settings.account')} caption={user.email}>
         <ListCard>
           <ListRow
