@@ -98,3 +98,8 @@ export function formatWind(wind: number): string {
 export function formatImprovement(percent: number | null): string {
   return percent === null ? EMPTY_VALUE : `${percent.toFixed(1)}%`;
 }
+
+/** Joins the parts of a caption with a middle dot, leaving out the absent ones. */
+export function joinDetails(...details: (string | false | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

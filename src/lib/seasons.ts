@@ -35,3 +35,9 @@ export function findCurrentSeason(seasons: readonly Season[], today: string): Se
   );
   return sortedSeasons.find((season) => season.startsOn <= today) ?? sortedSeasons.at(-1);
 }
+
+/** `firstDate` is the first day of a month, as YYYY-MM-DD. */
+export function getMonthRange(firstDate: string, timeZone: string): TimeRange {
+  const nextFirstDate = `${addDays(firstDate, 31).slice(0, 7)}-01`;
+  return getSeasonRange({ startsOn: firstDate, endsOn: addDays(nextFirstDate, -1) }, timeZone);
+}

@@ -16,8 +16,12 @@ const STAFF_TABS = ['Practice', 'Almanac', 'Messages', 'Schedule', 'More'] as co
 const FAMILY_TABS = ['Locker', 'Progress', 'Timeline', 'Schedule', 'More'] as const;
 
 export function RoleTabs(): ReactElement {
-  const { isStaff } = useViewer();
+  const { isStaff, canSee } = useViewer();
   const isTablet = useIsTablet();
+  const hiddenTabs: Partial<Record<keyof TabParamList, boolean>> = {
+    Almanac: !canSee('marks'),
+    Progress: !canSee('marks') && !canSee('attendance'),
+  };
   usePushNavigation();
   return (
     <Tab.Navigator
@@ -26,7 +30,7 @@ export function RoleTabs(): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
     >
       {(isStaff ? STAFF_TABS : FAMILY_TABS).map((name) => {
-        const component = TAB_SCREENS[name];
+        const component = hiddenTabs[name] ? undefined : TAB_SCREENS[name];
         return component && <Tab.Screen key={name} name={name} component={component} />;
       })}
     </Tab.Navigator>

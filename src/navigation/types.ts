@@ -6,7 +6,7 @@ import type { EventKind, PasswordResetInput } from '@/api/schema';
 
 export type TabParamList = {
   Practice: undefined;
-  Almanac: { athleteId?: string; disciplineId?: string } | undefined;
+  Almanac: { athleteId?: string; disciplineId?: string; seasonId?: string } | undefined;
   Messages: undefined;
   Locker: undefined;
   Progress: { disciplineId?: string } | undefined;

@@ -13,6 +13,8 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Sizes each segment by its label instead of giving all one width. */
+  isContentSized?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +23,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isContentSized = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -35,9 +38,15 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isContentSized ? styles.contentSized : styles.equallySized]}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                isContentSized && styles.padded,
+                isSelected && styles.selected,
+              ]}
+            >
               <Text
                 variant="label"
                 align="center"
@@ -62,8 +71,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  equallySized: { flex: 1 },
+  contentSized: { flexGrow: 1, flexShrink: 1 },
+  padded: { paddingHorizontal: 8 },
   target: {
-    flex: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 4,
