@@ -1,1 +1,36 @@
-export const leaderboards = { errors: {} };
+export const leaderboards = {
+  title: 'Leaderboards',
+  top: 'Top 20',
+  loadFailed: 'Couldn’t load the leaderboard',
+  rankOfTotal: '{{rank}} of {{total}}',
+  switchChild: 'Choose a child',
+  emptyTitle: 'Nobody is ranked yet',
+  archived: 'Archived athletes aren’t ranked.',
+  hiddenTitle: 'Leaderboards are hidden',
+  hiddenMessage: 'Your club doesn’t show them to your role. Ask a club admin if you need them.',
+  attendance: {
+    tab: 'Attendance',
+    caption: 'Practices attended',
+    source_one: '{{count}} practice',
+    source_other: '{{count}} practices',
+    unranked: 'Not ranked yet. It takes one practice in this season.',
+    empty: 'Ranks appear after the season’s first roll call at practice.',
+  },
+  miles: {
+    tab: 'Miles',
+    caption: 'Miles traveled to meets',
+    source_one: '{{count}} meet',
+    source_other: '{{count}} meets',
+    unranked: 'Not ranked yet. It takes being marked present at an away meet.',
+    empty: 'Athletes earn a meet’s miles when a coach marks them present there.',
+  },
+  improvement: {
+    tab: 'Most improved',
+    caption: 'Average gain per event',
+    source_one: 'in {{count}} event',
+    source_other: 'across {{count}} events',
+    unranked: 'Not ranked yet. It takes two marks in one event in this season.',
+    empty: 'Ranks appear once an athlete has two marks in one event in this season.',
+  },
+  errors: {},
+};

@@ -1,3 +1,5 @@
+import { LeaderboardsScreen } from '@/screens/leaderboards/LeaderboardsScreen';
+
 import type { AreaRoutes } from '../types';
 
-export const leaderboardRoutes: AreaRoutes = {};
+export const leaderboardRoutes: AreaRoutes = { stack: { Leaderboards: LeaderboardsScreen } };
