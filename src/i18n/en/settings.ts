@@ -1,11 +1,11 @@
 export const settings = {
   title: 'Settings',
   language: 'Language',
-  theme: 'Theme',
-  automatic: 'Automatic',
+  theme: 'Appearance',
+  automatic: 'Match phone',
   dark: 'Dark',
   light: 'Light',
-  account: 'Account',
+  privacy: 'Privacy', guardianOf: 'Guardian of {{names}}',
   signOut: 'Sign out',
   signOutTitle: 'Sign out of this phone?',
   signOutMessage:

@@ -3,11 +3,11 @@ import type { en } from '../en';
 export const settings: typeof en.settings = {
   title: 'Ajustes',
   language: 'Idioma',
-  theme: 'Tema',
-  automatic: 'Automático',
-  dark: 'Oscuro',
-  light: 'Claro',
-  account: 'Cuenta',
+  theme: 'Apariencia',
+  automatic: 'Del teléfono',
+  dark: 'Oscura',
+  light: 'Clara',
+  privacy: 'Privacidad', guardianOf: 'Tutor de {{names}}',
   signOut: 'Cerrar sesión',
   signOutTitle: '¿Cerrar sesión en este teléfono?',
   signOutMessage:

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
@@ -17,14 +18,16 @@ import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { showErrorToast } from '@/stores/toastStore';
 
 import { NotificationSection } from './NotificationSection';
+import { AccountCard } from './AccountCard';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
-  const { user } = useViewer();
+  const { user, children } = useViewer();
   const settings = useSettingsStore();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   return (
     <ScreenLayout title={t('settings.title')}>
+      <AccountCard />
       <Section title={t('settings.language')}>
         <SegmentedControl
           label={t('settings.language')}
@@ -42,30 +45,21 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           label={t('settings.theme')}
           options={[
             { value: 'system', label: t('settings.automatic') },
-            { value: 'dark', label: t('settings.dark') },
             { value: 'light', label: t('settings.light') },
+            { value: 'dark', label: t('settings.dark') },
           ]}
           value={settings.theme}
           onChange={(theme) => updateSettings({ theme }).catch(showErrorToast)}
         />
       </Section>
       <NotificationSection />
-      <Section title={t('settings.account')} caption={user.email}>
+      <Section title={t('settings.privacy')}>
         <ListCard>
-          <ListRow
-            title={t('auth.change.title')}
-            leading={<IconTile icon="lock" hue="sprints" />}
-            onPress={() => navigation.navigate('ChangePassword')}
-          />
-          <ListRow
-            title={t('settings.signOut')}
-            titleColor="danger"
-            leading={<IconTile icon="signOut" hue="danger" />}
-            hasChevron={false}
-            onPress={() => setIsSignOutOpen(true)}
-          />
+          {children.length > 0 && <ListRow title={t('more.childData.title')} subtitle={t('more.childData.subtitle')} leading={<IconTile icon="admin" hue="sprints" />} onPress={() => navigation.navigate('ChildData')} />}
+          <ListRow title={t('auth.change.title')} subtitle={user.email} leading={<IconTile icon="lock" hue="sprints" />} onPress={() => navigation.navigate('ChangePassword')} />
         </ListCard>
       </Section>
+      <Button label={t('settings.signOut')} icon="signOut" hue="danger" onPress={() => setIsSignOutOpen(true)} />
       <Text variant="caption" color="textSecondary" align="center">
         {t('settings.version', { version: Constants.expoConfig?.version })}
       </Text>
