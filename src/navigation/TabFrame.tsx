@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from '@/components/OfflineBanner';
+import { OpenWatchesBanner } from '@/components/OpenWatchesBanner';
 import { useIsTablet } from '@/hooks/useIsTablet';
 
 /** Surrounds every tab: applies the safe area and shows the banners that top each of them. */
@@ -19,6 +20,7 @@ export function TabFrame({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={[styles.frame, padding]}>
       <OfflineBanner />
+      <OpenWatchesBanner />
       {children}
     </View>
   );

@@ -28,7 +28,7 @@ export type RootStackParamList = {
   /** Roll call, notes and stopwatch sessions of any practice or meet. */
   RollCall: { eventId: string };
   PracticeNotes: { eventId: string };
-  Stopwatch: { eventId?: string; watchId?: string } | undefined;
+  Stopwatch: { eventId?: string } | undefined;
   StopwatchSession: { sessionId: string };
 
   /** With `markId`, edits that mark. */

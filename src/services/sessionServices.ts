@@ -5,6 +5,7 @@ import { startLocaleSync } from './localeSync';
 import { startQueryPersistence } from './queryPersistence';
 import { startRealtime } from './realtime/realtime';
 import { startUploadQueue } from './uploads/uploads';
+import { startStopwatchPersistence } from './stopwatchPersistence';
 
 /**
  * Starts work for the active session, whose token getApi() already sends. The returned function
@@ -18,4 +19,5 @@ export const SESSION_SERVICES: SessionService[] = [
   startUploadQueue,
   startSelectedChildPersistence,
   startRealtime,
+  startStopwatchPersistence,
 ];

@@ -5,7 +5,8 @@ export const settings = {
   automatic: 'Match phone',
   dark: 'Dark',
   light: 'Light',
-  privacy: 'Privacy', guardianOf: 'Guardian of {{names}}',
+  privacy: 'Privacy',
+  guardianOf: 'Guardian of {{names}}',
   signOut: 'Sign out',
   signOutTitle: 'Sign out of this phone?',
   signOutMessage:

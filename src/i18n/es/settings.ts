@@ -7,7 +7,8 @@ export const settings: typeof en.settings = {
   automatic: 'Del teléfono',
   dark: 'Oscura',
   light: 'Clara',
-  privacy: 'Privacidad', guardianOf: 'Tutor de {{names}}',
+  privacy: 'Privacidad',
+  guardianOf: 'Tutor de {{names}}',
   signOut: 'Cerrar sesión',
   signOutTitle: '¿Cerrar sesión en este teléfono?',
   signOutMessage:

@@ -12,10 +12,15 @@ export function AccountCard(): ReactElement {
   const { t } = useTranslation();
   const { user, club, isStaff, children } = useViewer();
   const names = children.map((child) => getFirstName(child.name)).join(', ');
-  const role = names && !isStaff ? t('settings.guardianOf', { names }) : t(`common.roles.${user.role}`);
+  const role =
+    names && !isStaff ? t('settings.guardianOf', { names }) : t(`common.roles.${user.role}`);
   return (
     <HeroCard contentStyle={styles.content}>
-      <ListRow title={user.name} subtitle={`${role} · ${club.name}`} leading={<Avatar name={user.name} hue={user.group} size={48} />} />
+      <ListRow
+        title={user.name}
+        subtitle={`${role} · ${club.name}`}
+        leading={<Avatar name={user.name} hue={user.group} size={48} />}
+      />
     </HeroCard>
   );
 }

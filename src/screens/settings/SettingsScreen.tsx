@@ -55,11 +55,28 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <NotificationSection />
       <Section title={t('settings.privacy')}>
         <ListCard>
-          {children.length > 0 && <ListRow title={t('more.childData.title')} subtitle={t('more.childData.subtitle')} leading={<IconTile icon="admin" hue="sprints" />} onPress={() => navigation.navigate('ChildData')} />}
-          <ListRow title={t('auth.change.title')} subtitle={user.email} leading={<IconTile icon="lock" hue="sprints" />} onPress={() => navigation.navigate('ChangePassword')} />
+          {children.length > 0 && (
+            <ListRow
+              title={t('more.childData.title')}
+              subtitle={t('more.childData.subtitle')}
+              leading={<IconTile icon="admin" hue="sprints" />}
+              onPress={() => navigation.navigate('ChildData')}
+            />
+          )}
+          <ListRow
+            title={t('auth.change.title')}
+            subtitle={user.email}
+            leading={<IconTile icon="lock" hue="sprints" />}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
         </ListCard>
       </Section>
-      <Button label={t('settings.signOut')} icon="signOut" hue="danger" onPress={() => setIsSignOutOpen(true)} />
+      <Button
+        label={t('settings.signOut')}
+        icon="signOut"
+        hue="danger"
+        onPress={() => setIsSignOutOpen(true)}
+      />
       <Text variant="caption" color="textSecondary" align="center">
         {t('settings.version', { version: Constants.expoConfig?.version })}
       </Text>

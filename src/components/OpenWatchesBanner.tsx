@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useViewer } from '@/hooks/useViewer';
+import { selectWatch, useStopwatchStore } from '@/stores/stopwatchStore';
+import { PHONE_GUTTER } from '@/theme/layout';
+
+import { WatchChips } from './WatchChips';
+
+/** Keeps every watch that has been started and not saved one tap away. */
+export function OpenWatchesBanner(): ReactElement | null {
+  const navigation = useNavigation();
+  const { isStaff } = useViewer();
+  const hasStartedWatch = useStopwatchStore((state) =>
+    state.watches.some((watch) => watch.reps.length > 0),
+  );
+  if (!isStaff || !hasStartedWatch) return null;
+
+  function openWatch(watchId: string): void {
+    selectWatch(watchId);
+    navigation.navigate('Stopwatch');
+  }
+
+  return (
+    <View style={styles.banner}>
+      <WatchChips onSelect={openWatch} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { paddingHorizontal: PHONE_GUTTER, paddingBottom: 8 } });

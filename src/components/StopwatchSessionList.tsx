@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StopwatchSession } from '@/api/schema';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useEventStopwatchSessions } from '@/hooks/useRecords';
+import { useIsRowPending } from '@/hooks/useSyncStatus';
+import { useWatchLabels } from '@/hooks/useWatchLabels';
+import { buildRepTable } from '@/lib/stopwatch/repTable';
+import { formatLapTime } from '@/lib/stopwatch/timeFormat';
+import { sumLapsMs } from '@/lib/stopwatch/watch';
+
+import { Icon } from './ui/Icon';
+import { IconTile } from './ui/IconTile';
+import { ListCard } from './ui/ListCard';
+import { ListRow } from './ui/ListRow';
+import { Section } from './ui/Section';
+
+/** The saved stopwatch sessions of one event. Renders nothing when there are none. */
+export function StopwatchSessionList({ eventId }: { eventId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const sessions = [...useEventStopwatchSessions(eventId)].sort(
+    (first, second) => first.startedAt - second.startedAt,
+  );
+  if (sessions.length === 0) return null;
+  return (
+    <Section title={t('stopwatch.session.listTitle')}>
+      <ListCard>
+        {sessions.map((session) => (
+          <SessionRow key={session.id} session={session} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+function SessionRow({ session }: { session: StopwatchSession }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatInstant } = useDateFormatter();
+  const { formatWorkout } = useWatchLabels();
+  const isPending = useIsRowPending(session.id);
+  const isRelay = session.mode === 'relay';
+  const summary = isRelay
+    ? formatLapTime(sumLapsMs(session.laps))
+    : t('stopwatch.session.repCount', { count: buildRepTable(session.laps).repNumbers.length });
+  return (
+    <ListRow
+      title={formatWorkout(session)}
+      subtitle={`${formatInstant(session.startedAt, 'time')} · ${summary}`}
+      leading={<IconTile icon={isRelay ? 'relay' : 'timer'} hue={isRelay ? 'relays' : 'sprints'} />}
+      trailing={isPending && <Icon name="uploadOutline" size={16} color="textSecondary" />}
+      onPress={() => navigation.navigate('StopwatchSession', { sessionId: session.id })}
+    />
+  );
+}

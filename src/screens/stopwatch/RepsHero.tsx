@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { HeroCard } from '@/components/ui/HeroCard';
+import { getRepNumber, type Watch } from '@/lib/stopwatch/watch';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { RADII } from '@/theme/layout';
+
+import { TimerDigits } from './TimerDigits';
+import { WatchHeading } from './WatchHeading';
+
+export function RepsHero({ watch, isCompact }: { watch: Watch; isCompact: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const number = getRepNumber(watch);
+  const total = watch.plannedRepCount && Math.max(watch.plannedRepCount, number);
+  const rep = total ? t('stopwatch.repOfTotal', { number, total }) : t('stopwatch.rep', { number });
+  const overline = watch.distanceMeters
+    ? `${t('stopwatch.distance', { meters: watch.distanceMeters })} · ${rep}`
+    : rep;
+  return (
+    <HeroCard hue="sprints" contentStyle={styles.content}>
+      <WatchHeading watch={watch} overline={overline} hue="sprints" />
+      <TimerDigits watch={watch} fontSize={isCompact ? 54 : 76} />
+      {total ? (
+        <View style={styles.segments}>
+          {Array.from({ length: total }, (_, index) => (
+            <View
+              key={index}
+              style={[
+                styles.segment,
+                index + 1 < number && styles.completed,
+                index + 1 === number && styles.current,
+              ]}
+            />
+          ))}
+        </View>
+      ) : null}
+    </HeroCard>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  content: { paddingTop: 8, paddingBottom: 4 },
+  segments: { flexDirection: 'row', gap: 3, paddingBottom: 8 },
+  segment: { flex: 1, height: 5, borderRadius: RADII.pill, backgroundColor: colors.border },
+  completed: { backgroundColor: colors.sprints },
+  current: { backgroundColor: colors.text },
+}));
