@@ -4,8 +4,8 @@ import { startSelectedChildPersistence } from '@/stores/selectedChildStore';
 import { startLocaleSync } from './localeSync';
 import { startQueryPersistence } from './queryPersistence';
 import { startRealtime } from './realtime/realtime';
-import { startUploadQueue } from './uploads/uploads';
 import { startStopwatchPersistence } from './stopwatchPersistence';
+import { startUploadQueue } from './uploads/uploads';
 
 /**
  * Starts work for the active session, whose token getApi() already sends. The returned function

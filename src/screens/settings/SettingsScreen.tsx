@@ -17,8 +17,8 @@ import { signOut } from '@/services/session';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { showErrorToast } from '@/stores/toastStore';
 
-import { NotificationSection } from './NotificationSection';
 import { AccountCard } from './AccountCard';
+import { NotificationSection } from './NotificationSection';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();

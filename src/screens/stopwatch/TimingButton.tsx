@@ -47,6 +47,7 @@ export function TimingButton({
 
   function handleTouchDown(): void {
     'worklet';
+    // eslint-disable-next-line react-hooks/purity -- The gesture calls this on a touch, not in render.
     touchedAtMs.set(Date.now());
     pressProgress.set(isHold ? withTiming(1, { duration: HOLD_DURATION_MS }) : 1);
     if (trigger === 'touchDown') scheduleOnRN(onTrigger, touchedAtMs.get());
