@@ -34,6 +34,41 @@ paths:
                 $ref: "#/components/schemas/Health"
         default:
           $ref: "#/components/responses/Failure"
+  /clips/{id}/annotations:
+    post:
+      operationId: createAnnotation
+      summary: Adds a drawing to a clip. An id that the clip already has changes
+        nothing.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Annotation"
+      responses:
+        "204":
+          description: The annotation is saved.
+        default:
+          $ref: "#/components/responses/Failure"
+  /clips/{id}/annotations/{annotationId}:
+    delete:
+      operationId: deleteAnnotation
+      summary: Removes a drawing from a clip, if the clip has it.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - name: annotationId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The clip no longer has the annotation.
+        default:
+          $ref: "#/components/responses/Failure"
   /auth/login:
     post:
       operationId: logIn
@@ -164,6 +199,167 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/InvitationResult"
+        default:
+          $ref: "#/components/responses/Failure"
+  /clips:
+    get:
+      operationId: listClips
+      summary: Lists the clips that the viewer may watch, newest first.
+      parameters:
+        - name: athleteId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page of clips.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClipList"
+        default:
+          $ref: "#/components/responses/Failure"
+    post:
+      operationId: createClip
+      summary: Adds an uploaded video to the library. Repeating the request changes
+        nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ClipInput"
+      responses:
+        "201":
+          description: The clip.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Clip"
+        default:
+          $ref: "#/components/responses/Failure"
+  /clips/{id}:
+    get:
+      operationId: getClip
+      summary: Returns one clip.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The clip.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Clip"
+        default:
+          $ref: "#/components/responses/Failure"
+    put:
+      operationId: updateClip
+      summary: Replaces a clip's title and athlete tag.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ClipDetails"
+      responses:
+        "200":
+          description: The clip.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Clip"
+        default:
+          $ref: "#/components/responses/Failure"
+    delete:
+      operationId: deleteClip
+      summary: Deletes a clip with its files and render jobs. Composites made from it
+        remain.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The clip is deleted.
+        default:
+          $ref: "#/components/responses/Failure"
+  /clips/{id}/shares/{athleteId}:
+    put:
+      operationId: shareClip
+      summary: Puts a clip in an athlete's Locker and notifies the athlete and the
+        guardians.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - name: athleteId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The clip.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Clip"
+        default:
+          $ref: "#/components/responses/Failure"
+    delete:
+      operationId: unshareClip
+      summary: Removes a clip from an athlete's Locker.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - name: athleteId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The clip.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Clip"
+        default:
+          $ref: "#/components/responses/Failure"
+  /clips/{id}/shares/{athleteId}/read:
+    put:
+      operationId: markClipRead
+      summary: Records that the athlete, or a guardian for the athlete, has opened a
+        shared clip.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - name: athleteId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The share is marked as read.
+        default:
+          $ref: "#/components/responses/Failure"
+  /shared-clips:
+    get:
+      operationId: listSharedClips
+      summary: Lists the clips in the Lockers of the viewer and the viewer's children,
+        newest first.
+      parameters:
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page of shares.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SharedClipList"
         default:
           $ref: "#/components/responses/Failure"
   /club:
@@ -1088,6 +1284,93 @@ paths:
           description: The registration is saved. It ends with the session.
         default:
           $ref: "#/components/responses/Failure"
+  /club/capacity:
+    get:
+      operationId: getCapacity
+      summary: Returns the club's render slots and how many are in use.
+      responses:
+        "200":
+          description: The capacity.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Capacity"
+        default:
+          $ref: "#/components/responses/Failure"
+  /render-jobs:
+    get:
+      operationId: listRenderJobs
+      summary: Lists the club's render jobs, newest first.
+      parameters:
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page of jobs.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RenderJobList"
+        default:
+          $ref: "#/components/responses/Failure"
+    post:
+      operationId: createRenderJob
+      summary: Queues a composite of two clips with their current annotations.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RenderJobInput"
+      responses:
+        "201":
+          description: The job, which is running if a slot was free and both clips are
+            transcoded.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RenderJob"
+        default:
+          $ref: "#/components/responses/Failure"
+  /render-jobs/{id}:
+    get:
+      operationId: getRenderJob
+      summary: Returns one render job.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The job.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RenderJob"
+        default:
+          $ref: "#/components/responses/Failure"
+    delete:
+      operationId: deleteRenderJob
+      summary: Cancels a queued job or dismisses a finished one. A running job gets 409.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The job is removed.
+        default:
+          $ref: "#/components/responses/Failure"
+  /render-jobs/{id}/retry:
+    post:
+      operationId: retryRenderJob
+      summary: Puts a failed job at the end of the queue.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The job.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RenderJob"
+        default:
+          $ref: "#/components/responses/Failure"
   /roster-imports/preview:
     post:
       operationId: previewRosterImport
@@ -1500,6 +1783,65 @@ components:
         - jumps
         - throws
         - relays
+    FramePoint:
+      type: object
+      description: Fractions of the upright frame's width and height, from its top
+        left corner.
+      required:
+        - x
+        - y
+      properties:
+        x:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 1
+        y:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 1
+    AnnotationShape:
+      type: string
+      enum:
+        - line
+        - arrow
+        - circle
+        - text
+    Annotation:
+      type: object
+      description: A drawing that is visible for one second from atMs.
+      required:
+        - id
+        - atMs
+        - shape
+        - points
+        - color
+      properties:
+        id:
+          type: string
+          format: uuid
+        atMs:
+          type: integer
+          minimum: 0
+          maximum: 601000
+        shape:
+          $ref: "#/components/schemas/AnnotationShape"
+        points:
+          type: array
+          description: The start and the end of a line or an arrow, the center and one
+            point of a circle, or the center of a text.
+          minItems: 1
+          maxItems: 2
+          items:
+            $ref: "#/components/schemas/FramePoint"
+        color:
+          type: string
+          pattern: ^#[0-9A-Fa-f]{6}$
+        text:
+          type: string
+          maxLength: 40
+          description: Present for the text shape only.
     LoginInput:
       type: object
       required:
@@ -1625,6 +1967,145 @@ components:
       properties:
         invitedCount:
           type: integer
+    Clip:
+      type: object
+      description: For an athlete or a guardian, sharedWith and watchedBy name only
+        their family.
+      required:
+        - id
+        - ownerId
+        - title
+        - media
+        - isComposite
+        - sourceDates
+        - annotations
+        - sharedWith
+        - watchedBy
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        athleteId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        media:
+          $ref: "#/components/schemas/Media"
+        isComposite:
+          type: boolean
+        sourceDates:
+          type: array
+          description: For a composite, the createdAt of the two clips that it was made
+            from.
+          items:
+            type: string
+            format: date-time
+        annotations:
+          type: array
+          items:
+            $ref: "#/components/schemas/Annotation"
+        sharedWith:
+          type: array
+          items:
+            type: string
+            format: uuid
+        watchedBy:
+          type: array
+          items:
+            type: string
+            format: uuid
+        createdAt:
+          type: string
+          format: date-time
+    ClipTitle:
+      type: string
+      minLength: 1
+      maxLength: 80
+    ClipDetails:
+      type: object
+      required:
+        - title
+      properties:
+        title:
+          $ref: "#/components/schemas/ClipTitle"
+        athleteId:
+          type: string
+          format: uuid
+    ClipInput:
+      type: object
+      required:
+        - id
+        - storageKey
+        - title
+      properties:
+        id:
+          type: string
+          format: uuid
+        storageKey:
+          type: string
+          format: uuid
+        title:
+          $ref: "#/components/schemas/ClipTitle"
+        athleteId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+          description: When the clip was added on the phone. A later time than now is
+            replaced by now.
+    SharedClip:
+      type: object
+      required:
+        - clip
+        - athleteId
+        - sharedAt
+        - isRead
+        - isSharedWithOthers
+      properties:
+        clip:
+          $ref: "#/components/schemas/Clip"
+        athleteId:
+          type: string
+          format: uuid
+        sharedAt:
+          type: string
+          format: date-time
+        isRead:
+          type: boolean
+        isSharedWithOthers:
+          type: boolean
+    ClipList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Clip"
+        nextCursor:
+          type: string
+          nullable: true
+    SharedClipList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SharedClip"
+        nextCursor:
+          type: string
+          nullable: true
     Club:
       type: object
       required:
@@ -3196,6 +3677,150 @@ components:
         athleteId:
           type: string
           format: uuid
+    ClipAlignment:
+      type: object
+      description: The zoom around center applies first, then the rotation, then the mirror.
+      required:
+        - isMirrored
+        - quarterTurns
+        - zoom
+        - center
+      properties:
+        isMirrored:
+          type: boolean
+        quarterTurns:
+          type: integer
+          minimum: 0
+          maximum: 3
+          description: Clockwise.
+        zoom:
+          type: number
+          format: double
+          minimum: 1
+          maximum: 4
+        center:
+          $ref: "#/components/schemas/FramePoint"
+    CompositeLayout:
+      type: string
+      enum:
+        - sideBySide
+        - stacked
+    Capacity:
+      type: object
+      required:
+        - renderSlots
+        - runningCount
+        - queuedCount
+      properties:
+        renderSlots:
+          type: integer
+        runningCount:
+          type: integer
+        queuedCount:
+          type: integer
+    RenderState:
+      type: string
+      enum:
+        - queued
+        - running
+        - done
+        - failed
+    RenderFailure:
+      type: string
+      enum:
+        - clip_unreadable
+        - interrupted
+        - athlete_deleted
+    RenderJobInput:
+      type: object
+      required:
+        - clipA
+        - clipB
+        - offsetMs
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Makes a repeated request return the first job.
+        clipA:
+          type: string
+          format: uuid
+        clipB:
+          type: string
+          format: uuid
+        offsetMs:
+          type: integer
+          minimum: -601000
+          maximum: 601000
+          description: A time in clip B minus the time in clip A that is shown with it.
+        alignmentA:
+          $ref: "#/components/schemas/ClipAlignment"
+        alignmentB:
+          $ref: "#/components/schemas/ClipAlignment"
+        layout:
+          $ref: "#/components/schemas/CompositeLayout"
+    RenderJob:
+      type: object
+      required:
+        - id
+        - clipA
+        - clipB
+        - offsetMs
+        - title
+        - state
+        - progress
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        clipA:
+          type: string
+          format: uuid
+        clipB:
+          type: string
+          format: uuid
+        offsetMs:
+          type: integer
+        title:
+          type: string
+          description: The title of the composite.
+        athleteId:
+          type: string
+          format: uuid
+          description: The athlete tag of the composite.
+        state:
+          $ref: "#/components/schemas/RenderState"
+        progress:
+          type: number
+          format: double
+          description: From 0 to 1.
+        queuePosition:
+          type: integer
+          description: 1 for the first queued job.
+        failureCode:
+          $ref: "#/components/schemas/RenderFailure"
+        outputClipId:
+          type: string
+          format: uuid
+        outputDurationMs:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+    RenderJobList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/RenderJob"
+        nextCursor:
+          type: string
+          nullable: true
     RosterImportForm:
       type: object
       required:

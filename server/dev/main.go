@@ -107,7 +107,8 @@ func runServerAndWorker(ctx context.Context, dependencies app.Dependencies, fake
 	}
 	registerDevRoutes(router, dependencies, fakeSet)
 
-	worker := jobs.Worker{DB: dependencies.DB, RedisURL: redisURL, Handlers: dependencies.NewJobHandlers(), LeaseDuration: 30 * time.Second}
+	handlers := fakeSet.Renders.WrapHandlers(dependencies.NewJobHandlers())
+	worker := jobs.Worker{DB: dependencies.DB, RedisURL: redisURL, Handlers: handlers, LeaseDuration: 30 * time.Second}
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return worker.Run(ctx) })
 	group.Go(func() error { return dependencies.ServeAPI(ctx, listener.Address(), router) })

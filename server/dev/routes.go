@@ -3,6 +3,7 @@ package main
 import (
 	"net/http"
 
+	"github.com/google/uuid"
 	"github.com/labstack/echo/v4"
 	"github.com/labstack/echo/v4/middleware"
 
@@ -10,6 +11,7 @@ import (
 	"splitline/server/dev/fakes"
 	"splitline/server/dev/seed"
 	"splitline/server/internal/app"
+	"splitline/server/internal/database"
 	"splitline/server/internal/model"
 )
 
@@ -24,6 +26,20 @@ func registerDevRoutes(router *echo.Echo, dependencies app.Dependencies, fakeSet
 	router.GET("/dev/pushes", func(c echo.Context) error {
 		return c.JSON(http.StatusOK, echo.Map{"items": fakeSet.Push.ListMessages(), "nextCursor": nil})
 	})
+	router.PUT("/dev/clubs/:code/render-hold", newClubHandler(dependencies, fakeSet.Renders.Hold))
+	router.DELETE("/dev/clubs/:code/render-hold", newClubHandler(dependencies, fakeSet.Renders.Release))
+}
+
+// newClubHandler returns a handler that calls run with the id of the club whose code is in the path.
+func newClubHandler(dependencies app.Dependencies, run func(clubID uuid.UUID)) echo.HandlerFunc {
+	return func(c echo.Context) error {
+		clubID, err := database.FindClubID(c.Request().Context(), dependencies.DB, c.Param("code"))
+		if err != nil {
+			return err
+		}
+		run(clubID)
+		return c.NoContent(http.StatusNoContent)
+	}
 }
 
 func createClub(c echo.Context, dependencies app.Dependencies) error {

@@ -12,6 +12,7 @@ import (
 	"splitline/server/internal/club"
 	"splitline/server/internal/config"
 	"splitline/server/internal/database"
+	"splitline/server/internal/film"
 )
 
 func newSetRenderSlotsCommand() *cli.Command {
@@ -42,7 +43,12 @@ func setRenderSlots(ctx context.Context, command *cli.Command) (err error) {
 	if err != nil {
 		return fmt.Errorf("code %q: %w", clubCode, err)
 	}
-	err = database.ExecInClubWriteTx(ctx, db, clubID, func(tx *gorm.DB) error { return club.SetRenderSlots(tx, slotCount) })
+	err = database.ExecInClubWriteTx(ctx, db, clubID, func(tx *gorm.DB) error {
+		if err := club.SetRenderSlots(tx, slotCount); err != nil {
+			return err
+		}
+		return film.StartQueuedJobs(tx)
+	})
 	if err != nil {
 		return err
 	}

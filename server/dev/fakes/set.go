@@ -9,9 +9,10 @@ import (
 
 // Set holds one of each stand-in.
 type Set struct {
-	Clock Clock
-	Mail  MailRecorder
-	Push  PushRecorder
+	Clock   Clock
+	Mail    MailRecorder
+	Push    PushRecorder
+	Renders RenderGate
 }
 
 // NewDependencies returns dependencies that use the real database and the stand-ins of s.

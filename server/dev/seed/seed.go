@@ -44,6 +44,7 @@ var steps = []func(tx *gorm.DB, seeded *Club) error{
 	insertMarks,
 	insertWorkouts,
 	insertSignupSlots,
+	insertClips,
 	insertPosts,
 	insertMessages,
 }
@@ -58,6 +59,8 @@ type Options struct {
 	// CoachEmail lets two clubs share one person.
 	CoachEmail string `json:"coachEmail"`
 	RandomSeed uint64 `json:"randomSeed"`
+	// RenderSlots replaces the default of a new club unless it is 0.
+	RenderSlots int `json:"renderSlots"`
 }
 
 // NewOptions returns Options with a code, an email domain and a random seed of their own.

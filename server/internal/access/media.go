@@ -4,9 +4,7 @@ import "gorm.io/gorm"
 
 // readableAttachmentQueries has one entry per kind of item to which media can be attached. Each
 // returns a subquery that selects the media ids of the items that viewer may read.
-var readableAttachmentQueries = []func(tx *gorm.DB, viewer Viewer) *gorm.DB{
-	selectPostMediaIDs,
-}
+var readableAttachmentQueries = []func(tx *gorm.DB, viewer Viewer) *gorm.DB{selectPostMediaIDs, selectClipMediaIDs}
 
 // FilterMedia is a GORM scope for media_files. It keeps viewer's own unattached uploads and the
 // files of the items that viewer may read.

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"splitline/server/internal/auth"
+	"splitline/server/internal/film"
 	"splitline/server/internal/httpapi"
 	"splitline/server/internal/jobs"
 	"splitline/server/internal/mail"
@@ -39,7 +40,13 @@ func (d Dependencies) NewAuthService() auth.Service {
 func (d Dependencies) NewMediaService() media.Service {
 	return media.Service{DB: d.DB, Objects: d.Objects, Now: d.Now, TranscodeListeners: []media.TranscodeListener{
 		timeline.PublishTranscodeResult,
+		film.HandleTranscodeEnd,
 	}}
+}
+
+// NewFilmService returns the film.Service for d.
+func (d Dependencies) NewFilmService() film.Service {
+	return film.Service{DB: d.DB, Media: d.NewMediaService(), Now: d.Now}
 }
 
 // NewRouter returns the HTTP API.
@@ -48,6 +55,7 @@ func (d Dependencies) NewRouter() (*echo.Echo, error) {
 		DB:    d.DB,
 		Auth:  d.NewAuthService(),
 		Media: d.NewMediaService(),
+		Film:  d.NewFilmService(),
 		Now:   d.Now,
 	})
 }
@@ -58,5 +66,6 @@ func (d Dependencies) NewJobHandlers() jobs.Handlers {
 	d.NewAuthService().RegisterJobs(handlers)
 	push.Sender{DB: d.DB, Gateway: d.PushGateway, Now: d.Now}.RegisterJobs(handlers)
 	d.NewMediaService().RegisterJobs(handlers)
+	d.NewFilmService().RegisterJobs(handlers)
 	return handlers
 }

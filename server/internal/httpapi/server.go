@@ -15,6 +15,7 @@ import (
 	"splitline/server/internal/access"
 	"splitline/server/internal/auth"
 	"splitline/server/internal/database"
+	"splitline/server/internal/film"
 	"splitline/server/internal/media"
 )
 
@@ -23,6 +24,7 @@ type Server struct {
 	DB    *gorm.DB
 	Auth  auth.Service
 	Media media.Service
+	Film  film.Service
 	Now   func() time.Time
 }
 

@@ -1,0 +1,76 @@
+package film
+
+import (
+	"database/sql"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"splitline/server/internal/access"
+	"splitline/server/internal/media"
+	"splitline/server/internal/push"
+	"splitline/server/internal/realtime"
+)
+
+// subjectAthleteSQL is the athlete to whom a row of clips belongs: the tagged one, or else the
+// only one with whom it is shared.
+const subjectAthleteSQL = `coalesce(clips.athlete_id,
+	(SELECT (array_agg(s.athlete_id))[1] FROM clip_shares s WHERE s.clip_id = clips.id HAVING count(*) = 1))`
+
+// DeleteClip deletes clipID on behalf of viewer.
+func DeleteClip(tx *gorm.DB, viewer access.Viewer, clipID uuid.UUID) error {
+	if _, err := getClipForUpdate(tx, viewer, clipID); err != nil {
+		return err
+	}
+	if err := push.CancelForItem(tx, clipID); err != nil {
+		return err
+	}
+	return DeleteClips(tx, []uuid.UUID{clipID})
+}
+
+// DeleteClips deletes clipIDs with their shares, annotations, render jobs and stored files,
+// without an access check. A running render stops, and its slot goes to the next job.
+func DeleteClips(tx *gorm.DB, clipIDs []uuid.UUID) error {
+	if err := lockClub(tx); err != nil {
+		return err
+	}
+	err := tx.Exec(`UPDATE composite_sources SET athlete_id = `+subjectAthleteSQL+`
+		FROM clips WHERE clips.id = source_clip_id AND clips.id IN ?`, clipIDs).Error
+	if err != nil {
+		return fmt.Errorf("record the athletes of deleted source clips: %w", err)
+	}
+	var athleteIDs, mediaIDs []uuid.UUID
+	if err := tx.Raw("DELETE FROM clip_shares WHERE clip_id IN ? RETURNING athlete_id", clipIDs).Scan(&athleteIDs).Error; err != nil {
+		return fmt.Errorf("delete clip shares: %w", err)
+	}
+	if err := tx.Raw("DELETE FROM clips WHERE id IN ? RETURNING media_id", clipIDs).Scan(&mediaIDs).Error; err != nil {
+		return fmt.Errorf("delete clips: %w", err)
+	}
+	if err := media.Delete(tx, mediaIDs...); err != nil {
+		return err
+	}
+	if err := publishToAudience(tx, realtime.ClipUpdate, realtime.Payload{}, athleteIDs); err != nil {
+		return err
+	}
+	if err := publishToAudience(tx, realtime.RenderUpdate, realtime.Payload{}, nil); err != nil {
+		return err
+	}
+	return StartQueuedJobs(tx)
+}
+
+// ListAthleteClipIDs returns the clips that are the data of athleteID: those tagged with the
+// athlete, those without a tag and shared with the athlete alone, and the composites of either.
+func ListAthleteClipIDs(tx *gorm.DB, athleteID uuid.UUID) ([]uuid.UUID, error) {
+	var clipIDs []uuid.UUID
+	err := tx.Raw(`
+		WITH own_clips AS (SELECT id FROM clips WHERE `+subjectAthleteSQL+` = @athlete)
+		SELECT id FROM own_clips
+		UNION
+		SELECT composite_id FROM composite_sources WHERE athlete_id = @athlete OR source_clip_id IN (SELECT id FROM own_clips)`,
+		sql.Named("athlete", athleteID)).Scan(&clipIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("list clips of athlete %s: %w", athleteID, err)
+	}
+	return clipIDs, nil
+}
