@@ -1,13 +1,4 @@
-import type { Discipline, Locale, TrainingGroup } from '@/api/schema';
-
-export const TRAINING_GROUPS: readonly TrainingGroup[] = [
-  'sprints',
-  'hurdles',
-  'distance',
-  'jumps',
-  'throws',
-  'relays',
-];
+import type { Discipline, Locale } from '@/api/schema';
 
 export function getDisciplineName(
   discipline: Pick<Discipline, 'name' | 'nameEs'>,

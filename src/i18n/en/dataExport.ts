@@ -1,1 +1,37 @@
-export const dataExport = { errors: {} };
+export const dataExport = {
+  title: 'Export',
+  spreadsheets: 'Spreadsheets',
+  forOneAthlete: 'For one athlete',
+  marks: 'Marks',
+  attendance: 'Attendance',
+  roster: 'Roster',
+  asFiltered: 'As shown in the table',
+  rowCount_one: '{{count}} row',
+  rowCount_other: '{{count}} rows',
+  nothingToExport: 'Nothing to export yet',
+  seasonReport: 'Season report',
+  seasonReportHint: 'One page with charts and PRs',
+  reportLegend:
+    'Better is up. Gold dot: current PR. Ring: earlier PR. h: hand timed. w: wind aided.',
+  recordCard: 'PR card',
+  shareImage: 'Share image',
+  notice:
+    'Spreadsheets open in Excel, Numbers and Google Sheets. They hold children’s names, so share them with care.',
+  columns: {
+    meet: 'Meet',
+    type: 'Type',
+    title: 'Title',
+    status: 'Status',
+    name: 'Name',
+    email: 'Email',
+    role: 'Role',
+    group: 'Group',
+    language: 'Language',
+    guardianName: 'Guardian name',
+    guardianEmail: 'Guardian email',
+    otherGuardians: 'Other guardians',
+  },
+  errors: {
+    export_failed: 'The file couldn’t be made. Check that your phone has free space and try again.',
+  },
+};

@@ -104,6 +104,7 @@ export const marks = {
     saved: '{{name}} added',
   },
   errors: {
+    discipline_exists: 'Your club already has an event with this name.',
     missing_mark: 'Type the mark first.',
     invalid_time_fields: 'Use two digits, 00 to 59, after a colon.',
     invalid_inches: 'Inches go from 0 to 11.75, in quarters.',

@@ -1,1 +1,19 @@
-export const progress = { errors: {} };
+export const progress = {
+  switchChild: 'Switch child',
+  recordCount: 'PRs set',
+  meanImprovement: 'Average gain',
+  practices: 'Practices',
+  records: 'Personal records',
+  attendance: 'Attendance',
+  attendanceRate: '{{percent}}% of practices',
+  noAttendance: 'No roll call this season yet.',
+  statuses: { present: 'Present', late: 'Late', absent: 'Absent' },
+  workouts: 'Recent workouts',
+  average: 'average {{time}}',
+  bestRep: 'best',
+  loadFailed: 'Progress didn’t load',
+  emptyTitle: 'No marks this season',
+  emptyMessage: 'When a coach records a time or a distance for {{name}}, its chart starts here.',
+  noChildTitle: 'No athlete linked yet',
+  noChildMessage: 'Ask a club admin to link you to your child, and their season will appear here.',
+};

@@ -1,3 +1,47 @@
 import type { en } from '../en';
 
-export const almanac: typeof en.almanac = { errors: {} };
+export const almanac: typeof en.almanac = {
+  view: 'Vista',
+  seasonChart: 'Gráfica',
+  allMarks: 'Todas las marcas',
+  allAthletes: 'Todo el club',
+  allDisciplines: 'Todas las pruebas',
+  rankingHint: 'Clasificación del club en una prueba',
+  ranking: 'Clasificación del club',
+  athleteCount_one: '{{count}} atleta',
+  athleteCount_other: '{{count}} atletas',
+  loadFailed: 'No se cargó el almanaque',
+  emptyTitle: 'Aún no hay marcas',
+  emptyMessage:
+    'Anota un tiempo o una distancia, o importa resultados, y aquí verás avanzar la temporada.',
+  importResults: 'Importar resultados',
+  noMatchTitle: 'Ninguna marca coincide',
+  noMatchMessage: 'Prueba con menos filtros o con otra temporada.',
+  filters: {
+    month: 'Mes',
+    source: 'Competencia',
+    meet: 'Competencias',
+    practice: 'Prácticas',
+    recordsOnly: 'Solo RP',
+    clear: 'Quitar filtro: {{name}}',
+  },
+  table: {
+    timing: 'Crono',
+    hand: 'Manual',
+    automatic: 'Automático',
+    margin: 'vs. mejor anterior',
+    record: 'Récord',
+    handTimed: 'manual',
+    windAided: 'con viento',
+    sortBy: 'Ordenar por {{column}}',
+    ascending: 'ascendente',
+    descending: 'descendente',
+  },
+  statistics: {
+    gainSince: 'Desde el {{date}}',
+    recordCount_one: 'Récord personal',
+    recordCount_other: 'Récords personales',
+    markCount_one: 'Marca, {{meetCount}} en competencia',
+    markCount_other: 'Marcas, {{meetCount}} en competencia',
+  },
+};

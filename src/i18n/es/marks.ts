@@ -108,6 +108,7 @@ export const marks: typeof en.marks = {
     saved: 'Se agregó {{name}}',
   },
   errors: {
+    discipline_exists: 'Tu club ya tiene una prueba con este nombre.',
     missing_mark: 'Primero escribe la marca.',
     invalid_time_fields: 'Después de los dos puntos van dos dígitos, de 00 a 59.',
     invalid_inches: 'Las pulgadas van de 0 a 11.75, en cuartos.',

@@ -1,3 +1,5 @@
+import { DataExportScreen } from '@/screens/dataExport/DataExportScreen';
+
 import type { AreaRoutes } from '../types';
 
-export const dataExportRoutes: AreaRoutes = {};
+export const dataExportRoutes: AreaRoutes = { stack: { DataExport: DataExportScreen } };

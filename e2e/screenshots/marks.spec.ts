@@ -1,0 +1,94 @@
+import { captureScreen, LOCALES } from '../support/captureScreen';
+import { createClub } from '../support/club';
+import {
+  chooseOption,
+  openMarkEntry,
+  openMarksTable,
+  pressKeys,
+  saveMark,
+  selectSubject,
+} from '../support/marks';
+import { expect, test } from '../support/test';
+
+const LONG_JUMP = { en: 'Long jump', es: 'Salto de longitud' };
+
+for (const locale of LOCALES) {
+  test(`marks entry in ${locale}`, async ({ signIn }) => {
+    const device = await signIn(await createClub(), 'coach', { locale });
+    const { t, page } = device;
+    await openMarkEntry(device, 'Maya Okafor', LONG_JUMP[locale]);
+    await page.getByRole('radio', { name: t('common.eventKinds.meet') }).click();
+    await page.getByRole('radio', { name: t('marks.entry.metric'), exact: true }).click();
+    await pressKeys(device, '4.96');
+    await device.getButton(`${t('marks.wind')}: `).click();
+    await pressKeys(device, '1.2');
+    await captureScreen(device, 'marks-entry');
+
+    await saveMark(device, '');
+    await expect(page.getByTestId('saved-mark')).toBeVisible();
+    await captureScreen(device, 'marks-saved-record');
+
+    await device.getButton(t('marks.saved.nextAthlete')).click();
+    await chooseOption(device, 'Nora Quinn');
+    await page.getByRole('radio', { name: t('marks.entry.imperial') }).click();
+    await saveMark(device, '48.10.3');
+    await captureScreen(device, 'marks-entry-error');
+
+    await saveMark(device, '<25');
+    await captureScreen(device, 'marks-entry-confirmation');
+    await device.getButton(t('marks.entry.saveAnyway')).click();
+    await expect(page.getByTestId('saved-mark')).toBeVisible();
+    await captureScreen(device, 'marks-saved-first');
+  });
+
+  test(`almanac in ${locale}`, async ({ signIn }) => {
+    const device = await signIn(await createClub(), 'coach', { locale });
+    const { t, page } = device;
+    await device.openTab('Almanac');
+    await selectSubject(device, 'athlete', 'Maya Okafor');
+    await captureScreen(device, 'almanac-chart');
+
+    await page.getByTestId('season-chart').click();
+    await device.getButton(t('common.share'), { exact: true }).click();
+    await captureScreen(device, 'almanac-share');
+    await device.getButton(t('common.close')).click();
+
+    await selectSubject(device, 'athlete', t('almanac.allAthletes'));
+    await captureScreen(device, 'almanac-ranking');
+
+    await device.getButton(`${t('marks.discipline')}: `).click();
+    await device.getButton(t('marks.disciplineEditor.add')).click();
+    await captureScreen(device, 'almanac-discipline-editor');
+    await device.goBack();
+
+    await openMarksTable(device);
+    await captureScreen(device, 'almanac-table');
+    await page.getByTestId('mark-row').first().click();
+    await captureScreen(device, 'marks-edit');
+    await device.goBack();
+
+    await device.openFromMore(t('more.dataExport'));
+    await captureScreen(device, 'export');
+  });
+
+  test(`empty almanac in ${locale}`, async ({ signIn }) => {
+    const device = await signIn(await createClub('empty'), 'admin', { locale });
+    await device.openTab('Almanac');
+    await expect(device.getText(device.t('almanac.emptyTitle'))).toBeVisible();
+    await captureScreen(device, 'almanac-empty');
+  });
+
+  test(`progress in ${locale}`, async ({ signIn }) => {
+    const device = await signIn(await createClub(), 'guardian', { locale });
+    const { t, page } = device;
+    await device.openTab('Progress');
+    await expect(page.getByTestId('season-best')).toBeVisible();
+    await captureScreen(device, 'progress');
+
+    await device.getButton(t('dataExport.seasonReport')).scrollIntoViewIfNeeded();
+    await captureScreen(device, 'progress-workouts');
+
+    await page.getByTestId('record-row').first().click();
+    await captureScreen(device, 'progress-record-card');
+  });
+}
