@@ -1,43 +1,15 @@
-import {
-  type InfiniteData,
-  type QueryKey,
-  type UseInfiniteQueryOptions,
-  type UseQueryOptions,
-} from '@tanstack/react-query';
+import type { InfiniteData, QueryKey, UseQueryOptions } from '@tanstack/react-query';
 
 import { getApi, readData } from './client';
+import { createPagedQuery, flattenPages, type Page, type PagedQueryOptions } from './pagedQuery';
 import { queryClient } from './queryClient';
 import type { Post, PostInput, ReactionEmoji, Reply, ReplyInput, ReportedReply } from './schema';
-
-interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
-
-type PagedQueryOptions<Item> = UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, string>;
 
 const ROOT_KEY = 'posts';
 const FEED_KEY = [ROOT_KEY, 'feed'];
 
 function getPostKey(postId: string): QueryKey {
   return [ROOT_KEY, 'detail', postId];
-}
-
-function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
-  return pages.flatMap((page) => page.items);
-}
-
-function createPagedQuery<Item>(
-  queryKey: QueryKey,
-  fetchPage: (query: { cursor?: string }) => Promise<{ data?: Page<Item> }>,
-): PagedQueryOptions<Item> {
-  return {
-    queryKey,
-    queryFn: ({ pageParam }) => readData(fetchPage(pageParam ? { cursor: pageParam } : {})),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
-  };
 }
 
 export function getFeedQuery(): PagedQueryOptions<Post> {
