@@ -1,4 +1,9 @@
-import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  QueryKey,
+  UseInfiniteQueryOptions,
+  UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
 import { readData } from './client';
 
@@ -7,10 +12,28 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export type PagedQueryOptions<Item> = UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, string>;
+export type PagedQueryOptions<Item> = UseInfiniteQueryOptions<
+  Page<Item>,
+  Error,
+  Item[],
+  QueryKey,
+  string
+>;
 
 export function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
+}
+
+export function updatePagedItems<Item>(
+  data: InfiniteData<Page<Item>> | undefined,
+  update: (item: Item) => Item,
+): InfiniteData<Page<Item>> | undefined {
+  return (
+    data && {
+      ...data,
+      pages: data.pages.map((page) => ({ ...page, items: page.items.map(update) })),
+    }
+  );
 }
 
 /** Returns useInfiniteQuery options for a list endpoint. The `data` is the items of all pages. */

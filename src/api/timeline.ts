@@ -1,7 +1,13 @@
 import type { InfiniteData, QueryKey, UseQueryOptions } from '@tanstack/react-query';
 
 import { getApi, readData } from './client';
-import { createPagedQuery, flattenPages, type Page, type PagedQueryOptions } from './pagedQuery';
+import {
+  createPagedQuery,
+  flattenPages,
+  type Page,
+  type PagedQueryOptions,
+  updatePagedItems,
+} from './pagedQuery';
 import { queryClient } from './queryClient';
 import type { Post, PostInput, ReactionEmoji, Reply, ReplyInput, ReportedReply } from './schema';
 
@@ -49,16 +55,8 @@ export function refreshTimeline(): Promise<void> {
 /** Applies `update` to both cached copies of a post: the feed's and its own. */
 export function updateCachedPost(postId: string, update: (post: Post) => Post): void {
   queryClient.setQueryData<Post>(getPostKey(postId), (post) => post && update(post));
-  queryClient.setQueryData<InfiniteData<Page<Post>>>(
-    FEED_KEY,
-    (feed) =>
-      feed && {
-        ...feed,
-        pages: feed.pages.map((page) => ({
-          ...page,
-          items: page.items.map((post) => (post.id === postId ? update(post) : post)),
-        })),
-      },
+  queryClient.setQueryData<InfiniteData<Page<Post>>>(FEED_KEY, (feed) =>
+    updatePagedItems(feed, (post) => (post.id === postId ? update(post) : post)),
   );
 }
 

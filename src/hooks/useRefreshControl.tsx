@@ -4,7 +4,9 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from '@/theme/ThemeContext';
 
 /** Returns a list's pull-to-refresh control. It spins for a pull only, not for a background refetch. */
-export function useRefreshControl(refetch: () => Promise<unknown>): ReactElement<RefreshControlProps> {
+export function useRefreshControl(
+  refetch: () => Promise<unknown>,
+): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 

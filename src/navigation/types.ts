@@ -58,8 +58,10 @@ export type RootStackParamList = {
   MessageCompose: { recipientId?: string; hasPoll?: boolean } | undefined;
   MessageDetail: { messageId: string };
   LockerMessage: { messageId: string; athleteId: string };
-  PostCompose: undefined;
-  PostDetail: { postId: string };
+  /** With `uploadId`, edits that refused post. */
+  PostCompose: { uploadId?: string } | undefined;
+  PostDetail: { postId: string; isReplying?: boolean };
+  ReportedReplies: undefined;
   MediaViewer: { postId: string; initialIndex: number };
 
   FilmRoom: undefined;

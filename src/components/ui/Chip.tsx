@@ -46,9 +46,11 @@ export function Chip({
       <View style={[styles.pill, isSelected && styles.selected]}>
         {dotHue && <ColorDot color={dotHue} />}
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="label" color={color}>
-          {label}
-        </Text>
+        {label !== '' && (
+          <Text variant="label" color={color}>
+            {label}
+          </Text>
+        )}
         {count !== undefined && (
           <Text variant="bodySmall" color={isSelected ? 'accent' : 'textSecondary'}>
             {count}

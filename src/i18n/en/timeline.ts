@@ -57,7 +57,8 @@ export const timeline = {
   },
   removePost: {
     title: 'Remove this post?',
-    message: 'Its photos, video, reactions and replies are deleted for everyone. This can’t be undone.',
+    message:
+      'Its photos, video, reactions and replies are deleted for everyone. This can’t be undone.',
     action: 'Remove post',
     done: 'Post removed',
   },

@@ -59,7 +59,8 @@ export const timeline: typeof en.timeline = {
   },
   removePost: {
     title: '¿Quitar esta publicación?',
-    message: 'Sus fotos, videos, reacciones y respuestas se eliminan para todos. No se puede deshacer.',
+    message:
+      'Sus fotos, videos, reacciones y respuestas se eliminan para todos. No se puede deshacer.',
     action: 'Quitar publicación',
     done: 'Se quitó la publicación',
   },
@@ -89,7 +90,8 @@ export const timeline: typeof en.timeline = {
     kept: 'Se conservó la respuesta',
     loadFailed: 'Los reportes no se cargaron',
     emptyTitle: 'Nada que revisar',
-    emptyMessage: 'Cuando alguien reporte una respuesta, aparecerá aquí para que la conserves o la quites.',
+    emptyMessage:
+      'Cuando alguien reporte una respuesta, aparecerá aquí para que la conserves o la quites.',
   },
   errors: {
     post_empty: 'Escribe algo o agrega una foto o un video.',

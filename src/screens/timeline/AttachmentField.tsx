@@ -45,7 +45,9 @@ export function AttachmentField({ picker, files, onChange }: AttachmentFieldProp
       <Touchable
         aria-label={t('timeline.compose.removeFile', { number: index + 1 })}
         style={styles.removeTarget}
-        onPress={() => onChange((currentFiles) => currentFiles.filter((file) => file.uri !== files[index]?.uri))}
+        onPress={() =>
+          onChange((currentFiles) => currentFiles.filter((file) => file.uri !== files[index]?.uri))
+        }
       >
         <View style={styles.removeCircle}>
           <Icon name="close" size={16} color="onMedia" />
@@ -60,12 +62,20 @@ export function AttachmentField({ picker, files, onChange }: AttachmentFieldProp
       caption={
         picker.isPicking
           ? t('timeline.compose.adding')
-          : t('timeline.compose.fileCount', { fileCount: files.length, maxCount: MAX_POST_FILE_COUNT })
+          : t('timeline.compose.fileCount', {
+              fileCount: files.length,
+              maxCount: MAX_POST_FILE_COUNT,
+            })
       }
     >
       <View style={styles.sources}>
         {SOURCES.map(({ name, icon, options }) => (
-          <Touchable key={name} disabled={!canAdd} style={styles.source} onPress={() => addFiles(options)}>
+          <Touchable
+            key={name}
+            disabled={!canAdd}
+            style={styles.source}
+            onPress={() => addFiles(options)}
+          >
             <Icon name={icon} size={22} color={canAdd ? 'accent' : 'controlBorder'} />
             <Text variant="label" color={canAdd ? 'text' : 'textSecondary'} align="center">
               {t(`timeline.compose.${name}`)}
@@ -93,6 +103,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
   },
-  removeTarget: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  removeTarget: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   removeCircle: { padding: 5, borderRadius: RADII.pill, backgroundColor: colors.mediaBackground },
 }));

@@ -15,7 +15,11 @@ interface AuthorHeaderProps {
   isAnnouncement?: boolean;
 }
 
-export function AuthorHeader({ author, createdAt, isAnnouncement }: AuthorHeaderProps): ReactElement {
+export function AuthorHeader({
+  author,
+  createdAt,
+  isAnnouncement,
+}: AuthorHeaderProps): ReactElement {
   const { t } = useTranslation();
   const timestampLabel = useTimestampLabel(createdAt);
   return (

@@ -16,7 +16,12 @@ interface ConfirmActionSheetProps {
   onConfirm: () => Promise<void>;
 }
 
-export function ConfirmActionSheet({ action, isOpen, onClose, onConfirm }: ConfirmActionSheetProps): ReactElement {
+export function ConfirmActionSheet({
+  action,
+  isOpen,
+  onClose,
+  onConfirm,
+}: ConfirmActionSheetProps): ReactElement {
   const { t } = useTranslation();
   const mutation = useMutation({
     mutationFn: onConfirm,

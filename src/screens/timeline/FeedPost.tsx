@@ -31,7 +31,9 @@ export const FeedPost = memo(function FeedPost({ post }: { post: Post }): ReactE
       post={post}
       action={
         <TextButton
-          label={hasReplies ? t('timeline.replyCount', { count: post.replyCount }) : t('timeline.reply')}
+          label={
+            hasReplies ? t('timeline.replyCount', { count: post.replyCount }) : t('timeline.reply')
+          }
           style={styles.repliesButton}
           onPress={() => openPost(!hasReplies)}
         />

@@ -24,7 +24,11 @@ export function FileGrid({ files, renderAction }: FileGridProps): ReactElement |
         <View key={file.uri} style={styles.cell}>
           <LocalMediaImage file={file} style={styles.picture} />
           {file.kind === 'video' && (
-            <MediaBadge icon="play" label={formatVideoDuration(file.durationMs)} style={styles.duration} />
+            <MediaBadge
+              icon="play"
+              label={formatVideoDuration(file.durationMs)}
+              style={styles.duration}
+            />
           )}
           <View style={styles.action}>{renderAction?.(index)}</View>
         </View>
@@ -36,7 +40,12 @@ export function FileGrid({ files, renderAction }: FileGridProps): ReactElement |
 const useStyles = createStyleHook(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { width: '33.3%', maxWidth: 138, padding: CELL_PADDING },
-  picture: { width: '100%', aspectRatio: 1, borderRadius: RADII.control, backgroundColor: colors.surfaceRaised },
+  picture: {
+    width: '100%',
+    aspectRatio: 1,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surfaceRaised,
+  },
   duration: { bottom: 9, left: 9 },
   action: { position: 'absolute', top: 0, right: 0 },
 }));

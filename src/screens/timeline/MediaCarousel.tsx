@@ -39,7 +39,11 @@ export function MediaCarousel({ post }: { post: Post }): ReactElement | null {
             <View style={styles.playCircle}>
               <Icon name="play" size={26} color="onMedia" />
             </View>
-            <MediaBadge icon="play" label={formatVideoDuration(media.durationMs)} style={styles.duration} />
+            <MediaBadge
+              icon="play"
+              label={formatVideoDuration(media.durationMs)}
+              style={styles.duration}
+            />
           </>
         )}
       </Touchable>
@@ -49,14 +53,24 @@ export function MediaCarousel({ post }: { post: Post }): ReactElement | null {
   if (!firstMedia) return null;
   return (
     <View style={[styles.frame, { aspectRatio: getFrameAspectRatio(firstMedia) }]}>
-      <Pager items={post.media} activeIndex={activeIndex} onActiveIndexChange={setActiveIndex} renderPage={renderPage} />
+      <Pager
+        items={post.media}
+        activeIndex={activeIndex}
+        onActiveIndexChange={setActiveIndex}
+        renderPage={renderPage}
+      />
       {total > 1 && <MediaBadge label={`${activeIndex + 1} / ${total}`} style={styles.counter} />}
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  frame: { width: '100%', borderRadius: RADII.control, overflow: 'hidden', backgroundColor: colors.surfaceRaised },
+  frame: {
+    width: '100%',
+    borderRadius: RADII.control,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceRaised,
+  },
   page: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   playCircle: {
     width: 56,

@@ -35,7 +35,12 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
     if (media.state !== 'ready') return <UnavailableVideo state={media.state} />;
     if (media.kind === 'photo')
       return (
-        <ZoomablePhoto media={media} label={t('timeline.viewer.photo', { number: index + 1, total })} isZoomed={isZoomed} onZoomChange={setIsZoomed} />
+        <ZoomablePhoto
+          media={media}
+          label={t('timeline.viewer.photo', { number: index + 1, total })}
+          isZoomed={isZoomed}
+          onZoomChange={setIsZoomed}
+        />
       );
     return index === activeIndex ? (
       <ViewerVideo storageKey={media.storageKey} />
@@ -49,21 +54,42 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
       {isFocused && <StatusBar style="light" />}
       <SafeAreaView style={styles.screen}>
         <View style={styles.toolbar}>
-          <IconButton icon="close" label={t('common.close')} style={styles.closeButton} onPress={navigation.goBack} />
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            style={styles.closeButton}
+            onPress={navigation.goBack}
+          />
           {total > 1 && (
             <>
-              <IconButton icon="back" label={t('timeline.viewer.previous')} isDisabled={isZoomed || activeIndex === 0} onPress={() => setActiveIndex(activeIndex - 1)} />
+              <IconButton
+                icon="back"
+                label={t('timeline.viewer.previous')}
+                isDisabled={isZoomed || activeIndex === 0}
+                onPress={() => setActiveIndex(activeIndex - 1)}
+              />
               <Text aria-live="polite" variant="numeralS">
                 {activeIndex + 1} / {total}
               </Text>
-              <IconButton icon="chevronRight" label={t('timeline.viewer.next')} isDisabled={isZoomed || activeIndex === total - 1} onPress={() => setActiveIndex(activeIndex + 1)} />
+              <IconButton
+                icon="chevronRight"
+                label={t('timeline.viewer.next')}
+                isDisabled={isZoomed || activeIndex === total - 1}
+                onPress={() => setActiveIndex(activeIndex + 1)}
+              />
             </>
           )}
         </View>
         <View style={styles.fill}>
           <QueryBoundary query={query} errorTitle={t('timeline.postLoadFailed')} skeleton={null}>
             {(post) => (
-              <Pager items={post.media} activeIndex={activeIndex} onActiveIndexChange={setActiveIndex} isScrollEnabled={!isZoomed} renderPage={renderPage} />
+              <Pager
+                items={post.media}
+                activeIndex={activeIndex}
+                onActiveIndexChange={setActiveIndex}
+                isScrollEnabled={!isZoomed}
+                renderPage={renderPage}
+              />
             )}
           </QueryBoundary>
         </View>
@@ -74,7 +100,13 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: DARK_THEME.colors.mediaBackground },
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: PHONE_GUTTER, paddingVertical: 8 },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: PHONE_GUTTER,
+    paddingVertical: 8,
+  },
   closeButton: { marginRight: 'auto' },
   fill: { flex: 1 },
 });

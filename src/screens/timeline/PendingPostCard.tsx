@@ -33,12 +33,27 @@ export function PendingPostCard({ upload }: { upload: PendingUpload<'post'> }): 
         <View style={styles.status}>
           <UploadStatus upload={upload} />
         </View>
-        <IconButton isPlain icon="deleteOutline" hue="neutral" label={t('timeline.discardPost.action')} onPress={() => setIsDiscarding(true)} />
+        <IconButton
+          isPlain
+          icon="deleteOutline"
+          hue="neutral"
+          label={t('timeline.discardPost.action')}
+          onPress={() => setIsDiscarding(true)}
+        />
       </View>
       {upload.errorCode !== null && (
         <ButtonRow>
-          <Button icon="edit" label={t('common.edit')} onPress={() => navigation.navigate('PostCompose', { uploadId: upload.id })} />
-          <Button icon="retry" hue="accent" label={t('common.retry')} onPress={() => retryUpload(upload.id).catch(showErrorToast)} />
+          <Button
+            icon="edit"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('PostCompose', { uploadId: upload.id })}
+          />
+          <Button
+            icon="retry"
+            hue="accent"
+            label={t('common.retry')}
+            onPress={() => retryUpload(upload.id).catch(showErrorToast)}
+          />
         </ButtonRow>
       )}
       <ConfirmActionSheet
@@ -53,6 +68,12 @@ export function PendingPostCard({ upload }: { upload: PendingUpload<'post'> }): 
 
 const styles = StyleSheet.create({
   card: { gap: 8, paddingVertical: 12, paddingHorizontal: 14 },
-  statusRow: { flexDirection: 'row', alignItems: 'center', gap: 8, marginVertical: -4, marginRight: -12 },
+  statusRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    marginVertical: -4,
+    marginRight: -12,
+  },
   status: { flex: 1 },
 });

@@ -21,7 +21,11 @@ export function PostCard({ post, action, children }: PostCardProps): ReactElemen
   return (
     <Card testID="post" style={styles.card}>
       <View style={styles.content}>
-        <AuthorHeader author={post.author} createdAt={post.createdAt} isAnnouncement={post.isAnnouncement} />
+        <AuthorHeader
+          author={post.author}
+          createdAt={post.createdAt}
+          isAnnouncement={post.isAnnouncement}
+        />
         {post.body !== '' && <Text selectable>{post.body}</Text>}
         <MediaCarousel post={post} />
       </View>

@@ -63,7 +63,9 @@ export function PostComposeScreen({ navigation, route }: ScreenProps<'PostCompos
           )}
           <PrimaryButton
             icon="send"
-            label={t(form.values.isAnnouncement ? 'timeline.compose.announce' : 'timeline.compose.submit')}
+            label={t(
+              form.values.isAnnouncement ? 'timeline.compose.announce' : 'timeline.compose.submit',
+            )}
             isDisabled={picker.isPicking}
             isSubmitting={form.isSubmitting}
             onPress={form.submitForm}
@@ -71,7 +73,13 @@ export function PostComposeScreen({ navigation, route }: ScreenProps<'PostCompos
         </>
       }
     >
-      <FormTextField multiline form={form} name="body" label={t('timeline.compose.body')} placeholder={t('timeline.compose.placeholder')} />
+      <FormTextField
+        multiline
+        form={form}
+        name="body"
+        label={t('timeline.compose.body')}
+        placeholder={t('timeline.compose.placeholder')}
+      />
       <ListCard>
         <SwitchRow
           leading={<IconTile icon="announcement" hue="hurdles" />}
@@ -84,7 +92,9 @@ export function PostComposeScreen({ navigation, route }: ScreenProps<'PostCompos
       <AttachmentField
         picker={picker}
         files={form.values.files}
-        onChange={(update) => void form.setValues((values) => ({ ...values, files: update(values.files) }))}
+        onChange={(update) =>
+          void form.setValues((values) => ({ ...values, files: update(values.files) }))
+        }
       />
       <DiscardGuard hasUnsavedInput={form.dirty && !form.isSubmitting} />
     </ScreenLayout>

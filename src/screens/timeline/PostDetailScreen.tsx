@@ -40,20 +40,48 @@ export function PostDetailScreen({ navigation, route }: ScreenProps<'PostDetail'
       overline={t('common.tabs.Timeline')}
       title={t(post?.isAnnouncement ? 'timeline.announcement' : 'timeline.post')}
       actions={
-        post && (isStaff || post.author.id === user.id) && (
-          <IconButton icon="deleteOutline" label={t('timeline.removePost.action')} onPress={() => setIsRemoving(true)} />
+        post &&
+        (isStaff || post.author.id === user.id) && (
+          <IconButton
+            icon="deleteOutline"
+            label={t('timeline.removePost.action')}
+            onPress={() => setIsRemoving(true)}
+          />
         )
       }
-      footer={post && <ReplyComposer key={postId} postId={postId} autoFocus={isReplying} onSend={setSentReplyId} />}
+      footer={
+        post && (
+          <ReplyComposer
+            key={postId}
+            postId={postId}
+            autoFocus={isReplying}
+            onSend={setSentReplyId}
+          />
+        )
+      }
     >
       {isRemoved ? (
-        <EmptyState icon="timeline" hue="neutral" title={t('timeline.removed.title')} message={t('timeline.removed.message')} />
+        <EmptyState
+          icon="timeline"
+          hue="neutral"
+          title={t('timeline.removed.title')}
+          message={t('timeline.removed.message')}
+        />
       ) : (
-        <QueryBoundary query={query} errorTitle={t('timeline.postLoadFailed')} skeleton={<PostSkeleton hasMedia />}>
+        <QueryBoundary
+          query={query}
+          errorTitle={t('timeline.postLoadFailed')}
+          skeleton={<PostSkeleton hasMedia />}
+        >
           {(loadedPost) => <PostThread key={postId} post={loadedPost} sentReplyId={sentReplyId} />}
         </QueryBoundary>
       )}
-      <ConfirmActionSheet action="removePost" isOpen={isRemoving} onClose={() => setIsRemoving(false)} onConfirm={removePost} />
+      <ConfirmActionSheet
+        action="removePost"
+        isOpen={isRemoving}
+        onClose={() => setIsRemoving(false)}
+        onConfirm={removePost}
+      />
     </ScreenLayout>
   );
 }

@@ -100,12 +100,20 @@ export function PostThread({ post, sentReplyId }: PostThreadProps): ReactElement
             <PostCard post={post} />
             <SectionHeader title={t('timeline.replies')} caption={String(post.replyCount)} />
             {query.hasNextPage && (
-              <Button label={t('timeline.earlierReplies')} isSubmitting={query.isFetchingNextPage} onPress={query.fetchNextPage} />
+              <Button
+                label={t('timeline.earlierReplies')}
+                isSubmitting={query.isFetchingNextPage}
+                onPress={query.fetchNextPage}
+              />
             )}
           </View>
         }
         ListFooterComponent={
-          <QueryBoundary query={query} errorTitle={t('timeline.repliesLoadFailed')} skeleton={<SkeletonRows rowCount={3} />}>
+          <QueryBoundary
+            query={query}
+            errorTitle={t('timeline.repliesLoadFailed')}
+            skeleton={<SkeletonRows rowCount={3} />}
+          >
             {({ length }) =>
               length === 0 && (
                 <Text color="textSecondary" align="center" style={styles.empty}>

@@ -53,7 +53,14 @@ export function ReplyComposer({ postId, autoFocus, onSend }: ReplyComposerProps)
         submitBehavior="submit"
         onSubmitEditing={() => canSend && form.submitForm()}
         trailing={
-          <IconButton isPlain icon="send" hue="accent" label={t('timeline.sendReply')} isDisabled={!canSend} onPress={form.submitForm} />
+          <IconButton
+            isPlain
+            icon="send"
+            hue="accent"
+            label={t('timeline.sendReply')}
+            isDisabled={!canSend}
+            onPress={form.submitForm}
+          />
         }
       />
       <DiscardGuard hasUnsavedInput={form.values.body.trim() !== ''} />

@@ -17,8 +17,16 @@ export function ReportedRepliesScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useInfiniteQuery(getReportedRepliesQuery());
   return (
-    <ScreenLayout isScrollable={false} overline={t('common.tabs.Timeline')} title={t('timeline.reports.title')}>
-      <QueryBoundary query={query} errorTitle={t('timeline.reports.loadFailed')} skeleton={<PostSkeleton />}>
+    <ScreenLayout
+      isScrollable={false}
+      overline={t('common.tabs.Timeline')}
+      title={t('timeline.reports.title')}
+    >
+      <QueryBoundary
+        query={query}
+        errorTitle={t('timeline.reports.loadFailed')}
+        skeleton={<PostSkeleton />}
+      >
         {(reports) => (
           <FlatList
             data={reports}
@@ -27,7 +35,11 @@ export function ReportedRepliesScreen(): ReactElement {
             contentContainerStyle={styles.list}
             onEndReached={() => loadNextPage(query)}
             ListEmptyComponent={
-              <EmptyState icon="checkCircle" title={t('timeline.reports.emptyTitle')} message={t('timeline.reports.emptyMessage')} />
+              <EmptyState
+                icon="checkCircle"
+                title={t('timeline.reports.emptyTitle')}
+                message={t('timeline.reports.emptyMessage')}
+              />
             }
           />
         )}

@@ -30,16 +30,34 @@ export function ReportedReplyCard({ reply, reportCount }: ReportedReply): ReactE
         reply={reply}
         reportLabel={t('timeline.reports.count', { count: reportCount })}
         action={
-          <TextButton label={t('timeline.reports.openPost')} onPress={() => navigation.navigate('PostDetail', { postId: reply.postId })} />
+          <TextButton
+            label={t('timeline.reports.openPost')}
+            onPress={() => navigation.navigate('PostDetail', { postId: reply.postId })}
+          />
         }
       />
       <View style={styles.buttons}>
         <ButtonRow>
-          <Button icon="check" label={t('timeline.reports.keep')} isSubmitting={dismissal.isPending} onPress={() => dismissal.mutate()} />
-          <Button icon="deleteOutline" hue="danger" label={t('common.remove')} onPress={() => setIsRemoving(true)} />
+          <Button
+            icon="check"
+            label={t('timeline.reports.keep')}
+            isSubmitting={dismissal.isPending}
+            onPress={() => dismissal.mutate()}
+          />
+          <Button
+            icon="deleteOutline"
+            hue="danger"
+            label={t('common.remove')}
+            onPress={() => setIsRemoving(true)}
+          />
         </ButtonRow>
       </View>
-      <ConfirmActionSheet action="removeReply" isOpen={isRemoving} onClose={() => setIsRemoving(false)} onConfirm={() => deleteReply(reply.id)} />
+      <ConfirmActionSheet
+        action="removeReply"
+        isOpen={isRemoving}
+        onClose={() => setIsRemoving(false)}
+        onConfirm={() => deleteReply(reply.id)}
+      />
     </Card>
   );
 }

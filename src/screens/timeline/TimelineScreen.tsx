@@ -4,8 +4,8 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import type { Post } from '@/api/schema';
 import { loadNextPage } from '@/api/pagedQuery';
+import type { Post } from '@/api/schema';
 import { getFeedQuery, refreshTimeline } from '@/api/timeline';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -41,9 +41,15 @@ export function ViewerVideo({ storageKey }: { storageKey: string }): ReactElemen
     );
   return (
     <>
-      {source && <VideoView player={player} nativeControls contentFit="contain" style={styles.video} />}
+      {source && (
+        <VideoView player={player} nativeControls contentFit="contain" style={styles.video} />
+      )}
       {(!source || status === 'loading') && (
-        <ActivityIndicator size="large" color={colors.onMedia} style={[StyleSheet.absoluteFill, styles.spinner]} />
+        <ActivityIndicator
+          size="large"
+          color={colors.onMedia}
+          style={[StyleSheet.absoluteFill, styles.spinner]}
+        />
       )}
     </>
   );

@@ -1,7 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Media } from '@/api/schema';
@@ -18,7 +23,12 @@ interface ZoomablePhotoProps {
 }
 
 /** Zooms with a pinch or a double tap, and pans while it is zoomed. */
-export function ZoomablePhoto({ media, label, isZoomed, onZoomChange }: ZoomablePhotoProps): ReactElement {
+export function ZoomablePhoto({
+  media,
+  label,
+  isZoomed,
+  onZoomChange,
+}: ZoomablePhotoProps): ReactElement {
   const [{ width, height }, setFrameSize] = useState({ width: 0, height: 0 });
   const zoom = useSharedValue({ scale: 1, x: 0, y: 0 });
   const fitScale = Math.min(width / media.width, height / media.height);
@@ -26,13 +36,21 @@ export function ZoomablePhoto({ media, label, isZoomed, onZoomChange }: Zoomable
   const photoHeight = media.height * fitScale;
 
   // Keeps the photo's edges from moving inside the frame.
-  const limitOffset = (scale: number, x: number, y: number): { scale: number; x: number; y: number } => {
+  const limitOffset = (
+    scale: number,
+    x: number,
+    y: number,
+  ): { scale: number; x: number; y: number } => {
     'worklet';
     const maxX = Math.max(0, (photoWidth * scale - width) / 2);
     const maxY = Math.max(0, (photoHeight * scale - height) / 2);
     return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
   };
-  const zoomAtPoint = (scale: number, pointX: number, pointY: number): ReturnType<typeof limitOffset> => {
+  const zoomAtPoint = (
+    scale: number,
+    pointX: number,
+    pointY: number,
+  ): ReturnType<typeof limitOffset> => {
     'worklet';
     const current = zoom.get();
     const ratio = scale / current.scale;
@@ -80,7 +98,13 @@ export function ZoomablePhoto({ media, label, isZoomed, onZoomChange }: Zoomable
         <Animated.View testID="zoomable-photo" style={[styles.photo, zoomStyle]}>
           {/* The feed has cached the preview, which shows until the full photo covers it. */}
           <MediaImage storageKey={media.storageKey} contentFit="contain" style={styles.photo} />
-          <MediaImage storageKey={media.storageKey} variant="full" contentFit="contain" hasErrorIcon={false} style={StyleSheet.absoluteFill} />
+          <MediaImage
+            storageKey={media.storageKey}
+            variant="full"
+            contentFit="contain"
+            hasErrorIcon={false}
+            style={StyleSheet.absoluteFill}
+          />
         </Animated.View>
       </View>
     </GestureDetector>

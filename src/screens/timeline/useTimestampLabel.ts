@@ -16,5 +16,8 @@ export function useTimestampLabel(createdAt: string): string {
   if (minutes < 1) return t('timeline.justNow');
   if (hours < 1) return t('timeline.minutesAgo', { minutes });
   if (hours < 24) return t('timeline.hoursAgo', { hours });
-  return formatInstant(createdAt, hours < 24 * MAX_DAYS_WITHOUT_YEAR ? 'weekdayAndDay' : 'dayAndYear');
+  return formatInstant(
+    createdAt,
+    hours < 24 * MAX_DAYS_WITHOUT_YEAR ? 'weekdayAndDay' : 'dayAndYear',
+  );
 }
