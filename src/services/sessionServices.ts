@@ -4,6 +4,7 @@ import { startSelectedChildPersistence } from '@/stores/selectedChildStore';
 import { startLocaleSync } from './localeSync';
 import { startQueryPersistence } from './queryPersistence';
 import { startRealtime } from './realtime/realtime';
+import { startSlotEditQueue } from './slotEditQueue';
 import { startStopwatchPersistence } from './stopwatchPersistence';
 import { startUploadQueue } from './uploads/uploads';
 
@@ -17,6 +18,7 @@ export const SESSION_SERVICES: SessionService[] = [
   startQueryPersistence,
   startLocaleSync,
   startUploadQueue,
+  startSlotEditQueue,
   startSelectedChildPersistence,
   startRealtime,
   startStopwatchPersistence,

@@ -2,7 +2,7 @@ paths:
   /signup-slots:
     get:
       operationId: listUpcomingSignupSlots
-      summary: Lists the slots of every event that has not ended.
+      summary: Lists the slots of every event that has not ended, or ended within the last day.
       parameters:
         - $ref: '#/components/parameters/PageCursor'
       responses:

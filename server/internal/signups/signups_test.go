@@ -5,7 +5,6 @@ import (
 	"net/http"
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -32,7 +31,7 @@ func editSlots(club *apitest.Club, eventID uuid.UUID, savedSlots []api.SignupSlo
 }
 
 func moveToPast(event *model.Event) {
-	event.StartsAt, event.EndsAt = time.Now().Add(-2*time.Hour), time.Now().Add(-time.Hour)
+	event.StartsAt, event.EndsAt = event.StartsAt.AddDate(0, 0, -7), event.EndsAt.AddDate(0, 0, -7)
 }
 
 func TestTwentySimultaneousClaimsHaveOneWinner(t *testing.T) {

@@ -19,11 +19,15 @@ import (
 	"splitline/server/internal/textutil"
 )
 
-const maxSlotsPerEvent = 50
+const (
+	maxSlotsPerEvent = 50
+	// upcomingMargin keeps an event in ListUpcoming for a phone whose clock is behind.
+	upcomingMargin = 24 * time.Hour
+)
 
-// ListUpcoming returns one page of the slots of the events that end after now.
+// ListUpcoming returns one page of the slots of the events that end after now minus upcomingMargin.
 func ListUpcoming(tx *gorm.DB, cursor *string, now time.Time) (paging.Page[model.SignupSlot], error) {
-	query := tx.Where("event_id IN (SELECT id FROM events WHERE ends_at > ?)", now)
+	query := tx.Where("event_id IN (SELECT id FROM events WHERE ends_at > ?)", now.Add(-upcomingMargin))
 	return paging.ListByID(query, cursor, func(slot model.SignupSlot) uuid.UUID { return slot.ID })
 }
 

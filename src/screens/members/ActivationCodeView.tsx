@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import type { ActivationCode, Member } from '@/api/schema';
@@ -14,6 +14,7 @@ import { PrimaryButton } from '@/components/ui/PrimaryButton';
 import { Text } from '@/components/ui/Text';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useViewer } from '@/hooks/useViewer';
+import { getPlatformServices } from '@/platform/platformServices';
 
 interface ActivationCodeViewProps {
   member: Member;
@@ -32,7 +33,9 @@ export function ActivationCodeView({ member, activation }: ActivationCodeViewPro
   };
   const message = t('members.code.sharedMessage', { ...credentials, lng: member.locale });
   const copying = useMutation({ mutationFn: () => setStringAsync(message) });
-  const sharing = useMutation({ mutationFn: () => Share.share({ message }) });
+  const sharing = useMutation({
+    mutationFn: () => getPlatformServices().fileSharer.shareMessage(message),
+  });
   const error = copying.error ?? sharing.error;
 
   return (

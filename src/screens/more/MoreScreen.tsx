@@ -1,36 +1,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { Section } from '@/components/ui/Section';
+import { useMembers } from '@/hooks/useMembers';
 import { useViewer } from '@/hooks/useViewer';
+import { getFirstName } from '@/lib/names';
 
-import { MenuRow, MenuTile } from './MenuItems';
+import { ClubShortcuts } from './ClubShortcuts';
+import { MenuRow } from './MenuItems';
 import { PhoneSection } from './PhoneSection';
 import { ProfileCard } from './ProfileCard';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
-  const { user, club, isAdmin, isStaff } = useViewer();
+  const { user, club, isAdmin, isStaff, children, canSee } = useViewer();
+  const memberCount = useMembers().filter((member) => !member.isArchived).length;
   return (
     <ScreenLayout title={t('common.tabs.More')} overline={club.name}>
       <ProfileCard />
-      {isStaff ? (
-        <View style={styles.tiles}>
-          <MenuTile entryKey="filmRoom" />
-          <MenuTile entryKey="timeline" />
-          <MenuTile entryKey="leaderboards" />
-        </View>
-      ) : (
-        <ListCard>
-          <MenuRow entryKey="leaderboards" />
-        </ListCard>
-      )}
-      {user.role === 'guardian' && (
-        <Section title={t('more.sections.family')}>
+      <ClubShortcuts />
+      {(children.length > 0 || user.role === 'guardian') && (
+        <Section
+          title={t('more.sections.family')}
+          caption={children.map(({ name }) => getFirstName(name)).join(', ')}
+        >
           <ListCard>
+            {isStaff && <MenuRow entryKey="childLocker" />}
+            {isStaff && canSee('marks') && <MenuRow entryKey="childProgress" />}
             <MenuRow entryKey="childData" />
           </ListCard>
         </Section>
@@ -38,7 +36,10 @@ export function MoreScreen(): ReactElement {
       {isStaff && (
         <Section title={t('more.sections.club')}>
           <ListCard>
-            <MenuRow entryKey="members" />
+            <MenuRow
+              entryKey="members"
+              subtitle={memberCount > 1 ? t('more.memberCount', { memberCount }) : undefined}
+            />
             <MenuRow entryKey="rosterImport" />
             <MenuRow entryKey="visibility" />
             <MenuRow entryKey="addMeet" />
@@ -52,5 +53,3 @@ export function MoreScreen(): ReactElement {
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ tiles: { flexDirection: 'row', gap: 8 } });

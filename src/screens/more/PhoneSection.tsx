@@ -3,15 +3,27 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClubPickerSheet } from '@/components/ClubPickerSheet';
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { useFailedCount, usePendingCount } from '@/hooks/useSyncStatus';
 import { useViewer } from '@/hooks/useViewer';
 import { switchClub } from '@/services/session';
 import { useAuthStore } from '@/stores/authStore';
 import { showErrorToast } from '@/stores/toastStore';
+
+function SyncBadge(): ReactElement | null {
+  const { t } = useTranslation();
+  const failedCount = useFailedCount();
+  const pendingCount = usePendingCount();
+  if (failedCount > 0) return <Badge hue="danger" label={t('more.failedCount', { failedCount })} />;
+  return pendingCount > 0 ? (
+    <Badge hue="warning" label={t('more.pendingCount', { pendingCount })} />
+  ) : null;
+}
 
 export function PhoneSection(): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +47,7 @@ export function PhoneSection(): ReactElement {
         <ListRow
           title={t('more.syncStatus')}
           leading={<IconTile icon="sync" />}
+          trailing={<SyncBadge />}
           onPress={() => navigation.navigate('SyncStatus')}
         />
         <ListRow

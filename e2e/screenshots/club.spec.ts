@@ -1,0 +1,59 @@
+import { captureScreen, LOCALES } from '../support/captureScreen';
+import { createClub } from '../support/club';
+import { closeSheet, openMember, pickSheetOption, submitForm } from '../support/clubScreens';
+import { expect, test } from '../support/test';
+
+for (const locale of LOCALES) {
+  test(`members in ${locale}`, async ({ signIn }) => {
+    const device = await signIn(await createClub('demo'), 'admin', { locale });
+    const { t, page } = device;
+    await device.openFromMore(t('more.members.title'));
+    await expect(page.getByTestId('member-row').first()).toBeVisible();
+    await captureScreen(device, 'club-members');
+
+    await device.getButton(t('members.add'), { exact: true }).click();
+    await device.getField(t('members.email')).fill('nia.example.org');
+    await submitForm(device);
+    await captureScreen(device, 'club-member-editor');
+    await device.goBack();
+    await device.getButton(t('common.discard'), { exact: true }).click();
+
+    await openMember(device, 'elena munoz');
+    await captureScreen(device, 'club-member-detail');
+    await device.getButton(t('members.code.show')).click();
+    await expect(page.getByTestId('activation-code')).toBeVisible();
+    await captureScreen(device, 'club-member-code');
+    await closeSheet(device);
+    await device.goBack();
+
+    await openMember(device, 'dana');
+    await device.getButton(t('members.children.link')).click();
+    await pickSheetOption(device, 'Bree Novak');
+    await expect(device.getText(t('members.linked'))).toBeVisible();
+    await device.goBack();
+    await device.goBack();
+    await captureScreen(device, 'club-more-staff-parent');
+  });
+
+  test(`visibility and club settings in ${locale}`, async ({ signIn }) => {
+    const device = await signIn(await createClub('demo'), 'admin', { locale });
+    const { t, page } = device;
+    await device.openFromMore(t('more.visibility.title'));
+    await page
+      .getByRole('switch', {
+        name: `${t('club.visibility.resources.attendance')}: ${t('common.roles.athlete')}`,
+      })
+      .click();
+    await expect(device.getButton(t('common.undo'))).toBeVisible();
+    await captureScreen(device, 'club-visibility');
+    await device.goBack();
+
+    await device.openFromMore(t('more.clubSettings.title'));
+    await captureScreen(device, 'club-settings');
+    await device.getButton(`${t('club.timeZone')}: `).click();
+    await captureScreen(device, 'club-time-zones');
+    await closeSheet(device);
+    await device.getButton(t('club.seasons.start')).click();
+    await captureScreen(device, 'club-new-season');
+  });
+}

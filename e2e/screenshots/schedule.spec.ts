@@ -1,0 +1,44 @@
+import { captureScreen, LOCALES } from '../support/captureScreen';
+import { createClub } from '../support/club';
+import { openScheduleList } from '../support/clubScreens';
+import { expect, test } from '../support/test';
+
+for (const locale of LOCALES) {
+  test(`a guardian’s schedule in ${locale}`, async ({ signIn }) => {
+    const device = await signIn(await createClub('demo'), 'guardian', { locale });
+    const { t } = device;
+    await device.openTab('Schedule');
+    await expect(device.getButton('County Championships')).toBeVisible();
+    await captureScreen(device, 'schedule-calendar');
+    await openScheduleList(device);
+    await captureScreen(device, 'schedule-list');
+    await device.getButton('County Championships').click();
+    await captureScreen(device, 'schedule-event');
+    await device.getButton(t('schedule.signup.openSheet')).click();
+    await device.getButton(`${t('schedule.signup.claim')}: Long jump`).click();
+    await captureScreen(device, 'schedule-signup');
+  });
+
+  test(`a coach’s event in ${locale}`, async ({ signIn }) => {
+    const device = await signIn(await createClub('demo'), 'coach', { locale });
+    const { t } = device;
+    await openScheduleList(device);
+    await device.getButton('County Championships').click();
+    await device.getButton(t('schedule.actions.cancel.label')).scrollIntoViewIfNeeded();
+    await captureScreen(device, 'schedule-event-staff');
+    await device.goOffline();
+    await device.getButton(t('common.edit'), { exact: true }).click();
+    await captureScreen(device, 'schedule-editor-meet');
+  });
+
+  test(`an empty schedule in ${locale}`, async ({ signIn }) => {
+    const device = await signIn(await createClub('empty'), 'admin', { locale });
+    const { t, page } = device;
+    await device.openTab('Schedule');
+    await expect(device.getButton(t('schedule.addFirst'))).toBeVisible();
+    await captureScreen(device, 'schedule-empty');
+    await device.getButton(t('schedule.addFirst')).click();
+    await page.getByRole('switch', { name: t('schedule.editor.repeat') }).click();
+    await captureScreen(device, 'schedule-editor-practice');
+  });
+}
