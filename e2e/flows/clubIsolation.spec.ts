@@ -12,6 +12,9 @@ test('acceptance 10: a mark of another club is denied by its id', async () => {
 
   for (const role of ['admin', 'coach', 'athlete', 'guardian'] as const) {
     const { api } = await openApiSession(clubA, role);
-    await expect(api.GET('/marks/{id}', request)).rejects.toMatchObject({ status: 403, code: 'access_denied' });
+    await expect(api.GET('/marks/{id}', request)).rejects.toMatchObject({
+      status: 403,
+      code: 'access_denied',
+    });
   }
 });

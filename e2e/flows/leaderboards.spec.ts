@@ -9,7 +9,15 @@ test('a meet’s offline roll call earns its miles once it syncs', async ({ sign
   const { api } = await openApiSession(club, 'admin');
   const startsAt = new Date().toISOString();
   await readData(
-    api.POST('/events', { body: { kind: 'meet', title: 'Coastal Games', startsAt, endsAt: startsAt, milesFromHome: 500 } }),
+    api.POST('/events', {
+      body: {
+        kind: 'meet',
+        title: 'Coastal Games',
+        startsAt,
+        endsAt: startsAt,
+        milesFromHome: 500,
+      },
+    }),
   );
   const coach = await signIn(club, 'coach');
   await coach.page.getByTestId('event-picker').click();
@@ -23,7 +31,9 @@ test('a meet’s offline roll call earns its miles once it syncs', async ({ sign
   await coach.goOnline();
 
   // The seeded meets add up to 195 miles.
-  await expect(coach.page.getByRole('listitem').filter({ hasText: '1st' })).toHaveText(/Ava Lindqvist.*[56]\d\d mi/);
+  await expect(coach.page.getByRole('listitem').filter({ hasText: '1st' })).toHaveText(
+    /Ava Lindqvist.*[56]\d\d mi/,
+  );
 });
 
 test('a guardian sees the rank of each child', async ({ signIn }) => {
@@ -33,7 +43,10 @@ test('a guardian sees the rank of each child', async ({ signIn }) => {
   await expect(ownRank).toHaveText(/Maya Okafor.* of \d+ · across 3 events5\.4%/);
 
   await ownRank.click();
-  await guardian.page.getByRole('dialog').getByRole('radio', { name: /Theo Okafor/ }).click();
+  await guardian.page
+    .getByRole('dialog')
+    .getByRole('radio', { name: /Theo Okafor/ })
+    .click();
 
   await expect(ownRank).toContainText('Theo Okafor');
 });
@@ -45,5 +58,7 @@ test('an athlete without a rank in the chosen season is told why', async ({ sign
 
   await selectPreviousSeason(athlete);
 
-  await expect(athlete.page.getByTestId('own-rank')).toContainText('marked present at an away meet');
+  await expect(athlete.page.getByTestId('own-rank')).toContainText(
+    'marked present at an away meet',
+  );
 });

@@ -5,7 +5,9 @@ import { expect, test } from '../support/test';
 
 for (const locale of LOCALES) {
   test(`leaderboards in ${locale}`, async ({ signIn }) => {
-    const device = await signIn(await createClub('demo', { randomSeed: 1 }), 'guardian', { locale });
+    const device = await signIn(await createClub('demo', { randomSeed: 1 }), 'guardian', {
+      locale,
+    });
     const { page, t } = device;
 
     await openLeaderboard(device, 'improvement');

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useSelectedAthlete } from '@/hooks/useSelectedAthlete';
 import { useViewer } from '@/hooks/useViewer';
 import { listVisibleLeaderboards } from '@/lib/leaderboards';
@@ -44,11 +45,13 @@ function LeaderboardTabs({ kinds, defaultKind }: LeaderboardTabsProps): ReactEle
   const { t } = useTranslation();
   const { kind, selectKind, seasonSelection, query } = useLeaderboard(kinds, defaultKind);
   const athlete = useSelectedAthlete();
+  const refreshControl = useRefreshControl(query.refetch);
   const isDenied = getErrorCode(query.error) === 'access_denied';
   return (
     <ScreenLayout
       title={t('leaderboards.title')}
       overline={<SeasonPicker selection={seasonSelection} />}
+      refreshControl={refreshControl}
       footer={
         athlete &&
         query.data &&
