@@ -1,0 +1,84 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createApiClient } from '@/api/client';
+import { Avatar } from '@/components/ui/Avatar';
+import { SessionContext } from '@/hooks/useSession';
+import { countStatuses } from '@/lib/rollCall';
+import { getAllRows } from '@/lib/sync/tables';
+import { activateEngine, updateEngines } from '@/services/sync/engines';
+import { syncNow } from '@/services/syncedData';
+import { useSyncStore } from '@/stores/syncStore';
+import { hideToast } from '@/stores/toastStore';
+import { buildEvent, buildMember, buildSession } from '@test/builders';
+import { installMemoryServices } from '@test/memoryServices';
+import { renderScreen } from '@test/renderScreen';
+import { buildPullResponse } from '@test/syncResponses';
+
+import { PracticeScreen } from './PracticeScreen';
+
+// Each row renders one Avatar, whose calls therefore count the row's renders.
+jest.mock('@/components/ui/Avatar', () => ({ Avatar: jest.fn(() => null) }));
+
+const athletes = Array.from({ length: 40 }, (_, index) =>
+  buildMember({ name: `Athlete ${10 + index}`, group: index < 30 ? 'sprints' : 'throws' }),
+);
+
+function tapControl(role: 'radio' | 'button', name: string) {
+  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+function getCounts() {
+  return countStatuses(athletes, getAllRows(useSyncStore.getState().tables.attendance));
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+  installMemoryServices();
+  const session = buildSession();
+  const rows = { club: session.club, members: athletes, events: [buildEvent({ startsAt: new Date().toISOString() })] };
+  const sendRequest = async () => Response.json(buildPullResponse({ rows }));
+  await updateEngines([session], () => createApiClient({ baseUrl: 'http://localhost', sendRequest }));
+  activateEngine(session);
+  await syncNow();
+  hideToast();
+  renderScreen(() => (
+    <SessionContext value={session}>
+      <PracticeScreen />
+    </SessionContext>
+  ));
+  await act(async () => undefined);
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('roll call for 40 athletes with 3 absent takes 4 taps', async () => {
+  for (const number of [10, 12, 14]) await tapControl('radio', `Athlete ${number}: Absent`);
+  await tapControl('button', 'Mark rest present');
+  expect(getCounts()).toEqual({ present: 37, late: 0, absent: 3, unmarked: 0 });
+});
+
+test('a tap renders no other row', async () => {
+  jest.mocked(Avatar).mockClear();
+  await tapControl('radio', 'Athlete 11: Late');
+  const renderedNames = jest.mocked(Avatar).mock.calls.map(([props]) => props.name);
+  expect(renderedNames).toEqual(['Athlete 11']);
+});
+
+test('a second tap on a status clears it', async () => {
+  await tapControl('radio', 'Athlete 11: Late');
+  await tapControl('radio', 'Athlete 11: Late');
+  expect(getCounts().unmarked).toBe(40);
+});
+
+test('Mark rest present fills only the selected group', async () => {
+  await tapControl('button', 'Throws');
+  await tapControl('button', 'Mark rest present');
+  expect(getCounts()).toMatchObject({ present: 10, unmarked: 30 });
+});
+
+test('undoing Mark rest present keeps a status that was tapped after it', async () => {
+  await tapControl('button', 'Mark rest present');
+  await tapControl('radio', 'Athlete 11: Late');
+  await tapControl('button', 'Undo');
+  expect(getCounts()).toMatchObject({ late: 1, unmarked: 39 });
+});
