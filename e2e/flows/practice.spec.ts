@@ -3,7 +3,12 @@ import { readData } from '@/api/client';
 import { createClub, openApiSession, type TestClub } from '../support/club';
 import type { Device } from '../support/Device';
 import { API_URL } from '../support/environment';
-import { countStorageKeys, getOfflineBanner, getStatusCell, waitForStoredPull } from '../support/practice';
+import {
+  countStorageKeys,
+  getOfflineBanner,
+  getStatusCell,
+  waitForStoredPull,
+} from '../support/practice';
 import { SimulatedPhone } from '../support/sync/SimulatedPhone';
 import { expect, test } from '../support/test';
 
@@ -12,14 +17,20 @@ async function watchNewStatuses(club: TestClub) {
   const observer = await SimulatedPhone.signIn(await openApiSession(club, 'admin'));
   const seededRows = new Set(observer.getRows('attendance'));
   return async () =>
-    (await observer.syncOrThrow()).getRows('attendance').filter((row) => !seededRows.has(row)).map((row) => row.status).sort();
+    (await observer.syncOrThrow())
+      .getRows('attendance')
+      .filter((row) => !seededRows.has(row))
+      .map((row) => row.status)
+      .sort();
 }
 
 async function waitForStoredChanges(device: Device, expectedCount: number) {
   await expect.poll(() => countStorageKeys(device, ':change:')).toBe(expectedCount);
 }
 
-test('acceptance 2: an offline roll call survives a force-close and syncs by itself', async ({ signIn }) => {
+test('acceptance 2: an offline roll call survives a force-close and syncs by itself', async ({
+  signIn,
+}) => {
   const club = await createClub('demo');
   const listNewStatuses = await watchNewStatuses(club);
   const coach = await signIn(club, 'coach');
@@ -41,7 +52,9 @@ test('acceptance 2: an offline roll call survives a force-close and syncs by its
   expect(await listNewStatuses()).toEqual(['absent', 'late', 'present']);
 });
 
-test('a note typed offline survives a force-close and reaches another coach', async ({ signIn }) => {
+test('a note typed offline survives a force-close and reaches another coach', async ({
+  signIn,
+}) => {
   const club = await createClub('demo');
   const coach = await signIn(club, 'coach');
   await waitForStoredPull(coach);
@@ -65,7 +78,9 @@ test('an expired token locks nothing, and signing in again sends the queue', asy
   const listNewStatuses = await watchNewStatuses(club);
   const coach = await signIn(club, 'coach');
   await waitForStoredPull(coach);
-  await coach.context.route(`${API_URL}/sync`, (route) => route.fulfill({ status: 401, json: { code: 'session_expired' } }));
+  await coach.context.route(`${API_URL}/sync`, (route) =>
+    route.fulfill({ status: 401, json: { code: 'session_expired' } }),
+  );
 
   await getStatusCell(coach, 0, 'late').click();
   await expect(getOfflineBanner(coach)).toContainText('Sign in to sync');
@@ -80,11 +95,16 @@ test('an expired token locks nothing, and signing in again sends the queue', asy
   await expect(getOfflineBanner(coach)).toBeHidden();
 });
 
-test('a rejected change waits in Sync status until it is discarded or retried', async ({ signIn }) => {
+test('a rejected change waits in Sync status until it is discarded or retried', async ({
+  signIn,
+}) => {
   const club = await createClub('demo');
   const listNewStatuses = await watchNewStatuses(club);
   const { api } = await openApiSession(club, 'admin');
-  const setCoachAccess = (isVisible: boolean) => readData(api.PATCH('/visibility', { body: { resource: 'attendance', role: 'coach', isVisible } }));
+  const setCoachAccess = (isVisible: boolean) =>
+    readData(
+      api.PATCH('/visibility', { body: { resource: 'attendance', role: 'coach', isVisible } }),
+    );
   const coach = await signIn(club, 'coach');
   await waitForStoredPull(coach);
   await coach.goOffline();

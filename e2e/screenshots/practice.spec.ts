@@ -56,7 +56,9 @@ for (const locale of LOCALES) {
     const { t, context } = device;
     let failPull = () => {};
     const pullFailure = new Promise<void>((resolve) => (failPull = resolve));
-    await context.route(`${API_URL}/sync/changes*`, (route) => pullFailure.then(() => route.abort()));
+    await context.route(`${API_URL}/sync/changes*`, (route) =>
+      pullFailure.then(() => route.abort()),
+    );
     await device.submitSignIn(club.clubCode, club.emails.admin, club.password);
     await device.waitForTabs();
     await captureScreen(device, 'practice-loading');

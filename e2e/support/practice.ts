@@ -22,7 +22,9 @@ export function countStorageKeys({ page }: Device, keyPart: string) {
         request.onerror = () => reject(request.error);
       });
     const database = await readResult(indexedDB.open('keyval-store'));
-    const keys = await readResult(database.transaction('keyval').objectStore('keyval').getAllKeys());
+    const keys = await readResult(
+      database.transaction('keyval').objectStore('keyval').getAllKeys(),
+    );
     database.close();
     return keys.filter((key) => String(key).includes(part)).length;
   }, keyPart);
@@ -30,5 +32,7 @@ export function countStorageKeys({ page }: Device, keyPart: string) {
 
 /** After this, the device can go offline and restart with all of the club's rows. */
 export async function waitForStoredPull(device: Device) {
-  await expect.poll(() => countStorageKeys(device, ':cursor'), { timeout: 120_000 }).toBeGreaterThan(0);
+  await expect
+    .poll(() => countStorageKeys(device, ':cursor'), { timeout: 120_000 })
+    .toBeGreaterThan(0);
 }

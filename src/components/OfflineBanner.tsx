@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useSessionRenewal } from '@/hooks/useSessionRenewal';
 import { useConnectionState, useFailedCount, usePendingCount } from '@/hooks/useSyncStatus';
+import { joinDetails } from '@/lib/markFormat';
 import { PHONE_GUTTER, RADII, TABLET_GUTTER } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeContext';
 
@@ -51,7 +52,7 @@ export function OfflineBanner(): ReactElement | null {
           color={hue}
         />
         <Text variant="label" color={hue} style={styles.label}>
-          {parts.filter(Boolean).join(' · ')}
+          {joinDetails(...parts)}
         </Text>
         <Icon name="chevronRight" size={16} color={hue} />
       </View>

@@ -6,6 +6,9 @@ test.each([
   { failureCount: 4, random: 0, expectedMs: 16_000 },
   { failureCount: 5000, random: 0, expectedMs: 240_000 },
   { failureCount: 5000, random: 1, expectedMs: 300_000 },
-])('failure $failureCount with jitter $random waits $expectedMs ms', ({ failureCount, random, expectedMs }) => {
-  expect(computeRetryDelayMs(failureCount, random)).toBe(expectedMs);
-});
+])(
+  'failure $failureCount with jitter $random waits $expectedMs ms',
+  ({ failureCount, random, expectedMs }) => {
+    expect(computeRetryDelayMs(failureCount, random)).toBe(expectedMs);
+  },
+);

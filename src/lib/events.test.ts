@@ -15,17 +15,33 @@ test("an unscheduled practice has one id from midnight to midnight in the club's
 });
 
 test('two clubs derive different ids for one date', () => {
-  expect(derivePracticeId('2026-05-12T18:00:00Z', buildClub())).not.toBe(derivePracticeId('2026-05-12T18:00:00Z'));
+  expect(derivePracticeId('2026-05-12T18:00:00Z', buildClub())).not.toBe(
+    derivePracticeId('2026-05-12T18:00:00Z'),
+  );
 });
 
 test("a date's practices exclude meets, cancelled practices and other dates", () => {
   const startsAt = '2026-05-13T04:30:00Z';
   const practice = buildEvent({ startsAt });
-  const others = [buildEvent({ startsAt, kind: 'meet' }), buildEvent({ startsAt, isCancelled: true }), buildEvent({ startsAt: '2026-05-12T04:30:00Z' })];
-  expect(filterHeldEvents([...others, practice], 'practice', '2026-05-12', club.timeZone)).toEqual([practice]);
+  const others = [
+    buildEvent({ startsAt, kind: 'meet' }),
+    buildEvent({ startsAt, isCancelled: true }),
+    buildEvent({ startsAt: '2026-05-12T04:30:00Z' }),
+  ];
+  expect(filterHeldEvents([...others, practice], 'practice', '2026-05-12', club.timeZone)).toEqual([
+    practice,
+  ]);
 });
 
-test.each([['09:00', 0], ['15:00', 1], ['23:00', 1]])('the current practice at %s has index %i', (time, expectedIndex) => {
-  const practices = ['10:00', '20:00'].map((end) => buildEvent({ endsAt: `2026-05-12T${end}:00Z` }));
-  expect(findCurrentPractice(practices, Date.parse(`2026-05-12T${time}:00Z`))).toBe(practices[expectedIndex]);
+test.each([
+  ['09:00', 0],
+  ['15:00', 1],
+  ['23:00', 1],
+])('the current practice at %s has index %i', (time, expectedIndex) => {
+  const practices = ['10:00', '20:00'].map((end) =>
+    buildEvent({ endsAt: `2026-05-12T${end}:00Z` }),
+  );
+  expect(findCurrentPractice(practices, Date.parse(`2026-05-12T${time}:00Z`))).toBe(
+    practices[expectedIndex],
+  );
 });

@@ -16,7 +16,11 @@ async function handleRequest(request: Request) {
   if (serverState !== 'online') return Response.json({ code: serverState }, { status: 401 });
   const path = new URL(request.url).pathname;
   const body: unknown = JSON.parse((await request.text()) || 'null');
-  requests.push({ path, body, token: request.headers.get('Authorization')?.replace('Bearer ', '') });
+  requests.push({
+    path,
+    body,
+    token: request.headers.get('Authorization')?.replace('Bearer ', ''),
+  });
   if (path === '/sync') return Response.json(buildPushResponse(body as SyncChange[]));
   return Response.json(buildPullResponse({ reset: isNextPullReset, rows: { club: session.club } }));
 }
@@ -39,7 +43,7 @@ function loadModules() {
   jest.clearAllTimers();
   jest.resetModules();
   require('@/platform/platformServices').setPlatformServices(services);
-  return {
+  const modules = {
     ...(require('./session') as typeof import('./session')),
     ...(require('./syncedData') as typeof import('./syncedData')),
     ...(require('./syncTriggers') as typeof import('./syncTriggers')),
@@ -47,10 +51,16 @@ function loadModules() {
     ...(require('@/i18n/i18n') as typeof import('@/i18n/i18n')),
     ...(require('@/stores/authStore') as typeof import('@/stores/authStore')),
   };
+  // Loading Expo installs its own fetch.
+  global.fetch = handleRequest as typeof fetch;
+  return modules;
 }
 
 jest.mock('./sessionServices', () => ({
-  SESSION_SERVICES: [require('./queryPersistence').startQueryPersistence, require('./localeSync').startLocaleSync],
+  SESSION_SERVICES: [
+    require('./queryPersistence').startQueryPersistence,
+    require('./localeSync').startLocaleSync,
+  ],
 }));
 
 async function launchApp() {
@@ -75,7 +85,6 @@ beforeEach(() => {
   storageEntries = new Map();
   services = installMemoryServices({ keyValueStore: createMemoryKeyValueStore(storageEntries) });
   [serverState, requests, isNextPullReset] = ['online', [], false];
-  global.fetch = handleRequest as typeof fetch;
 });
 
 afterEach(() => jest.useRealTimers());
@@ -128,7 +137,10 @@ test('an expired session stays signed in', async () => {
   const app = await signInAndGoOffline();
   serverState = 'session_expired';
   await app.syncNow();
-  expect(app.useAuthStore.getState()).toMatchObject({ sessions: [session], isSessionExpired: true });
+  expect(app.useAuthStore.getState()).toMatchObject({
+    sessions: [session],
+    isSessionExpired: true,
+  });
 });
 
 test('a headless launch sends the queue of a club that is not active', async () => {
@@ -160,7 +172,10 @@ describe('the query cache', () => {
   test('is restored offline, also after a refetch has failed', async () => {
     const { queryClient } = await signInAndGoOffline();
     queryClient.setQueryData(['posts'], ['Bus at 7']);
-    await queryClient.prefetchQuery({ queryKey: ['posts'], queryFn: () => Promise.reject(new Error('offline')) });
+    await queryClient.prefetchQuery({
+      queryKey: ['posts'],
+      queryFn: () => Promise.reject(new Error('offline')),
+    });
     await runPendingWork();
     expect((await launchApp()).queryClient.getQueryData(['posts'])).toEqual(['Bus at 7']);
   });

@@ -1,17 +1,15 @@
-import { createHash } from 'node:crypto';
+import { createRandom } from '@test/createRandom';
 
-/** Derives each number from the seed and a counter, so one seed always gives one sequence. */
 export class SeededRandom {
-  private counter = 0;
+  private readonly getRandom;
 
-  constructor(private readonly seed: string) {}
+  constructor(seed: string) {
+    this.getRandom = createRandom(seed);
+  }
 
   /** Returns an integer in [0, limit). */
   pickIndex(limit: number) {
-    this.counter += 1;
-    return (
-      createHash('sha256').update(`${this.seed}:${this.counter}`).digest().readUInt32BE() % limit
-    );
+    return Math.floor(this.getRandom() * limit);
   }
 
   pickItem<Item>(items: readonly Item[]) {

@@ -10,7 +10,6 @@ export const sync = {
   waitingCount_other: '{{count}} changes waiting',
   failedCount_one: '{{count}} change failed',
   failedCount_other: '{{count}} changes failed',
-  waitingToSync: 'Waiting to sync',
   safeOnPhone: 'Safe on this phone',
   nextTry: 'next try in {{seconds}} s',
   nothingWaiting: 'Nothing waiting',
@@ -48,6 +47,8 @@ export const sync = {
   syncNow: 'Sync now',
   signInAgain: 'Sign in again',
   errors: {
+    value_out_of_range: 'This mark is outside the allowed range.',
+    wind_out_of_range: 'The wind reading is outside the allowed range.',
     athlete_deleted: 'This athlete’s data has been deleted.',
     invalid_change: 'The server couldn’t read this change.',
     not_an_athlete: 'This member is no longer an athlete.',

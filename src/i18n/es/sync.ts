@@ -12,7 +12,6 @@ export const sync: typeof en.sync = {
   waitingCount_other: '{{count}} cambios pendientes',
   failedCount_one: '{{count}} cambio falló',
   failedCount_other: '{{count}} cambios fallaron',
-  waitingToSync: 'Pendiente de sincronizar',
   safeOnPhone: 'A salvo en este teléfono',
   nextTry: 'nuevo intento en {{seconds}} s',
   nothingWaiting: 'Nada pendiente',
@@ -50,6 +49,8 @@ export const sync: typeof en.sync = {
   syncNow: 'Sincronizar ahora',
   signInAgain: 'Volver a iniciar sesión',
   errors: {
+    value_out_of_range: 'Esta marca está fuera del rango permitido.',
+    wind_out_of_range: 'El viento está fuera del rango permitido.',
     athlete_deleted: 'Los datos de este atleta se eliminaron.',
     invalid_change: 'El servidor no pudo leer este cambio.',
     not_an_athlete: 'Este miembro ya no es atleta.',

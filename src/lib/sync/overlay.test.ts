@@ -1,13 +1,15 @@
-import { buildAttendance, buildEvent, buildMark } from '@test/builders';
-
 import type { SyncRows } from '@/api/schema';
+import { buildAttendance, buildEvent, buildMark } from '@test/builders';
 
 import { applyServerRows } from './applyRows';
 import { overlayChanges } from './overlay';
 import { EMPTY_TABLES, getAllRows } from './tables';
 import type { PendingChange } from './types';
 
-function buildOverlay(rows: SyncRows, ...changes: Pick<PendingChange, 'table' | 'op' | 'payload'>[]) {
+function buildOverlay(
+  rows: SyncRows,
+  ...changes: Pick<PendingChange, 'table' | 'op' | 'payload'>[]
+) {
   return overlayChanges(
     applyServerRows(EMPTY_TABLES, { rows, tombstones: [] }),
     changes.map((change, index) => ({ ...change, clientId: String(index) }) as PendingChange),
@@ -19,12 +21,18 @@ const bulkFill = { ...tappedRow, id: 'other id', status: 'present', isBulkFill: 
 
 test('a pending status replaces the pulled one that has another id', () => {
   const payload = { ...bulkFill, isBulkFill: false };
-  const { tables } = buildOverlay({ attendance: [tappedRow] }, { table: 'attendance', op: 'insert', payload });
+  const { tables } = buildOverlay(
+    { attendance: [tappedRow] },
+    { table: 'attendance', op: 'insert', payload },
+  );
   expect(getAllRows(tables.attendance)).toEqual([payload]);
 });
 
 test('a pending bulk fill does not hide a tapped status', () => {
-  const { tables } = buildOverlay({ attendance: [tappedRow] }, { table: 'attendance', op: 'insert', payload: bulkFill });
+  const { tables } = buildOverlay(
+    { attendance: [tappedRow] },
+    { table: 'attendance', op: 'insert', payload: bulkFill },
+  );
   expect(getAllRows(tables.attendance)).toEqual([tappedRow]);
 });
 
@@ -39,7 +47,10 @@ test('a pending bulk fill applies after the tapped status was cleared', () => {
 
 test('a pending insert of an existing event changes nothing', () => {
   const event = buildEvent({ title: 'Hills' });
-  const { tables } = buildOverlay({ events: [event] }, { table: 'events', op: 'insert', payload: { ...event, title: '' } });
+  const { tables } = buildOverlay(
+    { events: [event] },
+    { table: 'events', op: 'insert', payload: { ...event, title: '' } },
+  );
   expect(getAllRows(tables.events)).toEqual([event]);
 });
 

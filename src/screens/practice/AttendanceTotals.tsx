@@ -1,31 +1,45 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import type { Event } from '@/api/schema';
+import type { Event, Locale } from '@/api/schema';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/hooks/useLocale';
 import { STATUSES_BY_EVENT_KIND } from '@/lib/rollCall';
 import { createStyleHook } from '@/theme/createStyleHook';
 
 import { STATUS_APPEARANCE } from './statusAppearance';
 import { useRollCallCounts } from './useRollCallCounts';
 
+// The layout must not depend on the counts: a wrap after a tap would move the rows under the thumb.
+const MIN_INLINE_WIDTHS: Record<Locale, number> = { en: 360, es: 410 };
+
 export function AttendanceTotals({ event }: { event: Event }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isInline = width / fontScale >= MIN_INLINE_WIDTHS[useLocale()];
   const counts = useRollCallCounts(event.id);
   return (
     <View style={styles.row}>
       {([...STATUSES_BY_EVENT_KIND[event.kind], 'unmarked'] as const).map((status) => (
-        <Text key={status} variant="caption" color="textSecondary" style={styles.total}>
+        <View key={status} accessible style={isInline ? styles.inline : styles.stacked}>
           <Text
             variant="numeral"
             color={status === 'unmarked' ? 'text' : STATUS_APPEARANCE[status].color}
           >
             {counts[status]}
           </Text>
-          {` ${t(`practice.totals.${status}`, { count: counts[status] })}`}
-        </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.label}
+          >
+            {t(`practice.totals.${status}`, { count: counts[status] })}
+          </Text>
+        </View>
       ))}
     </View>
   );
@@ -40,5 +54,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  total: { flexShrink: 1, lineHeight: 26 },
+  inline: { flexDirection: 'row', alignItems: 'baseline', gap: 4, flexShrink: 1 },
+  stacked: { flexShrink: 1 },
+  label: { flexShrink: 1 },
 }));

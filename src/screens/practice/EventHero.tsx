@@ -13,6 +13,7 @@ import { useActiveAthletes } from '@/hooks/useMembers';
 import { useToday } from '@/hooks/useToday';
 import { useViewer } from '@/hooks/useViewer';
 import { getCalendarDate } from '@/lib/dates';
+import { joinDetails } from '@/lib/markFormat';
 
 import { AttendanceRing } from './AttendanceRing';
 import { AttendanceTotals } from './AttendanceTotals';
@@ -33,21 +34,19 @@ export function EventHero({ event, onOpenPicker }: EventHeroProps): ReactElement
 
   const description = (
     <>
-      <Text variant="overline" color={hue}>
-        {isToday
-          ? `${t('common.today')} · ${formatInstant(event.startsAt, 'weekdayAndDay')}`
-          : formatInstant(event.startsAt, 'fullDate')}
-      </Text>
-      <View style={styles.titleLine}>
-        <Text variant="title" numberOfLines={3} style={styles.title}>
-          {formatEventTitle(event)}
+      <View style={styles.dateLine}>
+        <Text variant="overline" color={hue} style={styles.date}>
+          {isToday
+            ? `${t('common.today')} · ${formatInstant(event.startsAt, 'weekdayAndDay')}`
+            : formatInstant(event.startsAt, 'fullDate')}
         </Text>
-        {onOpenPicker && <Icon name="chevronDown" size={18} color="textSecondary" />}
+        {onOpenPicker && <Icon name="chevronDown" size={15} color={hue} />}
       </View>
+      <Text variant="title" numberOfLines={3}>
+        {formatEventTitle(event)}
+      </Text>
       <Text variant="bodySmall" color="textSecondary">
-        {[formatTimeRange(event.startsAt, event.endsAt), event.location]
-          .filter(Boolean)
-          .join(' · ')}
+        {joinDetails(formatTimeRange(event.startsAt, event.endsAt), event.location)}
       </Text>
     </>
   );
@@ -78,6 +77,6 @@ const styles = StyleSheet.create({
   content: { gap: 10 },
   top: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   description: { flex: 1, gap: 3 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  title: { flexShrink: 1 },
+  dateLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  date: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Event } from '@/api/schema';
+import { StopwatchSessionList } from '@/components/StopwatchSessionList';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useViewer } from '@/hooks/useViewer';
@@ -24,6 +25,7 @@ export function EventRecords({ event, onOpenPicker }: EventRecordsProps): ReactE
     <View style={styles.summary}>
       <EventHero event={event} onOpenPicker={onOpenPicker} />
       <NotesPreview eventId={event.id} />
+      <StopwatchSessionList eventId={event.id} />
     </View>
   );
   if (!canSee('attendance')) return <ScrollView>{summary}</ScrollView>;

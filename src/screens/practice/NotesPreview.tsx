@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PendingIcon } from '@/components/PendingIcon';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -14,7 +15,7 @@ export function NotesPreview({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { ownNote, isOwnNotePending, otherNotes } = usePracticeNotes(eventId);
+  const { ownNote, otherNotes } = usePracticeNotes(eventId);
   return (
     <Touchable
       onPress={() => navigation.navigate('PracticeNotes', { eventId })}
@@ -30,7 +31,7 @@ export function NotesPreview({ eventId }: { eventId: string }): ReactElement {
           {t('practice.notes.otherCount', { count: otherNotes.length })}
         </Text>
       )}
-      {isOwnNotePending && <Icon name="uploadOutline" size={14} color="textSecondary" />}
+      <PendingIcon rowId={ownNote?.id} />
     </Touchable>
   );
 }

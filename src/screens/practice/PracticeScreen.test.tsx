@@ -35,9 +35,15 @@ beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   installMemoryServices();
   const session = buildSession();
-  const rows = { club: session.club, members: athletes, events: [buildEvent({ startsAt: new Date().toISOString() })] };
+  const rows = {
+    club: session.club,
+    members: athletes,
+    events: [buildEvent({ startsAt: new Date().toISOString() })],
+  };
   const sendRequest = async () => Response.json(buildPullResponse({ rows }));
-  await updateEngines([session], () => createApiClient({ baseUrl: 'http://localhost', sendRequest }));
+  await updateEngines([session], () =>
+    createApiClient({ baseUrl: 'http://localhost', sendRequest }),
+  );
   activateEngine(session);
   await syncNow();
   hideToast();

@@ -8,6 +8,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useActiveAthletes } from '@/hooks/useMembers';
+import { TRAINING_GROUPS } from '@/lib/trainingGroups';
 import { playHaptic } from '@/platform/haptics';
 import { useSyncStore } from '@/stores/syncStore';
 import { showErrorToast, showToast } from '@/stores/toastStore';
@@ -35,7 +36,9 @@ export function RollCallToolbar({
   const hasUnmarked = useSyncStore((state) =>
     listedAthletes.some(({ id }) => !selectAttendance(state, eventId, id)),
   );
-  const groups = [...new Set(athletes.flatMap((athlete) => athlete.group ?? []))];
+  const groups = TRAINING_GROUPS.filter(
+    (group) => group === selectedGroup || athletes.some((athlete) => athlete.group === group),
+  );
 
   async function fillUnmarked(): Promise<void> {
     const athleteIds = await markRestPresent(eventId, listedAthletes);

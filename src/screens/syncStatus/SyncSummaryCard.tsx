@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { useNow } from '@/hooks/useNow';
 import { useConnectionState, useFailedCount, usePendingCount } from '@/hooks/useSyncStatus';
 import { useSyncStore } from '@/stores/syncStore';
 import type { Hue } from '@/theme/colors';
@@ -79,11 +80,7 @@ export function SyncSummaryCard(): ReactElement {
 
 function RetryCountdown({ retryAtMs }: { retryAtMs: number }): string {
   const { t } = useTranslation();
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    const intervalId = setInterval(() => setNowMs(Date.now()), 1000);
-    return () => clearInterval(intervalId);
-  }, []);
+  const nowMs = useNow(1000);
   return ` · ${t('sync.nextTry', { seconds: Math.max(0, Math.ceil((retryAtMs - nowMs) / 1000)) })}`;
 }
 

@@ -7,7 +7,7 @@ import { useEventsById, useEventTitleFormatter } from '@/hooks/useEvents';
 import { useLocale } from '@/hooks/useLocale';
 import { useMembersById } from '@/hooks/useMembers';
 import { getDisciplineName } from '@/lib/disciplines';
-import { formatMark } from '@/lib/markFormat';
+import { formatMark, joinDetails } from '@/lib/markFormat';
 import type { PendingChange } from '@/lib/sync/types';
 import type { Hue } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
@@ -64,7 +64,7 @@ export function useChangeDescription(change: PendingChange): ChangeDescription {
   const day = formatRelativeDay(change.changedAt);
   const time = formatInstant(change.changedAt, 'time');
   return {
-    title: listTitleParts().filter(Boolean).join(' · ') || kind,
+    title: joinDetails(...listTitleParts()) || kind,
     caption: `${kind} · ${day === t('common.today') ? time : `${day}, ${time}`}`,
     tile: TABLE_TILES[change.table],
   };

@@ -10,7 +10,11 @@ function buildMeetMarks(markCount: number) {
 test("a launch loads the roster and today's records before the history", async () => {
   const event = buildEvent({ startsAt: new Date().toISOString() });
   const attendance = [buildAttendance({ eventId: event.id }), buildAttendance()];
-  const { host, api } = await launchStubbedEngine({ members: [buildMember()], events: [event], attendance });
+  const { host, api } = await launchStubbedEngine({
+    members: [buildMember()],
+    events: [event],
+    attendance,
+  });
   api.pullChanges.mockRejectedValue(new CodedError('network', 'offline'));
 
   await host.launchEngine();
@@ -32,18 +36,21 @@ test('20,000 marks of one event are stored in values below 2 MB', async () => {
   expect(host.getRows('marks')).toHaveLength(20_000);
 });
 
-test.each([0, 1, 2, 3, 4])('no row of a chunked event is lost in a crash at storage write %i', async (writeCount) => {
-  const marks = buildMeetMarks(3000);
-  const { host, api } = await launchStubbedEngine({ marks });
-  const tombstones = marks.slice(0, 100).map(({ id }) => ({ table: 'marks' as const, id }));
-  api.pullChanges.mockResolvedValueOnce(buildPullResponse({ tombstones }));
-  host.storage.writesUntilCrash = writeCount;
-  await host.engine.sync();
+test.each([0, 1, 2, 3, 4])(
+  'no row of a chunked event is lost in a crash at storage write %i',
+  async (writeCount) => {
+    const marks = buildMeetMarks(3000);
+    const { host, api } = await launchStubbedEngine({ marks });
+    const tombstones = marks.slice(0, 100).map(({ id }) => ({ table: 'marks' as const, id }));
+    api.pullChanges.mockResolvedValueOnce(buildPullResponse({ tombstones }));
+    host.storage.writesUntilCrash = writeCount;
+    await host.engine.sync();
 
-  await (await host.launchEngine()).syncOrThrow();
-  const storedIds = new Set(host.getRows('marks').map(({ id }) => id));
-  expect(marks.slice(100).filter(({ id }) => !storedIds.has(id))).toEqual([]);
-});
+    await (await host.launchEngine()).syncOrThrow();
+    const storedIds = new Set(host.getRows('marks').map(({ id }) => id));
+    expect(marks.slice(100).filter(({ id }) => !storedIds.has(id))).toEqual([]);
+  },
+);
 
 test('an unreadable value is repaired by a full pull', async () => {
   const marks = buildMeetMarks(1);
@@ -55,7 +62,10 @@ test('an unreadable value is repaired by a full pull', async () => {
 });
 
 test('a write to full storage evicts the cursor and the records, and keeps the roster', async () => {
-  const { host, api } = await launchStubbedEngine({ members: [buildMember()], marks: buildMeetMarks(20) });
+  const { host, api } = await launchStubbedEngine({
+    members: [buildMember()],
+    marks: buildMeetMarks(20),
+  });
   host.storage.capacity = host.storage.usedLength;
   await host.engine.saveRows('attendance', [buildAttendance()]);
   expect(host.engine.state.isStorageFull).toBe(true);
@@ -80,7 +90,14 @@ test('an interrupted reset shows the old rows, and resumes at the page that fail
   const [oldMarks, newMarks] = [buildMeetMarks(1), buildMeetMarks(1)];
   const { host, api } = await launchStubbedEngine({ marks: oldMarks });
   api.pullChanges
-    .mockResolvedValueOnce(buildPullResponse({ reset: true, hasMore: true, cursor: 'page 2', rows: { club: buildClub(), marks: newMarks } }))
+    .mockResolvedValueOnce(
+      buildPullResponse({
+        reset: true,
+        hasMore: true,
+        cursor: 'page 2',
+        rows: { club: buildClub(), marks: newMarks },
+      }),
+    )
     .mockRejectedValueOnce(new CodedError('network', 'offline'));
 
   await host.engine.sync();
@@ -94,7 +111,9 @@ test('an interrupted reset shows the old rows, and resumes at the page that fail
 test('a reset erases the rows that it omits from storage, and clears the other caches', async () => {
   const mark = buildMark();
   const { host, api } = await launchStubbedEngine({ marks: [mark] });
-  api.pullChanges.mockResolvedValueOnce(buildPullResponse({ reset: true, rows: { club: buildClub() } }));
+  api.pullChanges.mockResolvedValueOnce(
+    buildPullResponse({ reset: true, rows: { club: buildClub() } }),
+  );
   await host.syncOrThrow();
   expect([...host.storage.entries.values()].join()).not.toContain(mark.id);
   expect(host.revocationCount).toBe(1);
@@ -104,8 +123,12 @@ test("a member's tombstone drops that member's failed changes and clears the oth
   const member = buildMember();
   const { host, api } = await launchStubbedEngine({ members: [member] });
   await host.engine.saveRows('marks', [buildMark({ athleteId: member.id })]);
-  api.pushChanges.mockImplementation(async (changes) => buildPushResponse(changes, { status: 403, code: 'access_denied' }));
-  api.pullChanges.mockResolvedValueOnce(buildPullResponse({ tombstones: [{ table: 'members', id: member.id }] }));
+  api.pushChanges.mockImplementation(async (changes) =>
+    buildPushResponse(changes, { status: 403, code: 'access_denied' }),
+  );
+  api.pullChanges.mockResolvedValueOnce(
+    buildPullResponse({ tombstones: [{ table: 'members', id: member.id }] }),
+  );
   await host.syncOrThrow();
   expect([...host.storage.entries.values()].join()).not.toContain(member.id);
   expect(host.revocationCount).toBe(1);

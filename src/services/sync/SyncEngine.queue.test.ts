@@ -26,9 +26,13 @@ describe('a write', () => {
     const { host } = await launchStubbedEngine();
     const { eventId, athleteId } = buildAttendance();
     await host.engine.saveRows('attendance', [buildAttendance({ eventId, athleteId })]);
-    await host.engine.saveRows('attendance', [buildAttendance({ eventId, athleteId, status: 'late' })]);
+    await host.engine.saveRows('attendance', [
+      buildAttendance({ eventId, athleteId, status: 'late' }),
+    ]);
     await host.launchEngine();
-    expect(host.engine.state.pendingChanges).toMatchObject([{ op: 'insert', payload: { status: 'late' } }]);
+    expect(host.engine.state.pendingChanges).toMatchObject([
+      { op: 'insert', payload: { status: 'late' } },
+    ]);
   });
 
   test('does not merge the edit of an event into its insert', async () => {
@@ -45,7 +49,11 @@ describe('a write', () => {
     await host.engine.saveRows('marks', [mark]);
     await host.engine.saveRows('events', [event]);
     await host.engine.saveRows('marks', [{ ...mark, eventId: event.id }]);
-    expect(host.engine.state.pendingChanges.map(({ table }) => table)).toEqual(['marks', 'events', 'marks']);
+    expect(host.engine.state.pendingChanges.map(({ table }) => table)).toEqual([
+      'marks',
+      'events',
+      'marks',
+    ]);
   });
 
   test('that undoes an acknowledged delete is later than it, after the clock was set back', async () => {
@@ -56,7 +64,9 @@ describe('a write', () => {
     host.clockSkewMs = -60_000;
     await host.engine.saveRows('marks', [mark]);
     const deletedAt = api.pushChanges.mock.calls[0]![0][0]!.changedAt;
-    expect(Date.parse(host.engine.state.pendingChanges[0]!.changedAt)).toBe(Date.parse(deletedAt) + 1);
+    expect(Date.parse(host.engine.state.pendingChanges[0]!.changedAt)).toBe(
+      Date.parse(deletedAt) + 1,
+    );
   });
 
   test('starts a sync after a short delay', async () => {
@@ -81,7 +91,10 @@ describe('a flush', () => {
 
   test('limits a batch to 1 MB of UTF-8', async () => {
     const { host, api } = await launchStubbedEngine();
-    await host.engine.saveRows('notes', Array.from({ length: 40 }, () => buildNote({ body: '走'.repeat(10_000) })));
+    await host.engine.saveRows(
+      'notes',
+      Array.from({ length: 40 }, () => buildNote({ body: '走'.repeat(10_000) })),
+    );
     await host.syncOrThrow();
     expect(api.pushChanges.mock.calls.map(([changes]) => changes.length)).toEqual([32, 8]);
   });
@@ -123,7 +136,9 @@ describe('a flush', () => {
 
   test('does not send a rejected change again after a restart', async () => {
     const { host, api } = await launchStubbedEngine();
-    api.pushChanges.mockImplementation(async (changes) => buildPushResponse(changes, { status: 422, code: 'too_long' }));
+    api.pushChanges.mockImplementation(async (changes) =>
+      buildPushResponse(changes, { status: 422, code: 'too_long' }),
+    );
     await host.engine.saveRows('notes', [buildNote()]);
     await host.syncOrThrow();
     await (await host.launchEngine()).syncOrThrow();
@@ -133,20 +148,25 @@ describe('a flush', () => {
 
   test('drops a change for a deleted athlete', async () => {
     const { host, api } = await launchStubbedEngine();
-    api.pushChanges.mockImplementation(async (changes) => buildPushResponse(changes, { status: 409, code: 'athlete_deleted' }));
+    api.pushChanges.mockImplementation(async (changes) =>
+      buildPushResponse(changes, { status: 409, code: 'athlete_deleted' }),
+    );
     await host.engine.saveRows('marks', [buildMark()]);
     await (await host.syncOrThrow()).launchEngine();
     expect(host.engine.state).toMatchObject({ pendingChanges: [], failedChanges: [] });
   });
 
-  test.each([0, 1, 2, 3, 4])('leaves the row visible after a crash at storage write %i', async (writeCount) => {
-    const event = buildEvent({ startsAt: new Date().toISOString() });
-    const { host } = await launchStubbedEngine({ events: [event] });
-    await host.engine.saveRows('marks', [buildMark({ eventId: event.id })]);
-    host.storage.writesUntilCrash = writeCount;
-    await host.engine.sync();
-    expect((await host.launchEngine()).getRows('marks')).toHaveLength(1);
-  });
+  test.each([0, 1, 2, 3, 4])(
+    'leaves the row visible after a crash at storage write %i',
+    async (writeCount) => {
+      const event = buildEvent({ startsAt: new Date().toISOString() });
+      const { host } = await launchStubbedEngine({ events: [event] });
+      await host.engine.saveRows('marks', [buildMark({ eventId: event.id })]);
+      host.storage.writesUntilCrash = writeCount;
+      await host.engine.sync();
+      expect((await host.launchEngine()).getRows('marks')).toHaveLength(1);
+    },
+  );
 
   test('is shared by simultaneous requests', async () => {
     const { host, api } = await launchStubbedEngine();
