@@ -7,6 +7,7 @@ import { createDeviceServices } from '@/platform/createDeviceServices';
 import type { PlatformServices } from '@/platform/types';
 
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
+import { browserDocumentPicker } from './browser/browserDocumentPicker';
 import { browserMediaPicker } from './browser/browserMediaPicker';
 import { downloadFileSharer } from './browser/downloadFileSharer';
 import { indexedDbKeyValueStore } from './browser/indexedDbKeyValueStore';
@@ -25,6 +26,7 @@ function createBrowserServices(): PlatformServices {
     tokenStore: localStorageTokenStore,
     backgroundScheduler: intervalBackgroundScheduler,
     fileSharer: downloadFileSharer,
+    documentPicker: browserDocumentPicker,
     mediaPicker: browserMediaPicker,
     mediaFiles: indexedDbMediaFiles,
     pushGateway: createFakePushGateway(indexedDbKeyValueStore),

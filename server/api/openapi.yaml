@@ -2623,6 +2623,7 @@ components:
       required:
         - key
         - title
+        - kind
         - state
         - readyCount
       properties:
@@ -2633,6 +2634,8 @@ components:
         date:
           type: string
           format: date
+        kind:
+          $ref: "#/components/schemas/EventKind"
         state:
           type: string
           enum:

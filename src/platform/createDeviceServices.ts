@@ -1,6 +1,7 @@
 import { asyncStorageKeyValueStore } from './asyncStorageKeyValueStore';
 import { deviceBackgroundScheduler } from './deviceBackgroundScheduler';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceDocumentPicker } from './deviceDocumentPicker';
 import { deviceFileSharer } from './deviceFileSharer';
 import { deviceMediaFiles } from './deviceMediaFiles';
 import { deviceMediaPicker } from './deviceMediaPicker';
@@ -15,6 +16,7 @@ export function createDeviceServices(apiUrl: string): PlatformServices {
     tokenStore: keychainTokenStore,
     backgroundScheduler: deviceBackgroundScheduler,
     fileSharer: deviceFileSharer,
+    documentPicker: deviceDocumentPicker,
     mediaPicker: deviceMediaPicker,
     mediaFiles: deviceMediaFiles,
     pushGateway: devicePushGateway,

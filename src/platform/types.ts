@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { DocumentPicker } from './documentTypes';
 import type { MediaFiles, MediaPicker } from './mediaTypes';
 import type { PushGateway } from './pushGateway';
 
@@ -10,6 +11,7 @@ export interface PlatformServices {
   tokenStore: TokenStore;
   backgroundScheduler: BackgroundScheduler;
   fileSharer: FileSharer;
+  documentPicker: DocumentPicker;
   mediaPicker: MediaPicker;
   mediaFiles: MediaFiles;
   pushGateway: PushGateway;

@@ -121,11 +121,12 @@ components:
     ResultMeet:
       type: object
       description: The results that share a date and a meet name, and the event that they go to.
-      required: [key, title, state, readyCount]
+      required: [key, title, kind, state, readyCount]
       properties:
         key: { type: string }
         title: { type: string }
         date: { type: string, format: date }
+        kind: { $ref: '#/components/schemas/EventKind' }
         state: { type: string, enum: [existing, new, unresolved] }
         eventId: { type: string, format: uuid, description: Set in the state existing. }
         readyCount: { type: integer }

@@ -32,7 +32,7 @@ func readImportForm[Choices any](reader *multipart.Reader, maxFileCount int) (im
 		switch name {
 		case "file":
 			if len(form.files) == maxFileCount {
-				return form, apperror.New(apperror.TooLarge, "too_many_files", "this import is limited to %d files", maxFileCount)
+				return form, apperror.New(apperror.TooLarge, "too_many_import_files", "this import is limited to %d files", maxFileCount)
 			}
 			if totalFileBytes += len(content); totalFileBytes > tabular.MaxFileBytes {
 				return form, tabular.ErrFileTooLarge

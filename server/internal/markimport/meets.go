@@ -139,15 +139,18 @@ func (p *Plan) getMeetDate(m *meet) time.Time {
 }
 
 func (p *Plan) describeMeet(m *meet) api.ResultMeet {
-	description := api.ResultMeet{Key: m.identity.getKey(), Title: m.identity.title, State: api.ResultMeetStateUnresolved, ReadyCount: m.readyCount}
+	description := api.ResultMeet{
+		Key: m.identity.getKey(), Title: m.identity.title, Kind: api.EventKindMeet, State: api.ResultMeetStateUnresolved, ReadyCount: m.readyCount,
+	}
 	if date := p.getMeetDate(m); !date.IsZero() {
 		description.Date = &types.Date{Time: date}
 	}
-	switch {
-	case m.isNew:
-		description.State, description.Title = api.ResultMeetStateNew, m.event.Title
-	case m.event != nil:
-		description.State, description.Title, description.EventID = api.ResultMeetStateExisting, m.event.Title, &m.event.ID
+	if m.event == nil {
+		return description
+	}
+	description.State, description.Title, description.Kind = api.ResultMeetStateNew, m.event.Title, m.event.Kind
+	if !m.isNew {
+		description.State, description.EventID = api.ResultMeetStateExisting, &m.event.ID
 	}
 	return description
 }

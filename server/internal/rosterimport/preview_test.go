@@ -140,7 +140,7 @@ func TestInvalidFormIsRefused(t *testing.T) {
 	admin.Post(previewPath, apitest.NewImportForm("text", header)).RequireError(http.StatusUnprocessableEntity, "invalid_value")
 	admin.Post(previewPath, apitest.NewImportForm(nil)).RequireError(http.StatusUnprocessableEntity, "required")
 	admin.Post(previewPath, api.RosterChoices{}).RequireError(http.StatusUnprocessableEntity, "invalid_request")
-	admin.Post(previewPath, apitest.NewImportForm(nil, header, header)).RequireError(http.StatusRequestEntityTooLarge, "too_many_files")
+	admin.Post(previewPath, apitest.NewImportForm(nil, header, header)).RequireError(http.StatusRequestEntityTooLarge, "too_many_import_files")
 	admin.Post(previewPath, apitest.NewImportForm(nil, strings.Repeat("x", tabular.MaxFileBytes+1))).
 		RequireError(http.StatusRequestEntityTooLarge, "import_too_large")
 }

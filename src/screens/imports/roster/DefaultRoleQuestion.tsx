@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Role } from '@/api/schema';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { TextButton } from '@/components/ui/TextButton';
+import { useViewer } from '@/hooks/useViewer';
+import { listImportableRoles } from '@/lib/rosterImport';
+
+const ROLE_ICONS = {
+  athlete: 'run',
+  guardian: 'members',
+  coach: 'stopwatch',
+  admin: 'admin',
+} as const;
+
+interface DefaultRoleQuestionProps {
+  onSelect: (role: Role) => void;
+  onChooseAnotherFile: () => void;
+}
+
+export function DefaultRoleQuestion({
+  onSelect,
+  onChooseAnotherFile,
+}: DefaultRoleQuestionProps): ReactElement {
+  const { t } = useTranslation();
+  const roles = listImportableRoles(useViewer().isAdmin);
+  return (
+    <>
+      <EmptyState
+        icon="members"
+        hue="distance"
+        title={t('rosterImport.defaultRole.title')}
+        message={t('rosterImport.defaultRole.message')}
+      />
+      <ListCard>
+        {roles.map((role) => (
+          <ListRow
+            key={role}
+            title={t(`rosterImport.defaultRole.options.${role}`)}
+            leading={<IconTile icon={ROLE_ICONS[role]} hue="distance" />}
+            onPress={() => onSelect(role)}
+          />
+        ))}
+      </ListCard>
+      <TextButton label={t('rosterImport.file.chooseAnother')} onPress={onChooseAnotherFile} />
+    </>
+  );
+}
