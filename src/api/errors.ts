@@ -1,4 +1,5 @@
 import { translateErrorCode } from '@/i18n/translateErrorCode';
+import { isRetryableStatus } from '@/lib/backoff';
 
 import type { ErrorBody } from './schema';
 
@@ -35,6 +36,13 @@ export function isNetworkError(error: unknown): boolean {
 
 export function isUnauthorizedError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401;
+}
+
+/** A 401 is retried too: queued work continues after the user's next sign-in. */
+export function isRetryableError(error: unknown): boolean {
+  return error instanceof ApiError
+    ? error.status === 401 || isRetryableStatus(error.status)
+    : isNetworkError(error);
 }
 
 /** Returns the sentence to show for `error`, in the current language. */

@@ -1,7 +1,9 @@
 import type { LocalMedia } from './media';
 
 /** What to create on the server once the files of an upload are stored. */
-export type UploadTarget = { type: 'post'; body: string; isAnnouncement: boolean };
+export type UploadTarget =
+  | { type: 'post'; body: string; isAnnouncement: boolean }
+  | { type: 'clip'; title: string; athleteId?: string };
 
 export type UploadType = UploadTarget['type'];
 
@@ -15,7 +17,7 @@ export interface StagedFile extends LocalMedia {
 export interface PendingUpload<Type extends UploadType = UploadType> {
   /** Also the id of the item to create, which makes a repeated request harmless. */
   id: string;
-  target: Extract<UploadTarget, { type: Type }>;
+  target: UploadTarget & { type: Type };
   files: StagedFile[];
   createdAt: string;
   /** Set when the server refused the upload. It then waits for the user's retry or discard. */

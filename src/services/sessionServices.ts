@@ -1,6 +1,7 @@
 import type { Session } from '@/api/schema';
 import { startSelectedChildPersistence } from '@/stores/selectedChildStore';
 
+import { startAnnotationQueue } from './annotations/annotations';
 import { startLocaleSync } from './localeSync';
 import { startQueryPersistence } from './queryPersistence';
 import { startRealtime } from './realtime/realtime';
@@ -19,6 +20,7 @@ export const SESSION_SERVICES: SessionService[] = [
   startLocaleSync,
   startUploadQueue,
   startSlotEditQueue,
+  startAnnotationQueue,
   startSelectedChildPersistence,
   startRealtime,
   startStopwatchPersistence,

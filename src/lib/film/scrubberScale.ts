@@ -1,4 +1,6 @@
-import type { Timeline } from './timeline';
+import type { Annotation } from '@/api/schema';
+
+import { getAnnotationPositions, type Timeline } from './timeline';
 
 /** Returns the number of positions by which each track's strip is moved to the right. */
 export function getStripIndents({ tracks }: Timeline, isLinked: boolean): number[] {
@@ -22,4 +24,41 @@ export function listTickSeconds(durationSeconds: number, maxTickCount: number): 
     MAX_TICK_INTERVAL_SECONDS;
   const tickCount = Math.floor(durationSeconds / interval) + 1;
   return Array.from({ length: tickCount }, (_, index) => index * interval);
+}
+
+/** The position of a track to which an annotation is pinned. */
+export interface Marker {
+  annotation: Annotation;
+  trackIndex: number;
+  position: number;
+}
+
+/** Returns a marker for each annotation of `clips`, by track and then by time. */
+export function listMarkers(
+  timeline: Timeline,
+  clips: readonly { annotations: Annotation[] }[],
+): Marker[] {
+  return clips.flatMap(({ annotations }, trackIndex) =>
+    annotations
+      .map((annotation) => ({
+        annotation,
+        trackIndex,
+        position: getAnnotationPositions(timeline, trackIndex, annotation.atMs).start,
+      }))
+      .sort((first, second) => first.position - second.position),
+  );
+}
+
+/** `scrubberPosition` counts positions from the scrubber's left edge. */
+export function findNearestMarker(
+  markers: readonly Marker[],
+  indents: readonly number[],
+  scrubberPosition: number,
+  maxDistance: number,
+): Marker | undefined {
+  const distances = markers.map(({ trackIndex, position }) =>
+    Math.abs((indents[trackIndex] ?? 0) + position - scrubberPosition),
+  );
+  const minDistance = Math.min(...distances);
+  return minDistance <= maxDistance ? markers[distances.indexOf(minDistance)] : undefined;
 }

@@ -147,3 +147,8 @@ export function listVisibleAnnotations<Item extends { atMs: number }>(
     })
     .sort((first, second) => first.atMs - second.atMs);
 }
+
+/** Formats `ms` as seconds, with enough decimals to tell two neighboring frames apart. */
+export function formatTimelineSeconds({ frameRate }: Timeline, ms: number): string {
+  return (ms / 1000).toFixed(frameRate > 100 ? 3 : 2);
+}

@@ -1,7 +1,7 @@
-import { ApiError, getErrorCode, isNetworkError } from '@/api/errors';
+import { getErrorCode, isRetryableError } from '@/api/errors';
 import { uploadMedia } from '@/api/media';
 import type { Session } from '@/api/schema';
-import { computeRetryDelayMs, isRetryableStatus } from '@/lib/backoff';
+import { computeRetryDelayMs } from '@/lib/backoff';
 import type { LocalMedia } from '@/lib/media';
 import {
   computeUploadFraction,
@@ -19,13 +19,6 @@ import { showErrorToast } from '@/stores/toastStore';
 import { findUpload, setUploadActivity, updateUploads, useUploadStore } from '@/stores/uploadStore';
 
 import { createTarget } from './createTarget';
-
-/** A 401 is retried too: the upload continues after the user's next sign-in. */
-function isRetryable(error: unknown): boolean {
-  return error instanceof ApiError
-    ? error.status === 401 || isRetryableStatus(error.status)
-    : isNetworkError(error);
-}
 
 /** Sends the uploads of one session, and mirrors them in the upload store until it is stopped. */
 export class UploadQueue {
@@ -114,7 +107,7 @@ export class UploadQueue {
         return await this.sendUpload(uploadId, signal);
       } catch (error) {
         if (signal.aborted) return;
-        if (!isRetryable(error)) {
+        if (!isRetryableError(error)) {
           showErrorToast(error);
           return this.saveChanges(uploadId, { errorCode: getErrorCode(error) });
         }

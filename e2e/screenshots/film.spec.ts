@@ -1,0 +1,89 @@
+import { readData } from '@/api/client';
+
+import { captureScreen, LOCALES } from '../support/captureScreen';
+import { createClub, openApiSession } from '../support/club';
+import {
+  chooseVideo,
+  dragOnClip,
+  getSurface,
+  openCompare,
+  openFilmRoom,
+  pickClips,
+  pressRepeatedly,
+  saveClipTitle,
+  setRendersHeld,
+} from '../support/film';
+import { expect, test } from '../support/test';
+
+for (const locale of LOCALES) {
+  test(`film room in ${locale}`, async ({ signIn }) => {
+    test.slow();
+    const club = await createClub('demo', { renderSlots: 2 });
+    const { api } = await openApiSession(club, 'admin');
+    const [race, practice] = (await readData(api.GET('/clips'))).items;
+    const queueRender = (offsetMs: number) =>
+      api.POST('/render-jobs', { body: { clipA: practice!.id, clipB: race!.id, offsetMs } });
+    await queueRender(-200);
+    const device = await signIn(club, 'coach', { locale });
+    const { t, page } = device;
+    await openFilmRoom(device);
+    await pickClips(device);
+    await expect(page.getByTestId('render-job-done')).toBeVisible({ timeout: 90_000 });
+    await captureScreen(device, 'film-room');
+
+    await page.getByTestId('render-job-done').getByRole('button').first().click();
+    await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+    await captureScreen(device, 'film-player');
+    await device.getButton(t('common.share'), { exact: true }).click();
+    await captureScreen(device, 'film-share');
+    await device.getButton(t('common.close')).click();
+    await device.goBack();
+
+    await setRendersHeld(club, true);
+    for (let jobCount = 0; jobCount < 3; jobCount++) await queueRender(3900);
+    await expect(page.getByTestId('render-job-queued')).toBeVisible();
+    await device.goOffline();
+    await setRendersHeld(club, false);
+    await chooseVideo(device, 'sprint-practice-30fps.mp4');
+    await captureScreen(device, 'film-new-clip');
+    await saveClipTitle(device, 'Takeoff');
+    await captureScreen(device, 'film-room-offline');
+    await device.getButton(t('film.library.options', { title: 'Maya · Race stride' })).click();
+    await captureScreen(device, 'film-clip-menu');
+  });
+
+  test(`empty film room in ${locale}`, async ({ signIn }) => {
+    const device = await signIn(await createClub('empty'), 'admin', { locale });
+    await openFilmRoom(device);
+    await expect(device.getText(device.t('film.library.emptyTitle'))).toBeVisible();
+    await captureScreen(device, 'film-room-empty');
+  });
+
+  test(`compare in ${locale}`, async ({ signIn }) => {
+    test.slow();
+    const device = await signIn(await createClub('demo', { renderSlots: 3 }), 'coach', { locale });
+    const { t, page } = device;
+    await openFilmRoom(device);
+    await pickClips(device);
+    await openCompare(device);
+    await pressRepeatedly(device, t('film.align.decreaseOffset'), 12);
+    await device.getButton(t('film.shapes.circle')).click();
+    await dragOnClip(device, 'B', [0.61, 0.68], [0.71, 0.68]);
+    await captureScreen(device, 'film-compare');
+
+    const viewport = page.viewportSize()!;
+    await page.setViewportSize({ width: viewport.height, height: viewport.width });
+    await page.waitForTimeout(1000);
+    await page.screenshot({ path: `screenshots/film-compare.${locale}.landscape.png` });
+    await page.setViewportSize(viewport);
+
+    await device.getButton(t('film.align.mirror')).click();
+    await device.getButton(t('film.align.zoom')).click();
+    await getSurface(device, 'A').click();
+    await device.getButton(t('film.align.rotate')).click();
+    await device.getButton(t('film.playback.unlink')).click();
+    await captureScreen(device, 'film-compare-align');
+    await device.getButton(t('film.drawings.title')).click();
+    await captureScreen(device, 'film-compare-drawings');
+  });
+}

@@ -1,0 +1,74 @@
+import { expect } from '@playwright/test';
+
+import type { TestClub } from './club';
+import type { Device } from './Device';
+import { API_URL } from './environment';
+
+const DEMO_MEDIA_DIRECTORY = 'server/dev/seed/demomedia';
+
+export type Letter = 'A' | 'B';
+
+/** While held, a club's running renders keep their slots and make no progress. */
+export async function setRendersHeld(club: TestClub, isHeld: boolean) {
+  const response = await fetch(`${API_URL}/dev/clubs/${club.clubCode}/render-hold`, {
+    method: isHeld ? 'PUT' : 'DELETE',
+  });
+  expect(response.status).toBe(204);
+}
+
+export async function openFilmRoom(device: Device) {
+  await device.openFromMore(device.t('film.title'));
+}
+
+export function getClipCard(device: Device, title: string) {
+  return device.getButton(new RegExp(`^(\\w+ · )?${title},`));
+}
+
+export async function pickClips(device: Device, titles = ['Practice stride', 'Race stride']) {
+  for (const title of titles) await getClipCard(device, title).click();
+}
+
+export function getSurface({ page }: Device, letter: Letter) {
+  return page.getByTestId(`pane-${letter}`).getByRole('button', { name: `Clip ${letter}:` });
+}
+
+/** Resolves once both videos have loaded. */
+export async function openCompare(device: Device) {
+  await device.getButton(device.t('film.library.compare')).click();
+  await expect(getSurface(device, 'A')).toBeVisible();
+  await expect(getSurface(device, 'B')).toBeVisible();
+}
+
+export async function chooseVideo(device: Device, fileName: string) {
+  await device.getButton(device.t('film.add.title')).first().click();
+  const fileChooser = device.page.waitForEvent('filechooser');
+  await device.getButton(device.t('film.add.choose')).click();
+  await (await fileChooser).setFiles(`${DEMO_MEDIA_DIRECTORY}/${fileName}`);
+  await expect(device.getField(device.t('film.details.title'))).toBeVisible();
+}
+
+export async function saveClipTitle(device: Device, title: string) {
+  await device.getField(device.t('film.details.title')).fill(title);
+  await device.getButton(device.t('common.save')).click();
+  await expect(device.page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** `from` and `to` are fractions of the clip's picture. */
+export async function dragOnClip(
+  device: Device,
+  letter: Letter,
+  from: [number, number],
+  to: [number, number],
+) {
+  const { x, y, width, height } = (await getSurface(device, letter).boundingBox())!;
+  const { mouse } = device.page;
+  await mouse.move(x + from[0] * width, y + from[1] * height);
+  await mouse.down();
+  await mouse.move(x + to[0] * width, y + to[1] * height, { steps: 6 });
+  await mouse.up();
+}
+
+export async function pressRepeatedly(device: Device, label: string, pressCount: number) {
+  for (let press = 0; press < pressCount; press++)
+    await device.getButton(label).dispatchEvent('click');
+}

@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { AnnotationShape } from '@/api/schema';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { ANNOTATION_COLORS, type AnnotationColorName } from '@/lib/film/shapes';
+import { createStyleHook } from '@/theme/createStyleHook';
+import type { IconName } from '@/theme/icons';
+import { RADII } from '@/theme/layout';
+
+import { ToolTile } from './ToolTile';
+import type { Comparison } from './useComparison';
+import { usePlayback } from '../playback/PlaybackProvider';
+
+export const SHAPE_ICONS: Record<AnnotationShape, IconName> = {
+  line: 'lineTool',
+  arrow: 'arrowTool',
+  circle: 'circle',
+  text: 'textTool',
+};
+
+const SHAPES = Object.keys(SHAPE_ICONS) as AnnotationShape[];
+const COLOR_NAMES = Object.keys(ANNOTATION_COLORS) as AnnotationColorName[];
+
+export function DrawTools({ comparison }: { comparison: Comparison }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const playback = usePlayback();
+  const [isChoosingColor, setIsChoosingColor] = useState(false);
+  const { tool, colorName } = comparison;
+
+  function toggleTool(shape: AnnotationShape): void {
+    playback.pausePlayback();
+    comparison.setTool(tool === shape ? undefined : shape);
+  }
+
+  function renderSwatch(name: AnnotationColorName): ReactElement {
+    return <View style={[styles.swatch, { backgroundColor: ANNOTATION_COLORS[name] }]} />;
+  }
+
+  return (
+    <>
+      {SHAPES.map((shape) => (
+        <ToolTile
+          key={shape}
+          label={t(`film.shapes.${shape}`)}
+          icon={SHAPE_ICONS[shape]}
+          isSelected={tool === shape}
+          onPress={() => toggleTool(shape)}
+        />
+      ))}
+      <ToolTile
+        label={t('film.draw.color')}
+        aria-label={`${t('film.draw.color')}: ${t(`film.colors.${colorName}`)}`}
+        icon={renderSwatch(colorName)}
+        onPress={() => setIsChoosingColor(true)}
+      />
+      <OptionSheet
+        isOpen={isChoosingColor}
+        onClose={() => setIsChoosingColor(false)}
+        title={t('film.draw.color')}
+        options={COLOR_NAMES.map((name) => ({
+          value: name,
+          label: t(`film.colors.${name}`),
+          leading: renderSwatch(name),
+        }))}
+        selected={colorName}
+        onSelect={comparison.setColorName}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  swatch: {
+    width: 20,
+    height: 20,
+    borderRadius: RADII.pill,
+    borderWidth: 2,
+    borderColor: colors.text,
+  },
+}));

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { getTrackLetter } from '@/lib/film/clips';
+import { listMarkers, type Marker } from '@/lib/film/scrubberScale';
+import { formatTimelineSeconds } from '@/lib/film/timeline';
+
+import { SHAPE_ICONS } from './DrawTools';
+import type { Comparison } from './useComparison';
+import { usePlayback } from '../playback/PlaybackProvider';
+import { RowWithActions } from '../RowWithActions';
+
+interface DrawingsSheetProps {
+  comparison: Comparison;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Lists the annotations of both clips, to go to one or delete it. */
+export function DrawingsSheet({ comparison, ...sheetProps }: DrawingsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const playback = usePlayback();
+  const { timeline } = playback.store.getState();
+  const markers = listMarkers(timeline, comparison.clips);
+
+  function renderRow({ annotation, trackIndex, position }: Marker): ReactElement {
+    const name = annotation.text ?? t(`film.shapes.${annotation.shape}`);
+    return (
+      <RowWithActions
+        key={annotation.id}
+        actions={
+          <IconButton
+            icon="deleteOutline"
+            hue="danger"
+            isPlain
+            label={t('film.drawings.delete', { name })}
+            onPress={() => comparison.deleteAnnotation(trackIndex, annotation)}
+          />
+        }
+      >
+        <ListRow
+          title={name}
+          subtitle={t('film.drawings.position', {
+            letter: getTrackLetter(trackIndex),
+            seconds: formatTimelineSeconds(timeline, annotation.atMs),
+          })}
+          leading={<IconTile icon={SHAPE_ICONS[annotation.shape]} hue="relays" />}
+          hasChevron={false}
+          onPress={() => {
+            playback.seekTrack(trackIndex, position);
+            sheetProps.onClose();
+          }}
+        />
+      </RowWithActions>
+    );
+  }
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={t('film.drawings.title')}
+      subtitle={t('film.drawings.subtitle')}
+    >
+      {markers.length > 0 ? (
+        <ListCard>{markers.map(renderRow)}</ListCard>
+      ) : (
+        <Text color="textSecondary">{t('film.drawings.empty')}</Text>
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,155 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LocalMediaImage } from '@/components/media/LocalMediaImage';
+import { MediaBadge } from '@/components/media/MediaBadge';
+import { MediaImage } from '@/components/media/MediaImage';
+import { UploadStatus } from '@/components/media/UploadStatus';
+import { IconButton } from '@/components/ui/IconButton';
+import { InlineError } from '@/components/ui/InlineError';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useClipDateFormatter } from '@/hooks/useClipDateFormatter';
+import { usePendingUploads } from '@/hooks/usePendingUploads';
+import { getTrackLetter, type LibraryClip } from '@/lib/film/clips';
+import { formatVideoDuration } from '@/lib/media';
+import type { PendingUpload } from '@/lib/uploads';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { RADII } from '@/theme/layout';
+
+import { MediaScrim } from '../MediaScrim';
+import { VideoNotice } from '../playback/VideoNotice';
+import { useClipTitleFormatter } from '../useClipTitleFormatter';
+
+// Each local preview holds one of the phone's few video decoders.
+const MAX_LOCAL_PREVIEW_COUNT = 4;
+
+interface ClipCardProps {
+  clip: LibraryClip;
+  /** 0 for clip A, 1 for clip B and -1 for any other. */
+  selectionIndex: number;
+  onPress: () => void;
+  onOpenMenu: () => void;
+}
+
+export function ClipCard({
+  clip,
+  selectionIndex,
+  onPress,
+  onOpenMenu,
+}: ClipCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const title = useClipTitleFormatter()(clip);
+  const details = [
+    useClipDateFormatter()(clip),
+    clip.upload && t('film.onThisPhone'),
+    clip.sharedWith.length > 0 && t('film.library.shared'),
+  ];
+  const caption = details.filter(Boolean).join(' · ');
+  return (
+    <View>
+      <Touchable
+        aria-label={`${title}, ${caption}`}
+        aria-selected={selectionIndex >= 0}
+        haptic="selection"
+        onPress={onPress}
+        onLongPress={onOpenMenu}
+        style={styles.frame}
+      >
+        {clip.upload ? <UploadPreview upload={clip.upload} /> : <Poster clip={clip} />}
+        {selectionIndex >= 0 && (
+          <View style={[StyleSheet.absoluteFill, styles.selection]}>
+            <Text variant="label" color="onAccent" style={styles.letter}>
+              {getTrackLetter(selectionIndex)}
+            </Text>
+          </View>
+        )}
+      </Touchable>
+      <View style={styles.footer}>
+        <View style={styles.texts}>
+          <Text variant="label" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        </View>
+        <IconButton
+          icon="menu"
+          hue="neutral"
+          isPlain
+          label={t('film.library.options', { title })}
+          onPress={onOpenMenu}
+          style={styles.menuButton}
+        />
+      </View>
+    </View>
+  );
+}
+
+function Poster({ clip: { media, isComposite } }: { clip: LibraryClip }): ReactElement {
+  const styles = useStyles();
+  if (media.state !== 'ready') return <VideoNotice status={media.state} />;
+  return (
+    <>
+      <MediaImage storageKey={media.storageKey} style={StyleSheet.absoluteFill} />
+      <MediaBadge
+        icon={isComposite ? 'play' : undefined}
+        label={formatVideoDuration(media.durationMs)}
+        style={styles.duration}
+      />
+    </>
+  );
+}
+
+function UploadPreview({ upload }: { upload: PendingUpload<'clip'> }): ReactElement {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const isRecent = usePendingUploads('clip').indexOf(upload) < MAX_LOCAL_PREVIEW_COUNT;
+  const [file] = upload.files;
+  return (
+    <>
+      {file && isFocused && isRecent && (
+        <LocalMediaImage file={file} style={StyleSheet.absoluteFill} />
+      )}
+      <MediaScrim>
+        {upload.errorCode ? (
+          <InlineError message={t('film.library.uploadFailed')} />
+        ) : (
+          <UploadStatus upload={upload} />
+        )}
+      </MediaScrim>
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  frame: {
+    aspectRatio: 16 / 9,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surfaceOverlay,
+    overflow: 'hidden',
+  },
+  duration: { right: 6, bottom: 6 },
+  selection: {
+    alignItems: 'flex-start',
+    borderRadius: RADII.control,
+    borderWidth: 3,
+    borderColor: colors.accent,
+  },
+  letter: {
+    top: -3,
+    left: -3,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderBottomRightRadius: RADII.smallTile,
+    backgroundColor: colors.accent,
+  },
+  footer: { flexDirection: 'row' },
+  texts: { flex: 1, paddingVertical: 5, paddingLeft: 2 },
+  // The empty half of the touch target overlaps the title.
+  menuButton: { marginLeft: -24, paddingLeft: 24 },
+}));

@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getClipQuery } from '@/api/clips';
+import { deleteRenderJob, retryRenderJob } from '@/api/renders';
+import type { Clip, RenderJob, RenderState } from '@/api/schema';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { formatVideoDuration } from '@/lib/media';
+import { showErrorToast } from '@/stores/toastStore';
+import type { Hue } from '@/theme/colors';
+import type { IconName } from '@/theme/icons';
+
+import { RowWithActions } from '../RowWithActions';
+import { useClipTitleFormatter } from '../useClipTitleFormatter';
+
+const TILES_BY_STATE: Record<RenderState, { icon: IconName; hue: Hue }> = {
+  queued: { icon: 'hourglass', hue: 'neutral' },
+  running: { icon: 'film', hue: 'relays' },
+  failed: { icon: 'alert', hue: 'danger' },
+  done: { icon: 'checkCircle', hue: 'accent' },
+};
+
+export function RenderJobRow({
+  job,
+  onShare,
+}: {
+  job: RenderJob;
+  onShare: (clip: Clip) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const title = useClipTitleFormatter()(job);
+  const action = useMutation({
+    mutationFn: (run: () => Promise<unknown>) => run(),
+    onError: showErrorToast,
+  });
+  const { id, state, outputClipId } = job;
+  const tile = TILES_BY_STATE[state];
+
+  const status = t(`film.jobs.${state}`, {
+    position: job.queuePosition,
+    reason: job.failureCode && t(`film.jobs.failures.${job.failureCode}`),
+    duration: formatVideoDuration(job.outputDurationMs ?? 0),
+  });
+
+  function renderAction(label: string, icon: IconName, run: () => Promise<unknown>): ReactElement {
+    return (
+      <TextButton
+        label={label}
+        aria-label={`${label}: ${title}`}
+        icon={icon}
+        isDisabled={action.isPending}
+        onPress={() => action.mutate(run)}
+        style={state !== 'failed' && styles.lastAction}
+      />
+    );
+  }
+
+  const actions = (
+    <>
+      {state === 'queued' && renderAction(t('common.cancel'), 'cancel', () => deleteRenderJob(id))}
+      {state === 'failed' && (
+        <>
+          {renderAction(t('common.retry'), 'retry', () => retryRenderJob(id))}
+          <IconButton
+            icon="close"
+            hue="neutral"
+            isPlain
+            label={`${t('common.remove')}: ${title}`}
+            isDisabled={action.isPending}
+            onPress={() => action.mutate(() => deleteRenderJob(id))}
+          />
+        </>
+      )}
+      {outputClipId &&
+        renderAction(t('common.share'), 'share', () =>
+          queryClient.fetchQuery(getClipQuery(outputClipId)).then(onShare),
+        )}
+    </>
+  );
+  return (
+    <RowWithActions testID={`render-job-${state}`} actions={actions}>
+      <ListRow
+        title={title}
+        leading={<IconTile {...tile} />}
+        hasChevron={false}
+        onPress={
+          outputClipId
+            ? () => navigation.navigate('ClipPlayer', { clipId: outputClipId })
+            : undefined
+        }
+      >
+        <View style={styles.status}>
+          <Text
+            variant="caption"
+            color={state === 'done' ? 'textSecondary' : tile.hue}
+            style={styles.statusText}
+          >
+            {status}
+          </Text>
+          {state === 'running' && (
+            <ProgressBar
+              fraction={job.progress}
+              color="relays"
+              height={5}
+              style={styles.progress}
+            />
+          )}
+        </View>
+      </ListRow>
+    </RowWithActions>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  statusText: { flexShrink: 1 },
+  progress: { flex: 1 },
+  lastAction: { paddingRight: 14 },
+});
