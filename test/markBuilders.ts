@@ -1,7 +1,13 @@
-import type { Event, Mark } from '@/api/schema';
+import type { Event, Locale, Mark, Member } from '@/api/schema';
+import { i18n } from '@/i18n/i18n';
+import type { ExportContext } from '@/lib/export/context';
+import { groupIntoSeries, summarizeSeason } from '@/lib/markSeries';
 import type { DatedMark } from '@/lib/personalRecords';
+import { ALL_TIME } from '@/lib/seasons';
 
-import { buildDiscipline, buildEvent, buildMark } from './builders';
+import { buildClub, buildDiscipline, buildEvent, buildMark, buildMember } from './builders';
+
+export const MAYA = buildMember();
 
 export const SPRINT = buildDiscipline({ plausibleMin: 9.5, plausibleMax: 30 });
 
@@ -25,6 +31,27 @@ export function buildDatedMark(mark: Partial<Mark>, event: Partial<Event> = {}):
   return {
     startMs: Date.parse(startsAt),
     event: meet,
-    mark: buildMark({ disciplineId: SPRINT.id, eventId: meet.id, createdAt: startsAt, ...mark }),
+    mark: buildMark({
+      athleteId: MAYA.id,
+      disciplineId: SPRINT.id,
+      eventId: meet.id,
+      createdAt: startsAt,
+      ...mark,
+    }),
   };
+}
+
+/** Summarizes `datedMarks` over all time. Marks of an unlisted athlete or discipline are left out. */
+export function summarizeMarks(
+  datedMarks: DatedMark[],
+  members: Member[],
+  disciplines = [SPRINT, LONG_JUMP],
+) {
+  const eventsById = new Map(datedMarks.map(({ event }) => [event.id, event]));
+  const marks = datedMarks.map(({ mark }) => mark);
+  return summarizeSeason(groupIntoSeries(marks, { members, disciplines, eventsById }), ALL_TIME);
+}
+
+export function buildExportContext(locale: Locale = 'en'): ExportContext {
+  return { t: i18n.getFixedT(locale), locale, club: buildClub(), canSee: () => true };
 }

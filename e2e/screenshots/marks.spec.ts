@@ -67,7 +67,7 @@ for (const locale of LOCALES) {
     await captureScreen(device, 'marks-edit');
     await device.goBack();
 
-    await device.openFromMore(t('more.dataExport'));
+    await device.openFromMore(t('more.dataExport.title'));
     await captureScreen(device, 'export');
   });
 

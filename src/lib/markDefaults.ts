@@ -1,4 +1,4 @@
-import type { Event, EventKind, Mark } from '@/api/schema';
+import type { Event, Mark } from '@/api/schema';
 
 import type { MarkNotation } from './markInput';
 
@@ -12,16 +12,15 @@ function findLastEntered(marks: readonly Mark[]): Mark | undefined {
 
 /**
  * Repeats the units of the discipline's last mark, and the timing of its last mark at `eventId`.
- * The first time at an event is a hand time in practice and an automatic time at a meet.
+ * Otherwise it returns meters and automatic timing, which store exactly what was typed.
  */
 export function getDefaultNotation(
   disciplineMarks: readonly Mark[],
   eventId: string | undefined,
-  eventKind: EventKind,
 ): MarkNotation {
   const eventMarks = disciplineMarks.filter((mark) => mark.eventId === eventId);
   return {
-    isHandTimed: findLastEntered(eventMarks)?.isHandTimed ?? eventKind === 'practice',
+    isHandTimed: findLastEntered(eventMarks)?.isHandTimed ?? false,
     isImperial: findLastEntered(disciplineMarks)?.isImperial ?? false,
   };
 }

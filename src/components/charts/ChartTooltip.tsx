@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 
 const WIDTH = 200;
 const HEIGHT = 48;
-const POINT_GAP = 16;
+const POINT_GAP = 26;
 const HALO_SIZE = 20;
 
 interface ChartTooltipProps {

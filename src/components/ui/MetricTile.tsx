@@ -9,6 +9,8 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+const MAX_FULL_SIZE_LENGTH = 5;
+
 interface MetricTileProps {
   value: string;
   label: string;
@@ -21,7 +23,12 @@ export function MetricTile({ value, label, icon, hue }: MetricTileProps): ReactE
   return (
     <Card accessible aria-label={`${label}: ${value}`} style={styles.tile}>
       <View style={styles.valueRow}>
-        <Text variant="numeral" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+        <Text
+          variant={value.length > MAX_FULL_SIZE_LENGTH ? 'numeralS' : 'numeral'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.value}
+        >
           {value}
         </Text>
         <Icon name={icon} size={16} color={hue} />
@@ -38,9 +45,10 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: 2,
     paddingVertical: 10,
-    paddingHorizontal: 12,
+    paddingLeft: 12,
+    paddingRight: 8,
     borderRadius: RADII.control,
   },
-  valueRow: { flexDirection: 'row', alignItems: 'center' },
+  valueRow: { flexDirection: 'row', alignItems: 'center', minHeight: 26 },
   value: { flex: 1 },
 });

@@ -1,5 +1,4 @@
 export const dataExport = {
-  title: 'Export',
   spreadsheets: 'Spreadsheets',
   forOneAthlete: 'For one athlete',
   marks: 'Marks',

@@ -1,7 +1,6 @@
 import type { en } from '../en';
 
 export const dataExport: typeof en.dataExport = {
-  title: 'Exportar',
   spreadsheets: 'Hojas de cálculo',
   forOneAthlete: 'De un atleta',
   marks: 'Marcas',

@@ -62,32 +62,27 @@ function CompactCells({ row, labels }: CellsProps): ReactElement {
   const { athlete, discipline, event, mark } = row;
   return (
     <>
-      <View style={COMPACT_COLUMNS.athlete.style}>
-        <View style={styles.text}>
-          <View style={styles.line}>
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <View style={COMPACT_COLUMNS.athlete.style}>
             <CellText variant="bodySemibold">{athlete.name}</CellText>
             <PendingIcon rowId={mark.id} />
           </View>
-          <View style={styles.line}>
-            <ColorDot color={discipline.group} size={7} />
-            <CellText variant="caption" color="textSecondary">
-              {joinDetails(
-                labels.formatDiscipline(discipline),
-                mark.wind !== undefined && formatWind(mark.wind),
-              )}
+          <View style={COMPACT_COLUMNS.date.style}>
+            <CellText variant="bodySmall" color="textSecondary">
+              {labels.formatEventDay(event)}
             </CellText>
           </View>
         </View>
-      </View>
-      <View style={COMPACT_COLUMNS.date.style}>
-        <Text
-          variant="bodySmall"
-          color="textSecondary"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-        >
-          {labels.formatEventDay(event)}
-        </Text>
+        <View style={styles.line}>
+          <ColorDot color={discipline.group} size={7} />
+          <CellText variant="caption" color="textSecondary">
+            {joinDetails(
+              labels.formatDiscipline(discipline),
+              mark.wind !== undefined && formatWind(mark.wind),
+            )}
+          </CellText>
+        </View>
       </View>
       <View style={COMPACT_COLUMNS.mark.style}>
         <RecordStatusBadge status={row.recordStatus} />
@@ -147,7 +142,8 @@ function WideCells({ row, labels }: CellsProps): ReactElement {
 const useStyles = createStyleHook(({ colors }) => ({
   row: { ...TABLE_ROW_STYLE, borderBottomWidth: 1, borderColor: colors.border },
   selected: { backgroundColor: colors.surfaceRaised },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  lines: { flex: 1, justifyContent: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
   trailing: { marginLeft: 'auto' },
 }));

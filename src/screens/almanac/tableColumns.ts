@@ -22,8 +22,8 @@ const TRAILING: ViewStyle = { justifyContent: 'flex-end' };
 
 export const COMPACT_COLUMNS = {
   athlete: createColumn('marks.athlete', { flex: 1 }, 'athlete'),
-  date: createColumn('marks.date', { width: 58 }, 'date'),
-  mark: createColumn('marks.mark', { minWidth: 116, ...TRAILING }, 'mark'),
+  date: createColumn('marks.date', { minWidth: 54 }, 'date'),
+  mark: createColumn('marks.mark', { minWidth: 120, ...TRAILING }, 'mark'),
 };
 
 export const WIDE_COLUMNS = {

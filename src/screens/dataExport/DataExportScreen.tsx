@@ -14,7 +14,7 @@ export function DataExportScreen(): ReactElement {
   const selection = useSelectedSeason();
   return (
     <ScreenLayout
-      title={t('dataExport.title')}
+      title={t('more.dataExport.title')}
       overline={<SeasonPicker hasAllTime selection={selection} />}
     >
       <SyncedDataBoundary skeleton={<SkeletonRows rowCount={4} />}>

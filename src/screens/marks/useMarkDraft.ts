@@ -62,8 +62,8 @@ export function useMarkDraft(target: MarkTarget, editedMark: Mark | undefined): 
   const [initialMarks] = useState(marks);
   const defaultNotation = useMemo(() => {
     const disciplineMarks = initialMarks.filter((mark) => mark.disciplineId === disciplineId);
-    return editedMark ?? getDefaultNotation(disciplineMarks, eventId, eventChoice.kind);
-  }, [editedMark, initialMarks, disciplineId, eventId, eventChoice.kind]);
+    return editedMark ?? getDefaultNotation(disciplineMarks, eventId);
+  }, [editedMark, initialMarks, disciplineId, eventId]);
   const { isHandTimed, isImperial } = { ...defaultNotation, ...notationChange };
   const notation = { isHandTimed, isImperial };
 
