@@ -14,11 +14,14 @@ export const VIEWPORTS = {
 };
 
 export function findChromium() {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
-    );
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  // The headless shell comes first because it needs less than half the CPU time per page.
+  const candidates = [
+    'chromium-headless-shell',
+    'chromium',
+    'chromium-browser',
+    'google-chrome',
+  ].flatMap((name) => directories.map((directory) => path.join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH.');
   return executablePath;

@@ -118,7 +118,7 @@ const useStyles = createStyleHook(({ colors, hues }) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.surfaceRaised,
   },
-  shortTile: { minHeight: 56 },
+  shortTile: { minHeight: 60 },
   timedTile: { borderColor: colors.accent, backgroundColor: hues.accent.tint },
   nameRow: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1 },

@@ -18,6 +18,7 @@ export function StoppedControls({
 }): ReactElement {
   const { t } = useTranslation();
   const isRelay = watch.mode === 'relay';
+  const undoKey = isRelay ? 'stopwatch.undoSplit' : 'common.undo';
   const isFalseStart = listCurrentLaps(watch).length === 0;
   const isComplete =
     !isFalseStart && (isRelay || getRepNumber(watch) >= (watch.plannedRepCount ?? Infinity));
@@ -48,7 +49,7 @@ export function StoppedControls({
       <ButtonRow>
         <Button
           icon="undo"
-          label={t(watch.reps.at(-1)?.isStoppedByLap ? 'stopwatch.undoSplit' : 'stopwatch.resume')}
+          label={t(watch.reps.at(-1)?.isStoppedByLap ? undoKey : 'stopwatch.resume')}
           onPress={actions.undoLastAction}
         />
         <Button {...(isComplete ? getContinueButton() : saveButton)} />
