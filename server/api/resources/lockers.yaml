@@ -11,7 +11,7 @@ paths:
   /lockers/{athleteId}/messages:
     get:
       operationId: listLockerMessages
-      summary: Lists the messages of one athlete, newest first.
+      summary: Lists the pinned polls of one athlete and then the other messages, each newest first.
       parameters:
         - { $ref: '#/components/parameters/LockerAthleteId' }
         - { $ref: '#/components/parameters/PageCursor' }
@@ -83,14 +83,12 @@ components:
       properties:
         message: { $ref: '#/components/schemas/Message' }
         recipient: { $ref: '#/components/schemas/MessageRecipient' }
+        isPinned:
+          type: boolean
+          description: In a list, true for an open poll that is unanswered or was answered in the last day.
     LockerPage:
       type: object
-      required: [items, pinnedPolls, nextCursor]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/LockerMessage' } }
-        pinnedPolls:
-          type: array
-          description: >-
-            The open polls, from any page, that are unanswered or were answered in the last day.
-          items: { $ref: '#/components/schemas/LockerMessage' }
         nextCursor: { type: string, nullable: true }

@@ -2,6 +2,7 @@ package messaging
 
 import (
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -9,6 +10,7 @@ import (
 
 	"splitline/server/api"
 	"splitline/server/internal/access"
+	"splitline/server/internal/database"
 	"splitline/server/internal/model"
 )
 
@@ -35,7 +37,7 @@ func ListLockers(tx *gorm.DB, viewer access.Viewer) ([]api.Locker, error) {
 	return lockers, nil
 }
 
-// ListLockerMessages returns one page of the Locker of athleteID.
+// ListLockerMessages returns one page of the Locker of athleteID. The first starts with the pinned polls.
 func ListLockerMessages(tx *gorm.DB, viewer access.Viewer, athleteID uuid.UUID, cursor *string, now time.Time) (api.LockerPage, error) {
 	if !viewer.CanReadAthlete(athleteID) {
 		return api.LockerPage{}, access.ErrDenied
@@ -43,23 +45,29 @@ func ListLockerMessages(tx *gorm.DB, viewer access.Viewer, athleteID uuid.UUID, 
 	if _, err := access.GetByID[model.User](tx, athleteID); err != nil {
 		return api.LockerPage{}, err
 	}
-	page, err := listMessagePage(filterLocker(tx, athleteID), cursor)
-	if err != nil {
-		return api.LockerPage{}, err
-	}
-	pinned, err := listMessagePage(filterLocker(tx, athleteID).Where(`id IN (
+	var pinned []model.Message
+	err := filterLocker(tx, athleteID).Order("created_at DESC").Limit(pageSize).Find(&pinned, `id IN (
 		SELECT message_id FROM polls WHERE coalesce(closes_at, 'infinity') > ?
 			AND NOT EXISTS (SELECT FROM votes WHERE poll_id = polls.id AND athlete_id = ? AND voted_at < ?))`,
-		now, athleteID, now.Add(-answeredPollPinDuration)), nil)
+		now, athleteID, now.Add(-answeredPollPinDuration)).Error
+	if err != nil {
+		return api.LockerPage{}, fmt.Errorf("list pinned polls of athlete %s: %w", athleteID, err)
+	}
+	page, err := listMessagePage(filterLocker(tx, athleteID).Where("id <> ALL(?)", database.UUIDArray(listMessageIDs(pinned))), cursor)
 	if err != nil {
 		return api.LockerPage{}, err
 	}
-	items, err := buildLockerMessages(tx, athleteID, page.Rows, now)
+	if cursor != nil && *cursor != "" {
+		pinned = nil
+	}
+	items, err := buildLockerMessages(tx, athleteID, slices.Concat(pinned, page.Rows), now)
 	if err != nil {
 		return api.LockerPage{}, err
 	}
-	pinnedPolls, err := buildLockerMessages(tx, athleteID, pinned.Rows, now)
-	return api.LockerPage{Items: items, PinnedPolls: pinnedPolls, NextCursor: page.NextCursor}, err
+	for index := range pinned {
+		items[index].IsPinned = new(true)
+	}
+	return api.LockerPage{Items: items, NextCursor: page.NextCursor}, nil
 }
 
 // GetLockerMessage returns one message from the Locker of athleteID.

@@ -85,11 +85,7 @@ func summarizeMessages(tx *gorm.DB, messages []model.Message, now time.Time) ([]
 }
 
 func listMessageIDs(messages []model.Message) []uuid.UUID {
-	messageIDs := make([]uuid.UUID, len(messages))
-	for index, message := range messages {
-		messageIDs[index] = message.ID
-	}
-	return messageIDs
+	return model.ConvertRows(messages, func(message model.Message) uuid.UUID { return message.ID })
 }
 
 func listRecipients(tx *gorm.DB, messageID uuid.UUID) ([]api.MessageRecipient, error) {

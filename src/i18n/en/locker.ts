@@ -1,1 +1,18 @@
-export const locker = { errors: {} };
+export const locker = {
+  childTitle: '{{name}}’s Locker',
+  children: 'Your children',
+  unreadCount: '{{count}} unread',
+  allRead: 'All read',
+  new: 'New',
+  note: 'Coach note',
+  noteFrom: 'Note from {{name}}',
+  pollFrom: 'Poll from {{name}}',
+  changeVoteHint: 'Tap another option to change the vote',
+  directReaders: 'Only {{name}}, linked guardians and club staff can read this.',
+  clubReaders: 'Sent to every athlete and guardian in the club.',
+  emptyTitle: 'Nothing here yet',
+  emptyMessage: 'Notes, polls and clips from your coaches will show up here.',
+  noChildTitle: 'No child linked yet',
+  noChildMessage: 'Ask a club admin to link your account to your child.',
+  loadFailed: 'The Locker didn’t load',
+};

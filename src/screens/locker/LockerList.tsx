@@ -1,0 +1,58 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { getLockerQuery, refetchMessages } from '@/api/messages';
+import { loadNextPage } from '@/api/pagedQuery';
+import type { LockerMessage } from '@/api/schema';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { BLOCK_GAP, RADII } from '@/theme/layout';
+
+import { LockerMessageCard } from './LockerMessageCard';
+
+export function LockerSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonBlock height={280} radius={RADII.hero} />
+      <SkeletonBlock height={114} radius={RADII.card} />
+      <SkeletonBlock height={114} radius={RADII.card} />
+    </>
+  );
+}
+
+export function LockerList({ athleteId }: { athleteId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useInfiniteQuery(getLockerQuery(athleteId));
+  const refreshControl = useRefreshControl(refetchMessages);
+  const listRef = useRef<FlatList<LockerMessage>>(null);
+  useScrollToTop(listRef);
+  return (
+    <QueryBoundary query={query} errorTitle={t('locker.loadFailed')} skeleton={<LockerSkeleton />}>
+      {(messages) => (
+        <FlatList
+          ref={listRef}
+          data={messages}
+          keyExtractor={(item) => item.message.id}
+          renderItem={({ item, index }) => <LockerMessageCard item={item} isFirst={index === 0} />}
+          ListEmptyComponent={
+            <EmptyState icon="locker" title={t('locker.emptyTitle')} message={t('locker.emptyMessage')} />
+          }
+          initialNumToRender={6}
+          contentContainerStyle={styles.content}
+          showsVerticalScrollIndicator={false}
+          refreshControl={refreshControl}
+          onEndReached={() => loadNextPage(query)}
+        />
+      )}
+    </QueryBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: BLOCK_GAP, paddingBottom: BLOCK_GAP },
+});
