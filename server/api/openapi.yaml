@@ -587,7 +587,8 @@ paths:
   /lockers/{athleteId}/messages:
     get:
       operationId: listLockerMessages
-      summary: Lists the messages of one athlete, newest first.
+      summary: Lists the pinned polls of one athlete and then the other messages, each
+        newest first.
       parameters:
         - $ref: "#/components/parameters/LockerAthleteId"
         - $ref: "#/components/parameters/PageCursor"
@@ -2440,21 +2441,18 @@ components:
           $ref: "#/components/schemas/Message"
         recipient:
           $ref: "#/components/schemas/MessageRecipient"
+        isPinned:
+          type: boolean
+          description: In a list, true for an open poll that is unanswered or was answered
+            in the last day.
     LockerPage:
       type: object
       required:
         - items
-        - pinnedPolls
         - nextCursor
       properties:
         items:
           type: array
-          items:
-            $ref: "#/components/schemas/LockerMessage"
-        pinnedPolls:
-          type: array
-          description: The open polls, from any page, that are unanswered or were answered
-            in the last day.
           items:
             $ref: "#/components/schemas/LockerMessage"
         nextCursor:

@@ -38,3 +38,29 @@ CREATE TABLE queued_push_recipients (
   FOREIGN KEY (club_id, user_id) REFERENCES users
 );
 CALL enable_club_isolation('queued_push_recipients');
+
+-- The two tables below collect changes for a few seconds, so that one push covers many of them and
+-- an undone change sends none. batch_id names the job that takes the row.
+CREATE TABLE pending_results (
+  club_id uuid NOT NULL,
+  mark_id uuid NOT NULL,
+  athlete_id uuid NOT NULL,
+  batch_id uuid NOT NULL,
+  PRIMARY KEY (club_id, mark_id),
+  FOREIGN KEY (club_id, mark_id) REFERENCES marks ON DELETE CASCADE,
+  FOREIGN KEY (club_id, athlete_id) REFERENCES users
+);
+CALL enable_club_isolation('pending_results');
+
+CREATE TABLE pending_event_changes (
+  club_id uuid NOT NULL,
+  event_id uuid NOT NULL,
+  editor_id uuid NOT NULL,
+  batch_id uuid NOT NULL,
+  -- The event as members last knew it, or NULL for a new event.
+  previous jsonb,
+  PRIMARY KEY (club_id, event_id),
+  FOREIGN KEY (club_id, event_id) REFERENCES events,
+  FOREIGN KEY (club_id, editor_id) REFERENCES users
+);
+CALL enable_club_isolation('pending_event_changes');

@@ -15,10 +15,15 @@ import type {
 
 const ROOT_KEY = 'messages';
 
-export function getMessagesQuery(filter: MessageFilter, search: string): PagedQueryOptions<Message> {
+export function getMessagesQuery(
+  filter: MessageFilter,
+  search: string,
+): PagedQueryOptions<Message> {
   return {
     ...createPagedQuery([ROOT_KEY, 'list', filter, search], (page) =>
-      getApi().GET('/messages', { params: { query: { ...page, filter, search: search || undefined } } }),
+      getApi().GET('/messages', {
+        params: { query: { ...page, filter, search: search || undefined } },
+      }),
     ),
     meta: { isPersisted: search === '' },
   };

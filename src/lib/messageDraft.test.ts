@@ -7,7 +7,13 @@ import {
 } from './messageDraft';
 
 const TIME_ZONE = 'America/Chicago';
-const draft: MessageDraft = { id: 'id', audience: 'club', recipientId: '', body: 'Bus?', poll: null };
+const draft: MessageDraft = {
+  id: 'id',
+  audience: 'club',
+  recipientId: '',
+  body: 'Bus?',
+  poll: null,
+};
 const poll: PollDraft = { options: ['Yes', 'No'], closingDate: '', closingTime: '20:00' };
 
 test('a direct message needs an athlete', () => {
@@ -21,7 +27,10 @@ test('a club message omits the athlete who was chosen earlier', () => {
 });
 
 test('the closing time is read on the clock of the club', () => {
-  const input = toMessageInput({ ...draft, poll: { ...poll, closingDate: '2027-05-13' } }, TIME_ZONE);
+  const input = toMessageInput(
+    { ...draft, poll: { ...poll, closingDate: '2027-05-13' } },
+    TIME_ZONE,
+  );
   expect(input.poll?.closesAt).toBe('2027-05-14T01:00:00.000Z');
 });
 

@@ -41,7 +41,9 @@ export function normalizeOptions(options: readonly (string | undefined)[] = []):
 }
 
 export function getClosingInstant(poll: PollDraft, timeZone: string): string | undefined {
-  return poll.closingDate ? getZonedInstant(poll.closingDate, poll.closingTime, timeZone) : undefined;
+  return poll.closingDate
+    ? getZonedInstant(poll.closingDate, poll.closingTime, timeZone)
+    : undefined;
 }
 
 export function createPollDraftSchema(timeZone: string): Schema {

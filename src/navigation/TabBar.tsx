@@ -12,6 +12,7 @@ import { createStyleHook } from '@/theme/createStyleHook';
 import type { IconName } from '@/theme/icons';
 import { RADII } from '@/theme/layout';
 
+import { LockerTabBadge } from './LockerTabBadge';
 import type { TabParamList } from './types';
 
 const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; unselected: IconName }> = {
@@ -91,6 +92,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
           size={21}
           color={color}
         />
+        {name === 'Locker' && <LockerTabBadge />}
       </View>
       <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {t(`common.tabs.${name}`)}

@@ -14,6 +14,7 @@ import (
 	"splitline/server/internal/jobs"
 	"splitline/server/internal/mail"
 	"splitline/server/internal/media"
+	"splitline/server/internal/notify"
 	"splitline/server/internal/objectstore"
 	"splitline/server/internal/push"
 	"splitline/server/internal/timeline"
@@ -64,6 +65,7 @@ func (d Dependencies) NewRouter() (*echo.Echo, error) {
 func (d Dependencies) NewJobHandlers() jobs.Handlers {
 	handlers := jobs.Handlers{}
 	d.NewAuthService().RegisterJobs(handlers)
+	notify.RegisterJobs(handlers, d.DB, d.Now)
 	push.Sender{DB: d.DB, Gateway: d.PushGateway, Now: d.Now}.RegisterJobs(handlers)
 	d.NewMediaService().RegisterJobs(handlers)
 	d.NewFilmService().RegisterJobs(handlers)

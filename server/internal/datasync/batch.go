@@ -11,6 +11,7 @@ import (
 	"splitline/server/internal/database"
 	"splitline/server/internal/marks"
 	"splitline/server/internal/model"
+	"splitline/server/internal/notify"
 )
 
 // maxClockSkew is how far a changedAt may be ahead of the server's clock.
@@ -53,6 +54,12 @@ func (w Writer) applyChanges(changes []*change) (Outcome, error) {
 	}
 	resultingMarks, err := b.recomputePRs(eventResult.revisions, markResult)
 	if err != nil {
+		return Outcome{}, err
+	}
+	if err := notify.QueueEventChanges(w.Tx, w.Viewer.UserID, eventResult.revisions, w.Now); err != nil {
+		return Outcome{}, err
+	}
+	if err := notify.QueueResults(w.Tx, markResult.revisions, w.Now); err != nil {
 		return Outcome{}, err
 	}
 	if err := b.recordClientIDs(); err != nil {

@@ -20,8 +20,6 @@ import (
 	"splitline/server/internal/realtime"
 )
 
-func TestMain(m *testing.M) { dbtest.Main(m) }
-
 func publishEvent(club *apitest.Club, userIDs ...uuid.UUID) []apitest.SocketEvent {
 	event := apitest.SocketEvent{Name: realtime.MessageNew, Payload: realtime.Payload{"id": uuid.New()}}
 	club.Read(func(tx *gorm.DB) error { return realtime.Publish(tx, event.Name, event.Payload, userIDs) })

@@ -53,7 +53,12 @@ export function PollResults({
           <Text variant="caption" color="textSecondary">
             {countText}
           </Text>
-          <Text variant="numeralS" color={isLeading ? 'jumps' : 'text'} style={styles.percent} align="right">
+          <Text
+            variant="numeralS"
+            color={isLeading ? 'jumps' : 'text'}
+            style={styles.percent}
+            align="right"
+          >
             {Math.round(fraction * 100)}%
           </Text>
         </View>

@@ -45,7 +45,8 @@ export const messages = {
     reminded_other: 'Reminder sent for {{count}} athletes',
     closePoll: 'Close poll',
     closeTitle: 'Close this poll?',
-    closeMessage: 'Nobody can vote or change an answer after this. A closed poll can’t be reopened.',
+    closeMessage:
+      'Nobody can vote or change an answer after this. A closed poll can’t be reopened.',
   },
   compose: {
     to: 'To',

@@ -47,7 +47,8 @@ export const messages: typeof en.messages = {
     reminded_other: 'Recordatorio enviado para {{count}} atletas',
     closePoll: 'Cerrar encuesta',
     closeTitle: '¿Cerrar esta encuesta?',
-    closeMessage: 'Nadie podrá votar ni cambiar su respuesta. Una encuesta cerrada no se puede reabrir.',
+    closeMessage:
+      'Nadie podrá votar ni cambiar su respuesta. Una encuesta cerrada no se puede reabrir.',
   },
   compose: {
     to: 'Para',

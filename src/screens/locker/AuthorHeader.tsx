@@ -22,9 +22,14 @@ export function AuthorHeader({ message, trailing }: AuthorHeaderProps): ReactEle
     <View style={styles.header}>
       <Avatar name={name} />
       <View style={styles.texts}>
-        <Text variant="bodySemibold">{t(message.poll ? 'locker.pollFrom' : 'locker.noteFrom', { name })}</Text>
+        <Text variant="bodySemibold">
+          {t(message.poll ? 'locker.pollFrom' : 'locker.noteFrom', { name })}
+        </Text>
         <Text variant="caption" color="textSecondary">
-          {joinDetails(formatDayAndTime(message.createdAt), !message.recipientId && t('messages.filters.club'))}
+          {joinDetails(
+            formatDayAndTime(message.createdAt),
+            !message.recipientId && t('messages.filters.club'),
+          )}
         </Text>
       </View>
       {trailing}

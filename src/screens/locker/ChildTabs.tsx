@@ -61,7 +61,12 @@ export function ChildTabs({ athletes, selectedId }: ChildTabsProps): ReactElemen
 }
 
 const useStyles = createStyleHook(({ colors, hues }) => ({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -PHONE_GUTTER, marginBottom: BLOCK_GAP },
+  scroller: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -PHONE_GUTTER,
+    marginBottom: BLOCK_GAP,
+  },
   content: { flexGrow: 1, gap: 8, paddingHorizontal: PHONE_GUTTER },
   tab: {
     flexGrow: 1,

@@ -40,7 +40,11 @@ export function LockerList({ athleteId }: { athleteId: string }): ReactElement {
           keyExtractor={(item) => item.message.id}
           renderItem={({ item, index }) => <LockerMessageCard item={item} isFirst={index === 0} />}
           ListEmptyComponent={
-            <EmptyState icon="locker" title={t('locker.emptyTitle')} message={t('locker.emptyMessage')} />
+            <EmptyState
+              icon="locker"
+              title={t('locker.emptyTitle')}
+              message={t('locker.emptyMessage')}
+            />
           }
           initialNumToRender={6}
           contentContainerStyle={styles.content}

@@ -46,7 +46,11 @@ export function LockerMessageScreen({ route }: ScreenProps<'LockerMessage'>): Re
               {message.poll && <PollBallot poll={message.poll} recipient={recipient} />}
             </HeroCard>
             <View style={styles.readers}>
-              <Icon name={message.recipientId ? 'lock' : 'members'} size={14} color="textSecondary" />
+              <Icon
+                name={message.recipientId ? 'lock' : 'members'}
+                size={14}
+                color="textSecondary"
+              />
               <Text variant="caption" color="textSecondary" style={styles.readersText}>
                 {t(message.recipientId ? 'locker.directReaders' : 'locker.clubReaders', { name })}
               </Text>

@@ -27,12 +27,22 @@ export function LockerScreen(): ReactElement {
       }
       overline={isOwnLocker ? club.name : joinDetails(t('common.roles.guardian'), user.name)}
     >
-      <SyncedDataBoundary scope="today" errorTitle={t('locker.loadFailed')} skeleton={<LockerSkeleton />}>
-        {athlete && children.length > 1 && <ChildTabs athletes={children} selectedId={athlete.id} />}
+      <SyncedDataBoundary
+        scope="today"
+        errorTitle={t('locker.loadFailed')}
+        skeleton={<LockerSkeleton />}
+      >
+        {athlete && children.length > 1 && (
+          <ChildTabs athletes={children} selectedId={athlete.id} />
+        )}
         {athlete ? (
           <LockerList key={athlete.id} athleteId={athlete.id} />
         ) : (
-          <EmptyState icon="members" title={t('locker.noChildTitle')} message={t('locker.noChildMessage')} />
+          <EmptyState
+            icon="members"
+            title={t('locker.noChildTitle')}
+            message={t('locker.noChildMessage')}
+          />
         )}
       </SyncedDataBoundary>
     </ScreenLayout>

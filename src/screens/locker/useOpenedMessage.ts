@@ -7,7 +7,10 @@ import type { LockerMessage } from '@/api/schema';
 import { showErrorToast } from '@/stores/toastStore';
 
 /** Loads a Locker message and marks it read. Offline, the receipt waits for the connection. */
-export function useOpenedMessage(athleteId: string, messageId: string): UseQueryResult<LockerMessage> {
+export function useOpenedMessage(
+  athleteId: string,
+  messageId: string,
+): UseQueryResult<LockerMessage> {
   const query = useQuery(getLockerMessageQuery(athleteId, messageId));
   const { mutate: sendReceipt } = useMutation({
     mutationFn: (ids: { messageId: string; athleteId: string }) =>

@@ -47,7 +47,11 @@ export function AudienceFields({ form }: { form: Form<MessageDraft> }): ReactEle
             label={t('messages.compose.to')}
             value={recipient?.name || t('practice.chooseAthlete')}
             leading={
-              recipient ? <Avatar name={recipient.name} hue={recipient.group} /> : <IconTile icon="person" />
+              recipient ? (
+                <Avatar name={recipient.name} hue={recipient.group} />
+              ) : (
+                <IconTile icon="person" />
+              )
             }
             error={getFieldError({ form, name: 'recipientId' })}
             onPress={() => setIsSheetOpen(true)}
@@ -108,6 +112,11 @@ function DirectReaders({ athlete }: { athlete: Member }): ReactElement {
 const useStyles = createStyleHook(({ colors }) => ({
   readers: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 4 },
   avatars: { flexDirection: 'row', paddingLeft: 4 },
-  avatar: { marginLeft: -6, padding: 2, borderRadius: RADII.pill, backgroundColor: colors.background },
+  avatar: {
+    marginLeft: -6,
+    padding: 2,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.background,
+  },
   text: { flex: 1 },
 }));

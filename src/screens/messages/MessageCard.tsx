@@ -35,11 +35,18 @@ export function MessageCard({ detail }: { detail: MessageDetail }): ReactElement
       <Text selectable variant="heading">
         {body}
       </Text>
-      <PollResults poll={poll} onPressOption={(optionIndex) => setSheet({ isOpen: true, optionIndex })} />
+      <PollResults
+        poll={poll}
+        onPressOption={(optionIndex) => setSheet({ isOpen: true, optionIndex })}
+      />
       <Text variant="caption" color="textSecondary">
         {joinDetails(authorText, t('messages.detail.votersHint'))}
       </Text>
-      <VotersSheet {...sheet} detail={detail} onClose={() => setSheet({ ...sheet, isOpen: false })} />
+      <VotersSheet
+        {...sheet}
+        detail={detail}
+        onClose={() => setSheet({ ...sheet, isOpen: false })}
+      />
     </HeroCard>
   );
 }

@@ -52,7 +52,11 @@ export function MessageComposeScreen({ route }: ScreenProps<'MessageCompose'>): 
             name="body"
             editable={!form.isSubmitting}
             label={t('messages.compose.body')}
-            placeholder={t(form.values.poll ? 'messages.compose.pollPlaceholder' : 'messages.compose.placeholder')}
+            placeholder={t(
+              form.values.poll
+                ? 'messages.compose.pollPlaceholder'
+                : 'messages.compose.placeholder',
+            )}
             hint={t('messages.compose.draftHint')}
           />
           <PollField form={form} isInitiallyOpen={route.params?.hasPoll ?? false} />

@@ -40,7 +40,9 @@ export function MessageList({ messages, query, emptyState }: MessageListProps): 
         </ListCardCell>
       )}
       ListHeaderComponent={
-        openPollMessage?.poll && <OpenPollCard message={openPollMessage} poll={openPollMessage.poll} />
+        openPollMessage?.poll && (
+          <OpenPollCard message={openPollMessage} poll={openPollMessage.poll} />
+        )
       }
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={openPollMessage ? null : emptyState}

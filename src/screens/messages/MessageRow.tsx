@@ -24,7 +24,13 @@ interface MessageStatus {
   text: string;
 }
 
-function useMessageStatus({ poll, recipientId, recipientCount, readCount, lastReadAt }: Message): MessageStatus {
+function useMessageStatus({
+  poll,
+  recipientId,
+  recipientCount,
+  readCount,
+  lastReadAt,
+}: Message): MessageStatus {
   const { t } = useTranslation();
   const { formatDayAndTime } = useMessageTimes();
 
@@ -38,7 +44,11 @@ function useMessageStatus({ poll, recipientId, recipientCount, readCount, lastRe
     if (index === undefined) return t('messages.poll.voteCount', { count });
     if (tiedIndexes.length > 0) return t('messages.status.tie', { count });
     const { options, voteCounts } = closedPoll;
-    return t('messages.status.won', { option: options[index], voteCount: voteCounts[index], count });
+    return t('messages.status.won', {
+      option: options[index],
+      voteCount: voteCounts[index],
+      count,
+    });
   }
 
   if (poll?.isClosed) {
@@ -49,14 +59,19 @@ function useMessageStatus({ poll, recipientId, recipientCount, readCount, lastRe
     const turnout = formatCount('voted', countVotes(poll));
     return { icon: 'poll', color: 'jumps', text: joinDetails(t('messages.poll.open'), turnout) };
   }
-  if (!lastReadAt) return { icon: 'check', color: 'textSecondary', text: t('messages.status.unread') };
+  if (!lastReadAt)
+    return { icon: 'check', color: 'textSecondary', text: t('messages.status.unread') };
   const text = recipientId
     ? joinDetails(t('messages.status.readDirect'), formatDayAndTime(lastReadAt))
     : formatCount('read', readCount);
   return { icon: 'checkAll', color: 'accent', text };
 }
 
-export const MessageRow = memo(function MessageRow({ message }: { message: Message }): ReactElement {
+export const MessageRow = memo(function MessageRow({
+  message,
+}: {
+  message: Message;
+}): ReactElement {
   const navigation = useNavigation();
   const { formatShortTime } = useMessageTimes();
   const recipient = useMember(message.recipientId);

@@ -81,13 +81,20 @@ export function MessagesScreen(): ReactElement {
         )
       }
       footer={
-        !hasNoMessages && <PrimaryButton label={t('messages.new')} icon="edit" onPress={openComposer} />
+        !hasNoMessages && (
+          <PrimaryButton label={t('messages.new')} icon="edit" onPress={openComposer} />
+        )
       }
     >
       {!hasNoMessages && (
         <View style={[styles.filters, !isSearchOpen && styles.chipsOnly]}>
           {isSearchOpen && (
-            <SearchField autoFocus label={t('messages.search')} value={searchText} onChangeText={setSearchText} />
+            <SearchField
+              autoFocus
+              label={t('messages.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
           )}
           <ChipRow>
             {FILTERS.map((name) => (

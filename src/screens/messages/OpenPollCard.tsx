@@ -26,7 +26,12 @@ export function OpenPollCard({ message, poll }: { message: Message; poll: Poll }
           {message.body}
         </Text>
         <View style={styles.meters}>
-          <CountMeter name="voted" count={countVotes(poll)} recipientCount={recipientCount} hue="jumps" />
+          <CountMeter
+            name="voted"
+            count={countVotes(poll)}
+            recipientCount={recipientCount}
+            hue="jumps"
+          />
           <CountMeter name="read" count={readCount} recipientCount={recipientCount} hue="accent" />
         </View>
       </HeroCard>
@@ -46,7 +51,8 @@ function CountMeter({ name, count, recipientCount, hue }: CountMeterProps): Reac
   return (
     <View style={styles.meter}>
       <Text variant="caption" color="textSecondary" style={styles.meterText}>
-        <Text variant="numeral">{count}</Text> {t(`messages.meters.${name}`, { count, recipientCount })}
+        <Text variant="numeral">{count}</Text>{' '}
+        {t(`messages.meters.${name}`, { count, recipientCount })}
       </Text>
       <ProgressBar fraction={count / Math.max(1, recipientCount)} color={hue} />
     </View>

@@ -41,7 +41,12 @@ export function PollField({ form, isInitiallyOpen }: PollFieldProps): ReactEleme
                   t('messages.poll.staysOpen')}
               </Text>
             </View>
-            <IconButton isPlain icon="edit" label={t('messages.poll.edit')} onPress={() => setIsSheetOpen(true)} />
+            <IconButton
+              isPlain
+              icon="edit"
+              label={t('messages.poll.edit')}
+              onPress={() => setIsSheetOpen(true)}
+            />
             <IconButton
               isPlain
               icon="close"

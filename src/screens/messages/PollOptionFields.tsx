@@ -7,7 +7,11 @@ import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
-import { MAX_POLL_OPTION_COUNT, MAX_POLL_OPTION_LENGTH, MIN_POLL_OPTION_COUNT } from '@/lib/messageDraft';
+import {
+  MAX_POLL_OPTION_COUNT,
+  MAX_POLL_OPTION_LENGTH,
+  MIN_POLL_OPTION_COUNT,
+} from '@/lib/messageDraft';
 
 interface PollOptionFieldsProps {
   options: string[];
@@ -15,7 +19,11 @@ interface PollOptionFieldsProps {
   onChange: (options: string[]) => void;
 }
 
-export function PollOptionFields({ error, onChange, ...props }: PollOptionFieldsProps): ReactElement {
+export function PollOptionFields({
+  error,
+  onChange,
+  ...props
+}: PollOptionFieldsProps): ReactElement {
   const { t } = useTranslation();
   // A sheet's portal passes new props one render late, which would move the caret while typing.
   const [options, setOptions] = useState(props.options);
@@ -51,7 +59,9 @@ export function PollOptionFields({ error, onChange, ...props }: PollOptionFields
               submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
               onSubmitEditing={() => inputsRef.current[index + 1]?.focus()}
               onChangeText={(text) =>
-                updateOptions(options.map((other, otherIndex) => (otherIndex === index ? text : other)))
+                updateOptions(
+                  options.map((other, otherIndex) => (otherIndex === index ? text : other)),
+                )
               }
               style={styles.input}
             />

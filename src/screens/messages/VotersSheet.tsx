@@ -15,7 +15,11 @@ interface VotersSheetProps {
   optionIndex: number;
 }
 
-export function VotersSheet({ detail, optionIndex, ...sheetProps }: VotersSheetProps): ReactElement {
+export function VotersSheet({
+  detail,
+  optionIndex,
+  ...sheetProps
+}: VotersSheetProps): ReactElement {
   const { t } = useTranslation();
   const voters = useRecipientEntries(detail.recipients).filter(
     (entry) => entry.optionIndex === optionIndex,
@@ -32,7 +36,9 @@ export function VotersSheet({ detail, optionIndex, ...sheetProps }: VotersSheetP
         <RecipientList
           entries={voters}
           initialRowCount={30}
-          getSubtitle={({ voterName }) => voterName && t('messages.answeredBy', { name: voterName })}
+          getSubtitle={({ voterName }) =>
+            voterName && t('messages.answeredBy', { name: voterName })
+          }
         />
       )}
     </BottomSheet>

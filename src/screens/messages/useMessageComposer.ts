@@ -9,7 +9,12 @@ import { useViewer } from '@/hooks/useViewer';
 import { type MessageDraft, messageDraftSchema, toMessageInput } from '@/lib/messageDraft';
 import { createId } from '@/platform/createId';
 import { playHaptic } from '@/platform/haptics';
-import { getDraftKey, readDraft, removeDraft, writeDraft } from '@/repositories/messageDraftRepository';
+import {
+  getDraftKey,
+  readDraft,
+  removeDraft,
+  writeDraft,
+} from '@/repositories/messageDraftRepository';
 import { showErrorToast, showToast } from '@/stores/toastStore';
 
 interface MessageComposer {
@@ -53,7 +58,9 @@ export function useMessageComposer(recipientId: string | undefined): MessageComp
     },
   });
 
-  const restoreDraft = useEffectEvent((draft: MessageDraft | null) => draft && form.setValues(draft));
+  const restoreDraft = useEffectEvent((draft: MessageDraft | null) => {
+    if (draft) void form.setValues(draft);
+  });
   useEffect(() => {
     void readDraft(draftKey)
       .then(restoreDraft, showErrorToast)

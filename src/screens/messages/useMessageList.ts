@@ -1,4 +1,8 @@
-import { keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { getMessagesQuery } from '@/api/messages';
