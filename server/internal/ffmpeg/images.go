@@ -22,8 +22,9 @@ const (
 // WritePhoto converts the photo at inputPath to an upright JPEG without EXIF data, whose sides
 // are at most maxSide.
 func WritePhoto(ctx context.Context, inputPath, outputPath string, maxSide int) error {
-	// Without these flags, the missing part of a truncated photo is filled with a flat color.
-	input := slices.Concat([]string{"-xerror", "-err_detect", "explode"}, buildPhotoInput(inputPath))
+	// explode rejects a truncated photo, which would be padded with a flat color. Errors after the
+	// first picture do not count, because a motion photo has a video appended to it.
+	input := slices.Concat([]string{"-err_detect", "explode", "-max_error_rate", "1"}, buildPhotoInput(inputPath))
 	return writeJPEG(ctx, input, buildFitFilter(maxSide)+","+flattenAlphaFilter, outputPath)
 }
 

@@ -44,8 +44,8 @@ func buildVideoInput(path string, maxPixelCount int) []string {
 
 func buildPhotoInput(path string) []string {
 	return []string{
-		"-protocol_whitelist", "file", "-format_whitelist", "jpeg_pipe,png_pipe,webp_pipe,gif,gif_pipe,bmp_pipe,tiff_pipe",
-		"-codec_whitelist", "mjpeg,png,webp,gif,bmp,tiff", "-max_pixels", strconv.Itoa(maxPhotoPixelCount), "-i", "file:" + path,
+		"-protocol_whitelist", "file", "-format_whitelist", "jpeg_pipe,png_pipe,webp_pipe,gif,gif_pipe,bmp_pipe",
+		"-codec_whitelist", "mjpeg,png,webp,gif,bmp", "-max_pixels", strconv.Itoa(maxPhotoPixelCount), "-i", "file:" + path,
 	}
 }
 

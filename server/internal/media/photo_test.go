@@ -84,6 +84,16 @@ func TestPhotoVariantsHaveNoGPSData(t *testing.T) {
 	}
 }
 
+func TestMotionPhotoIsReducedToItsFirstPicture(t *testing.T) {
+	t.Parallel()
+	club := apitest.NewClub(t)
+	gainMap, video := encodePhoto(t, 32, 16), encodeVideo(t, "testsrc2=size=128x72:duration=1")
+
+	file := uploadContent(club.Coach, slices.Concat(encodePhoto(t, 128, 64), gainMap, video))
+
+	require.Equal(t, image.Pt(128, 64), decodeVariant(t, club.Coach, file, "full").Bounds().Size())
+}
+
 func TestTransparentPhotoGetsWhiteBackground(t *testing.T) {
 	t.Parallel()
 	club := apitest.NewClub(t)
@@ -98,7 +108,7 @@ func TestTransparentPhotoGetsWhiteBackground(t *testing.T) {
 func TestPhotoFormatsOfThePickersAreConverted(t *testing.T) {
 	t.Parallel()
 	club := apitest.NewClub(t)
-	for _, fileName := range []string{"photo.webp", "photo.gif", "photo.bmp", "photo.tiff"} {
+	for _, fileName := range []string{"photo.webp", "photo.gif", "photo.bmp"} {
 		t.Run(fileName, func(t *testing.T) {
 			path := mediatest.GenerateFile(t, fileName, "-f", "lavfi", "-i", "color=red:size=64x48,format=rgb24", "-frames:v", "1")
 

@@ -28,12 +28,12 @@ const (
 
 var kindsByMIMEType = map[string]api.MediaKind{
 	"image/jpeg": api.MediaKindPhoto, "image/png": api.MediaKindPhoto, "image/webp": api.MediaKindPhoto, "image/gif": api.MediaKindPhoto,
-	"image/bmp": api.MediaKindPhoto, "image/tiff": api.MediaKindPhoto,
+	"image/bmp": api.MediaKindPhoto,
 	"video/mp4": api.MediaKindVideo, "video/quicktime": api.MediaKindVideo, "video/x-m4v": api.MediaKindVideo, "video/3gpp": api.MediaKindVideo,
 }
 
 var (
-	errUnsupportedType = apperror.New(apperror.UnsupportedType, "unsupported_media_type", "the file is not a JPEG, PNG, WebP, GIF, BMP, TIFF, MP4 or QuickTime file")
+	errUnsupportedType = apperror.New(apperror.UnsupportedType, "unsupported_media_type", "the file is not a JPEG, PNG, WebP, GIF, BMP, MP4 or QuickTime file")
 	errCorrupt         = apperror.New(apperror.Invalid, "media_corrupt", "the file is incomplete, damaged or in an unsupported codec")
 	errPhotoTooLarge   = apperror.New(apperror.TooLarge, "photo_too_large", "the photo exceeds %d bytes", maxPhotoBytes)
 	errVideoTooLarge   = apperror.New(apperror.TooLarge, "video_too_large", "the video exceeds %d bytes", maxVideoBytes)
