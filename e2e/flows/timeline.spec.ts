@@ -1,11 +1,22 @@
 import { createClub } from '../support/club';
 import { tapPush, waitForPush, waitForPushRegistration } from '../support/push';
 import { expect, test } from '../support/test';
-import { attachFiles, DEMO_PHOTO, DEMO_VIDEO, getPost, MISLABELED_PHOTO, openStaffTimeline, RELAY_POST_TEXT, startPost } from '../support/timeline';
+import {
+  attachFiles,
+  DEMO_PHOTO,
+  DEMO_VIDEO,
+  getPost,
+  MISLABELED_PHOTO,
+  openStaffTimeline,
+  RELAY_POST_TEXT,
+  startPost,
+} from '../support/timeline';
 
 const TRANSCODE_TIMEOUT_MS = 60_000;
 
-test('acceptance 12: an announcement reaches a member by push and in the open feed', async ({ signIn }) => {
+test('acceptance 12: an announcement reaches a member by push and in the open feed', async ({
+  signIn,
+}) => {
   const body = 'Practice moves to the indoor track.';
   const club = await createClub();
   const guardian = await signIn(club, 'guardian');
@@ -27,7 +38,9 @@ test('acceptance 12: an announcement reaches a member by push and in the open fe
   await expect(getPost(guardian, body)).toBeVisible();
 });
 
-test('an offline post with a photo and a video survives a force-close and then plays', async ({ signIn }) => {
+test('an offline post with a photo and a video survives a force-close and then plays', async ({
+  signIn,
+}) => {
   const coach = await signIn(await createClub(), 'coach');
   await openStaffTimeline(coach);
   await coach.goOffline();
@@ -45,7 +58,9 @@ test('an offline post with a photo and a video survives a force-close and then p
   const photo = coach.page.getByRole('img', { name: 'Photo 1 of 2' }).locator('img').last();
   await expect(photo).toHaveJSProperty('naturalWidth', 1280);
   await coach.getButton('Next').click();
-  await expect(coach.page.locator('video')).toHaveJSProperty('ended', true, { timeout: TRANSCODE_TIMEOUT_MS });
+  await expect(coach.page.locator('video')).toHaveJSProperty('ended', true, {
+    timeout: TRANSCODE_TIMEOUT_MS,
+  });
 });
 
 test('a post with a refused file keeps its draft and can be corrected', async ({ signIn }) => {
@@ -83,7 +98,9 @@ test('a reply whose response is lost keeps its draft and is not duplicated', asy
   await athlete.getButton('Send reply').click();
 
   await expect(athlete.getField('Write a reply')).toHaveValue('');
-  await expect(athlete.page.getByTestId('reply').filter({ hasText: 'Next stop, state!' })).toHaveCount(1);
+  await expect(
+    athlete.page.getByTestId('reply').filter({ hasText: 'Next stop, state!' }),
+  ).toHaveCount(1);
 });
 
 test('a coach sees a reaction and a report live, and removes the reply', async ({ signIn }) => {
@@ -120,5 +137,8 @@ test('the viewer opens at the swiped photo and zooms on a double tap', async ({ 
 
   await photo.dblclick();
 
-  await expect(photo.getByTestId('zoomable-photo')).toHaveCSS('transform', /^matrix\(2\.5, 0, 0, 2\.5,/);
+  await expect(photo.getByTestId('zoomable-photo')).toHaveCSS(
+    'transform',
+    /^matrix\(2\.5, 0, 0, 2\.5,/,
+  );
 });

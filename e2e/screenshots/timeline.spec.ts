@@ -1,7 +1,16 @@
 import { captureScreen, LOCALES } from '../support/captureScreen';
 import { createClub } from '../support/club';
 import { expect, test } from '../support/test';
-import { attachFiles, DEMO_PHOTO, DEMO_VIDEO, getPost, MISLABELED_PHOTO, openStaffTimeline, RELAY_POST_TEXT, startPost } from '../support/timeline';
+import {
+  attachFiles,
+  DEMO_PHOTO,
+  DEMO_VIDEO,
+  getPost,
+  MISLABELED_PHOTO,
+  openStaffTimeline,
+  RELAY_POST_TEXT,
+  startPost,
+} from '../support/timeline';
 
 for (const locale of LOCALES) {
   test(`timeline feed and moderation in ${locale}`, async ({ signIn }) => {
@@ -41,7 +50,10 @@ for (const locale of LOCALES) {
 
     await coach.getButton(t('timeline.reports.openPost'), { exact: true }).click();
     await coach.getButton(t('timeline.removePost.action')).click();
-    await coach.page.getByRole('dialog').getByRole('button', { name: t('timeline.removePost.action') }).click();
+    await coach.page
+      .getByRole('dialog')
+      .getByRole('button', { name: t('timeline.removePost.action') })
+      .click();
     await expect(athlete.getText(t('timeline.removed.title'))).toBeVisible();
     await captureScreen(athlete, 'timeline-post-removed');
   });

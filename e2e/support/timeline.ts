@@ -5,7 +5,11 @@ import type { Device } from './Device';
 export const DEMO_MEDIA_DIRECTORY = 'server/dev/seed/demomedia';
 export const DEMO_PHOTO = `${DEMO_MEDIA_DIRECTORY}/hurdles.jpg`;
 export const DEMO_VIDEO = `${DEMO_MEDIA_DIRECTORY}/sprint-practice-30fps.mp4`;
-export const MISLABELED_PHOTO = { name: 'results.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('%PDF-1.7') };
+export const MISLABELED_PHOTO = {
+  name: 'results.jpg',
+  mimeType: 'image/jpeg',
+  buffer: Buffer.from('%PDF-1.7'),
+};
 export const RELAY_POST_TEXT = 'Three clean handoffs!';
 
 export function getPost({ page }: Device, text: string) {

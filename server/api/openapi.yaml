@@ -821,9 +821,9 @@ paths:
     post:
       operationId: uploadMedia
       summary: Stores a photo or a video. Staff only.
-      description: A photo is JPEG, PNG, WebP, GIF, BMP or TIFF, of at most 25 MB. A
-        video is MP4 or QuickTime, of at most 1 GB, 10 minutes and 4K. An upload
-        that is not attached within 7 days is deleted.
+      description: A photo is JPEG, PNG, WebP, GIF or BMP, of at most 25 MB. A video
+        is MP4 or QuickTime, of at most 1 GB, 10 minutes and 4K. An upload that
+        is not attached within 7 days is deleted.
       x-max-body-bytes: 1074790400
       x-handler-validates-body: true
       parameters:

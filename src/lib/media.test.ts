@@ -1,6 +1,13 @@
 import { findLimitErrorCode, formatVideoDuration, type LocalMedia } from './media';
 
-const VIDEO: LocalMedia = { uri: 'file:///clip.mov', kind: 'video', width: 4096, height: 2160, durationMs: 600_040, byteCount: 2 ** 30 };
+const VIDEO: LocalMedia = {
+  uri: 'file:///clip.mov',
+  kind: 'video',
+  width: 4096,
+  height: 2160,
+  durationMs: 600_040,
+  byteCount: 2 ** 30,
+};
 
 test.each<[string, Partial<LocalMedia>, string | null]>([
   ['a video at every limit', {}, null],

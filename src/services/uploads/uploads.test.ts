@@ -5,7 +5,11 @@ import type { LocalMedia } from '@/lib/media';
 import type { MediaFiles } from '@/platform/mediaTypes';
 import { useUploadStore } from '@/stores/uploadStore';
 import { buildSession } from '@test/builders';
-import { createMemoryKeyValueStore, createMemoryMediaFiles, installMemoryServices } from '@test/memoryServices';
+import {
+  createMemoryKeyValueStore,
+  createMemoryMediaFiles,
+  installMemoryServices,
+} from '@test/memoryServices';
 
 import { createTarget } from './createTarget';
 import { discardUpload, enqueueUpload, retryUpload, startUploadQueue } from './uploads';
@@ -14,7 +18,14 @@ jest.mock('./createTarget');
 
 const SESSION = buildSession();
 const CREATED = { status: 201, body: '{}' };
-const PHOTO: LocalMedia = { uri: 'file:///picked.jpg', kind: 'photo', width: 4, height: 3, durationMs: 0, byteCount: 100 };
+const PHOTO: LocalMedia = {
+  uri: 'file:///picked.jpg',
+  kind: 'photo',
+  width: 4,
+  height: 3,
+  durationMs: 0,
+  byteCount: 100,
+};
 const VIDEO: LocalMedia = { ...PHOTO, uri: 'file:///picked.mov', kind: 'video', byteCount: 300 };
 
 const createTargetMock = jest.mocked(createTarget);
@@ -28,7 +39,10 @@ async function launchQueue({ session = SESSION, containerUri = 'file:///first' }
   stopQueue();
   const services = installMemoryServices({
     keyValueStore: createMemoryKeyValueStore(storedEntries),
-    mediaFiles: { ...createMemoryMediaFiles(stagedFileNames, containerUri), uploadFile: uploadFileMock },
+    mediaFiles: {
+      ...createMemoryMediaFiles(stagedFileNames, containerUri),
+      uploadFile: uploadFileMock,
+    },
   });
   stopQueue = startUploadQueue(session);
   await advanceTime(0);
@@ -40,7 +54,10 @@ function advanceTime(durationMs: number) {
 }
 
 async function enqueuePost(files: LocalMedia[]) {
-  const upload = await enqueueUpload({ target: { type: 'post', body: 'Relay', isAnnouncement: false }, files });
+  const upload = await enqueueUpload({
+    target: { type: 'post', body: 'Relay', isAnnouncement: false },
+    files,
+  });
   await advanceTime(0);
   return upload;
 }
@@ -52,7 +69,9 @@ function listCreatedIds() {
 /** Leaves the next file upload open, and returns the function that completes it. */
 function deferNextUpload() {
   let completeUpload = () => {};
-  uploadFileMock.mockReturnValueOnce(new Promise((resolve) => (completeUpload = () => resolve(CREATED))));
+  uploadFileMock.mockReturnValueOnce(
+    new Promise((resolve) => (completeUpload = () => resolve(CREATED))),
+  );
   return completeUpload;
 }
 
@@ -97,7 +116,12 @@ test('a relaunch sends only the unsent file, from the moved container', async ()
 
   const { storageKey } = files[1]!;
   expect(uploadFileMock.mock.calls).toMatchObject([
-    [{ fileUri: `file:///second/${storageKey}.mov`, url: `http://localhost/media/upload?clientId=${storageKey}` }],
+    [
+      {
+        fileUri: `file:///second/${storageKey}.mov`,
+        url: `http://localhost/media/upload?clientId=${storageKey}`,
+      },
+    ],
   ]);
   expect(listCreatedIds()).toEqual([id]);
 });
