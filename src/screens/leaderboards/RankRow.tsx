@@ -63,7 +63,7 @@ const useStyles = createStyleHook(({ hues }) => ({
   ownRow: { backgroundColor: hues.accent.subtleFill },
   rank: { minWidth: 24 },
   name: { flex: 1 },
-  bar: { width: '16%' },
+  bar: { width: '14%' },
   count: { minWidth: 32 },
   value: { minWidth: 58 },
 }));
