@@ -40,7 +40,9 @@ LANGUAGE plpgsql AS $$
 BEGIN
   EXECUTE format('ALTER TABLE %s ENABLE ROW LEVEL SECURITY, FORCE ROW LEVEL SECURITY', target);
   EXECUTE format('ALTER TABLE %s ALTER %I SET DEFAULT current_club_id()', target, club_column);
-  EXECUTE format('CREATE POLICY club_isolation ON %s USING (%I = current_club_id())', target, club_column);
+  -- The subquery runs once per statement, and makes the planner assume an average club. With a
+  -- bare call it expects one row for a club that is newer than the statistics.
+  EXECUTE format('CREATE POLICY club_isolation ON %s USING (%I = (SELECT current_club_id()))', target, club_column);
   EXECUTE format('GRANT SELECT, INSERT, UPDATE, DELETE ON %s TO splitline_app', target);
 END $$;
 -- +goose StatementEnd
