@@ -63,8 +63,10 @@ export function ScreenLayout({
     </View>
   );
   const toast = (
-    <View style={[column, styles.toastLayer]}>
-      <FocusedToast />
+    <View style={styles.toastLayer}>
+      <View style={[column, styles.toastAnchor]}>
+        <FocusedToast />
+      </View>
     </View>
   );
 
@@ -129,6 +131,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   scrollContent: { flexGrow: 1, gap: BLOCK_GAP, paddingBottom: BLOCK_GAP },
   bottomBar: { backgroundColor: colors.background },
   footer: { gap: 8, paddingVertical: 8 },
-  toastLayer: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
+  toastLayer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
   toastAnchor: { flex: 1, pointerEvents: 'box-none' },
 }));
