@@ -131,6 +131,13 @@ const useStyles = createStyleHook(({ colors }) => ({
   scrollContent: { flexGrow: 1, gap: BLOCK_GAP, paddingBottom: BLOCK_GAP },
   bottomBar: { backgroundColor: colors.background },
   footer: { gap: 8, paddingVertical: 8 },
-  toastLayer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  toastLayer: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'box-none',
+  },
   toastAnchor: { flex: 1, pointerEvents: 'box-none' },
 }));

@@ -10,6 +10,7 @@ export const dataExport = {
   nothingToExport: 'Nothing to export yet',
   seasonReport: 'Season report',
   seasonReportHint: 'One page with charts and PRs',
+  omittedDisciplines: '{{omittedCount}} more in the app',
   reportLegend:
     'Better is up. Gold dot: current PR. Ring: earlier PR. h: hand timed. w: wind aided.',
   recordCard: 'PR card',

@@ -12,6 +12,7 @@ export const dataExport: typeof en.dataExport = {
   nothingToExport: 'Aún no hay nada que exportar',
   seasonReport: 'Informe de temporada',
   seasonReportHint: 'Una página con gráficas y récords',
+  omittedDisciplines: '{{omittedCount}} más en la app',
   reportLegend:
     'Más arriba es mejor. Punto dorado: RP actual. Aro: RP anterior. h: tiempo manual. w: con viento.',
   recordCard: 'Tarjeta de RP',

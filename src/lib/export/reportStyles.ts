@@ -23,6 +23,7 @@ export function renderReportStyles(colors: ReportColors): Markup {
   return new Markup(`<style>
     @page { size: letter; margin: 0.5in; }
     * { box-sizing: border-box; margin: 0; min-width: 0; -webkit-print-color-adjust: exact; }
+    html { background: ${colors.surface}; color-scheme: only light; }
     body { color: ${colors.text}; font: 11px/16px -apple-system, Roboto, Helvetica, Arial, sans-serif; }
     h1, h2, p, td { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
     h1 { font-size: 28px; line-height: 36px; letter-spacing: -0.5px; }

@@ -21,6 +21,7 @@ import { buildMarkRows, type MarkRow } from '../markTable';
 const MAX_CHART_COUNT = 6;
 const CHART_COUNT_WITH_LIST = 4;
 const LIST_COLUMN_COUNT = 3;
+const MAX_LIST_LENGTH = 48;
 // The lines of text that fit on the page below one, two and three rows of charts.
 const FREE_LINE_COUNTS = [22, 12, 0];
 const CONTENT_WIDTH = 680;
@@ -71,7 +72,12 @@ function renderSeasonBests(
   summaries: readonly SeasonSummary[],
   { t, locale }: ExportContext,
 ): Markup {
-  const items = summaries.map(
+  const omittedCount = summaries.length - MAX_LIST_LENGTH;
+  const title = joinDetails(
+    t('marks.otherDisciplines'),
+    omittedCount > 0 && t('dataExport.omittedDisciplines', { omittedCount }),
+  );
+  const items = summaries.slice(0, MAX_LIST_LENGTH).map(
     ({ discipline, best }) =>
       html`<div class="split">
         <p>${getDisciplineName(discipline, locale)}</p>
@@ -79,7 +85,7 @@ function renderSeasonBests(
       </div>`,
   );
   return html`<section>
-    <h2>${t('marks.otherDisciplines')}</h2>
+    <h2>${title}</h2>
     <div class="grid others">${items}</div>
   </section>`;
 }

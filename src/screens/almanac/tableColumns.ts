@@ -28,9 +28,9 @@ export const COMPACT_COLUMNS = {
 
 export const WIDE_COLUMNS = {
   date: createColumn('marks.date', { flex: 10 }, 'date'),
-  athlete: createColumn('marks.athlete', { flex: 16 }, 'athlete'),
-  discipline: createColumn('marks.discipline', { flex: 17 }, 'discipline'),
-  event: createColumn('marks.meetOrPractice', { flex: 17 }, 'event'),
+  athlete: createColumn('marks.athlete', { flex: 15 }, 'athlete'),
+  discipline: createColumn('marks.discipline', { flex: 16 }, 'discipline'),
+  event: createColumn('marks.meetOrPractice', { flex: 19 }, 'event'),
   timing: createColumn('almanac.table.timing', { flex: 9 }),
   wind: createColumn('marks.wind', { flex: 7, ...TRAILING }, 'wind'),
   mark: createColumn('marks.mark', { flex: 11, ...TRAILING }, 'mark'),

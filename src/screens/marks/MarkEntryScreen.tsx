@@ -16,7 +16,10 @@ import { MissingMarkScreen } from './MissingMarkScreen';
 export function MarkEntryScreen({ route }: ScreenProps<'MarkEntry'>): ReactElement {
   const { t } = useTranslation();
   const { canSee } = useViewer();
-  const isLoaded = useLoadStatus() === 'ready';
+  const status = useLoadStatus();
+  const hasRoster = useLoadStatus('today') === 'ready';
+  // Without the earlier marks a PR badge may be wrong, but the new mark can still be recorded.
+  const isLoaded = status === 'ready' || (status === 'failed' && hasRoster);
   if (isLoaded && canSee('marks')) return <LoadedMarkEntry {...route.params} />;
   return (
     <ScreenLayout title={t('marks.newMark')}>

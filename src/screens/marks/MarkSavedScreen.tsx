@@ -53,6 +53,7 @@ export function MarkSavedScreen({ navigation, route }: ScreenProps<'MarkSaved'>)
   const { athlete, discipline, entries } = summary;
 
   function openAlmanac(): void {
+    hideToast();
     const params = { athleteId, disciplineId, seasonId: season?.id ?? ALL_TIME_ID };
     navigation.popTo('Tabs', { screen: 'Almanac', params });
   }
