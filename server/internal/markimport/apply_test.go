@@ -125,6 +125,14 @@ func TestTypedMarkIsNotDoubled(t *testing.T) {
 	require.Zero(t, totals)
 }
 
+func TestMarkWithMoreDecimalsThanItsExportIsNotDoubled(t *testing.T) {
+	t.Parallel()
+	club := apitest.NewClub(t)
+	club.AddMark(club.Athlete, club.AddEvent(api.EventKindMeet, meetStart), "100m", 12.306)
+
+	require.Zero(t, importResults(club, noChoices, header+"Maya Okafor,100 m,12.31 s,,2025-05-10,Valley Open,Meet"))
+}
+
 func TestPreviewPredictsThePRs(t *testing.T) {
 	t.Parallel()
 	club := apitest.NewClub(t)
@@ -157,6 +165,20 @@ func TestOnlyAthletesWithoutAttendanceAreMarkedPresent(t *testing.T) {
 		actual[attendance.AthleteID] = attendance.Status
 	}
 	require.Equal(t, map[uuid.UUID]api.AttendanceStatus{club.Athlete.ID: "present", absentAthlete.ID: "absent"}, actual)
+}
+
+func TestOnlyRecentResultsSendAPush(t *testing.T) {
+	t.Parallel()
+	for ageInDays, expectedPushCount := range map[int]int{1: 1, 30: 0} {
+		club := apitest.NewClub(t)
+		apitest.RegisterDevices(club.Guardian)
+		date := time.Now().AddDate(0, 0, -ageInDays).Format(time.DateOnly)
+
+		importResults(club, noChoices, header+"Maya Okafor,100m,12.31,,"+date+"\nMaya Okafor,200m,25.90,,"+date)
+		club.RunJobs()
+
+		require.Len(t, club.Guardian.ListPushes(), expectedPushCount, "ageInDays=%d", ageInDays)
+	}
 }
 
 func TestCoachWithoutAttendanceVisibilityImportsOnlyMarks(t *testing.T) {

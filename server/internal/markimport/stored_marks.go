@@ -40,6 +40,20 @@ func newMarkKey(series seriesKey, date time.Time, value float64) markKey {
 	return markKey{series, date, int64(math.Round(value*1e5)) / 1e3}
 }
 
+// roundAsExported returns the value that mark has when it is exported and read back. The API
+// accepts more decimals than a notation has.
+func roundAsExported(mark model.Mark) float64 {
+	hundredths := math.Round(mark.Value * 100)
+	switch {
+	case mark.IsImperial:
+		return mark.Value
+	case mark.IsHandTimed:
+		return math.Ceil(hundredths/10) / 10
+	default:
+		return hundredths / 100
+	}
+}
+
 // loadStoredMarks returns the marks on the dates of the plan's meets, and every current PR.
 func (p *Plan) loadStoredMarks(tx *gorm.DB) ([]model.Mark, error) {
 	var eventIDs database.UUIDArray
@@ -51,7 +65,7 @@ func (p *Plan) loadStoredMarks(tx *gorm.DB) ([]model.Mark, error) {
 		}
 	}
 	var storedMarks []model.Mark
-	err := tx.Select("athlete_id", "discipline_id", "event_id", "value", "is_imperial", "is_pr").
+	err := tx.Select("athlete_id", "discipline_id", "event_id", "value", "is_hand_timed", "is_imperial", "is_pr").
 		Where("is_pr OR event_id = ANY(?)", eventIDs).Find(&storedMarks).Error
 	if err != nil {
 		return nil, fmt.Errorf("list PRs and the marks of %d events: %w", len(eventIDs), err)
@@ -63,9 +77,9 @@ func (p *Plan) loadStoredMarks(tx *gorm.DB) ([]model.Mark, error) {
 func (p *Plan) decideStatuses(storedMarks []model.Mark) {
 	known := knownMarks{}
 	for _, mark := range storedMarks {
-		date := getCalendarDate(p.club.eventsByID[mark.EventID].StartsAt, p.club.location)
-		key := newMarkKey(seriesKey{mark.AthleteID, mark.DisciplineID}, date, mark.Value)
-		known[key] = append(known[key], &knownMark{value: mark.Value, isImperial: mark.IsImperial, isStored: true, claimedFileIndex: noFileIndex})
+		date, value := getCalendarDate(p.club.eventsByID[mark.EventID].StartsAt, p.club.location), roundAsExported(mark)
+		key := newMarkKey(seriesKey{mark.AthleteID, mark.DisciplineID}, date, value)
+		known[key] = append(known[key], &knownMark{value: value, isImperial: mark.IsImperial, isStored: true, claimedFileIndex: noFileIndex})
 	}
 	for _, r := range p.rows {
 		if !r.isPending() {

@@ -7,6 +7,8 @@ import (
 	"slices"
 	"strings"
 
+	"golang.org/x/text/width"
+
 	"splitline/server/api"
 	"splitline/server/internal/marks"
 	"splitline/server/internal/model"
@@ -89,7 +91,7 @@ func Parse(text string, discipline model.Discipline) (Mark, error) {
 }
 
 func normalizeText(text string) string {
-	text = strings.ReplaceAll(symbolNormalizer.Replace(strings.ToLower(text)), "''", `"`)
+	text = strings.ReplaceAll(symbolNormalizer.Replace(strings.ToLower(width.Fold.String(text))), "''", `"`)
 	return strings.Join(strings.Fields(text), " ")
 }
 

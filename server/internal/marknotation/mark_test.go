@@ -76,7 +76,7 @@ func TestInchFractionMustBeAQuarter(t *testing.T) {
 
 func TestParseWind(t *testing.T) {
 	expectedByInput := map[string]*float64{
-		"": nil, "NWI": nil, "0": new(0.0), "+1.2": new(1.2), "−0,4 m/s": new(-0.4), "(+1.2)": new(1.2), "2.03": new(2.1), "-2.03": new(-2.0),
+		"": nil, "NWI": nil, "0": new(0.0), "+1.2": new(1.2), "−0,4 m/s": new(-0.4), "(+1.2)": new(1.2), "２.０３": new(2.1), "-2.03": new(-2.0),
 	}
 	for input, expected := range expectedByInput {
 		actual, err := marknotation.ParseWind(input)

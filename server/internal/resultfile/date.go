@@ -22,7 +22,10 @@ var monthSpellings = [][]string{
 
 var (
 	timeOfDayPattern = regexp.MustCompile(`[ t,]+\d{1,2}:\d\d.*$`)
-	dateTokenPattern = regexp.MustCompile(`\d+|[a-z]+`)
+	// A spreadsheet saves a date that lost its format as the number of days since dateSerialEpoch.
+	dateSerialPattern = regexp.MustCompile(`^[3-5]\d{4}$`)
+	dateSerialEpoch   = time.Date(1899, time.December, 30, 0, 0, 0, 0, time.UTC)
+	dateTokenPattern  = regexp.MustCompile(`\d+|[a-z]+`)
 )
 
 // The layouts apply to the output of normalizeDate.
@@ -47,6 +50,10 @@ func (r DateReadings) GetDate(order api.DateOrder) time.Time {
 // ParseDate reads a numeric date or one with an English or Spanish month name. It ignores a
 // weekday and a time of day.
 func ParseDate(text string) DateReadings {
+	if dateSerialPattern.MatchString(text) {
+		date := dateSerialEpoch.AddDate(0, 0, *parseInteger(text))
+		return DateReadings{MonthFirst: date, DayFirst: date}
+	}
 	text = normalizeDate(text)
 	return DateReadings{MonthFirst: parseLayouts(text, monthFirstLayouts), DayFirst: parseLayouts(text, dayFirstLayouts)}
 }

@@ -56,7 +56,7 @@ func TestRecognizeDiscipline(t *testing.T) {
 func TestParseDateReadsUnambiguousForms(t *testing.T) {
 	date := time.Date(2026, time.April, 18, 0, 0, 0, 0, time.UTC)
 	for _, text := range []string{
-		"2026-04-18", "2026/4/18", "20260418", "2026-04-18T10:30:00", "4/18/2026 10:30 AM", "18.04.26",
+		"2026-04-18", "2026/4/18", "20260418", "46130", "2026-04-18T10:30:00", "4/18/2026 10:30 AM", "18.04.26",
 		"Sat, April 18th, 2026", "18-Apr-26", "sábado, 18 de abril de 2026",
 	} {
 		require.Equal(t, date, resultfile.ParseDate(text).GetDate(api.DateOrderMonthFirst), text)

@@ -35,7 +35,7 @@ func listMissingSpreadsheetColumns(row tabular.Row) []string {
 func parseSpreadsheet(table tabular.Table) []Result {
 	nameColumns, _ := tabular.LocateNameColumns(table.Header)
 	layout := tabular.LocateColumns(table.Header, spreadsheetAliases)
-	return model.ConvertRows(table.Rows, func(row tabular.Row) Result {
+	return model.ConvertRows(table.ListUsedRows(nameColumns, layout), func(row tabular.Row) Result {
 		return Result{
 			RowNumber:      row.Number,
 			AthleteName:    nameColumns.GetName(row),

@@ -54,7 +54,7 @@ func ReadFile(content []byte, defaultRole api.Role) (File, error) {
 	}
 
 	file := File{columns: listColumns(layout), unreadSheetNames: table.UnreadSheetNames}
-	for _, row := range table.Rows {
+	for _, row := range table.ListUsedRows(nameColumns, layout) {
 		file.rows = append(file.rows, fileRow{
 			number: row.Number,
 			cells: api.RosterCells{

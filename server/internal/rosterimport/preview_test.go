@@ -92,6 +92,14 @@ func TestUnusableOptionalCellsAreReportedWithoutBlockingTheRow(t *testing.T) {
 	require.Equal(t, []api.RosterRowNotice{"unknown_language", "unknown_group", "guardian_without_email"}, row.Notices)
 }
 
+func TestRowWithTextOnlyInIgnoredColumnsIsEmpty(t *testing.T) {
+	t.Parallel()
+
+	preview := previewRoster(apitest.NewClub(t).Admin, "#,name,email,role\n1,Nia Abara,,athlete\n2,,,\n", api.RosterChoices{})
+
+	require.Len(t, preview.Rows, 1)
+}
+
 func TestRepeatedAthleteWithoutEmailIsFlaggedFromTheSecondRow(t *testing.T) {
 	t.Parallel()
 

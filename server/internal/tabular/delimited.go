@@ -22,7 +22,9 @@ func listDelimitedSources(text string) []rowSource {
 	text += "\n"
 	var sources []rowSource
 	for _, delimiter := range delimiters {
-		sources = append(sources, rowSource{rows: iterateDelimitedRows(text, delimiter)})
+		if len(sources) == 0 || strings.ContainsRune(text, delimiter) {
+			sources = append(sources, rowSource{rows: iterateDelimitedRows(text, delimiter)})
+		}
 	}
 	return sources
 }

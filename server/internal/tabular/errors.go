@@ -13,6 +13,7 @@ const (
 	MaxRowCount  = 20_000
 
 	maxColumnCount   = 500
+	maxCellLength    = 10_000
 	maxInflatedBytes = 32 << 20
 )
 
@@ -44,6 +45,12 @@ func NewMissingColumnsError(columns []string) error {
 	return err
 }
 
+func newCellTooLongError(rowNumber int) error {
+	return apperror.NewField(getRowField(rowNumber), "cell_too_long", "row %d has a cell of more than %d characters", rowNumber, maxCellLength)
+}
+
+func getRowField(rowNumber int) string { return fmt.Sprintf("row.%d", rowNumber) }
+
 func newUnclosedQuoteError(rowNumber int) error {
-	return apperror.NewField(fmt.Sprintf("row.%d", rowNumber), "unclosed_quote", "row %d has a quoted cell without a closing quote", rowNumber)
+	return apperror.NewField(getRowField(rowNumber), "unclosed_quote", "row %d has a quoted cell without a closing quote", rowNumber)
 }

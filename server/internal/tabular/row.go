@@ -3,6 +3,7 @@ package tabular
 import (
 	"slices"
 	"strings"
+	"unicode"
 
 	"splitline/server/internal/textutil"
 )
@@ -64,16 +65,32 @@ func (l Layout) GetCell(row Row, column string) string {
 	return row.GetCell(index)
 }
 
+func (l Layout) hasText(row Row) bool {
+	for _, index := range l {
+		if row.GetCell(index) != "" {
+			return true
+		}
+	}
+	return false
+}
+
 // normalizeCells normalizes cells in place and returns the length of cells without its trailing
 // empty cells.
 func normalizeCells(cells []string) (usedCount int) {
 	for index, cell := range cells {
-		cells[index] = removeFormulaEscape(textutil.NormalizeLine(cell))
+		cells[index] = removeFormulaEscape(textutil.NormalizeLine(strings.Map(replaceControlCharacter, cell)))
 		if cells[index] != "" {
 			usedCount = index + 1
 		}
 	}
 	return usedCount
+}
+
+func replaceControlCharacter(character rune) rune {
+	if unicode.IsControl(character) {
+		return ' '
+	}
+	return character
 }
 
 // removeFormulaEscape removes the apostrophe with which an export keeps a cell from being evaluated.

@@ -3,6 +3,7 @@ package tabular
 import (
 	"cmp"
 	"slices"
+	"unicode/utf8"
 )
 
 // maxTitleRowCount bounds the search for a header, so that a file without one fails quickly.
@@ -16,6 +17,11 @@ type Table struct {
 	SheetName string
 	// UnreadSheetNames lists the later sheets of a workbook that also have a header.
 	UnreadSheetNames []string
+}
+
+// ListUsedRows omits the rows that have text only in ignored columns, such as a prefilled row number.
+func (t Table) ListUsedRows(nameColumns NameColumns, layout Layout) []Row {
+	return slices.DeleteFunc(slices.Clone(t.Rows), func(row Row) bool { return !nameColumns.layout.hasText(row) && !layout.hasText(row) })
 }
 
 // HasExtraCells reports whether row has text beyond the header of a text file, which means that an
@@ -101,6 +107,9 @@ func readRowsUnder(header headerCandidate) ([]Row, error) {
 		}
 		if len(rows) == MaxRowCount {
 			return nil, ErrTooManyRows
+		}
+		if slices.ContainsFunc(row.Cells, func(cell string) bool { return utf8.RuneCountInString(cell) > maxCellLength }) {
+			return nil, newCellTooLongError(row.Number)
 		}
 		rows = append(rows, row)
 	}

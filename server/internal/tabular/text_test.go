@@ -92,6 +92,10 @@ func TestFormulaEscapeIsRemoved(t *testing.T) {
 	requireRows(t, "name,mark\n'=Nia,'t Hart\n", newRow(2, "=Nia", "'t Hart"))
 }
 
+func TestInvisibleCharactersAreRemoved(t *testing.T) {
+	requireRows(t, "name,mark\nNia\u200b Abara\x1b,1\n", newRow(2, "Nia Abara", "1"))
+}
+
 func TestUnclosedQuoteNamesItsRow(t *testing.T) {
 	fields := requireErrorCode(t, "name,mark\nNia,1\n\"Maya,2\nTheo,3\n", "unclosed_quote")
 	require.Contains(t, fields, "row.3")
@@ -110,6 +114,7 @@ func TestUnreadableFileNamesTheCause(t *testing.T) {
 		"legacy_workbook":     "\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1",
 		"damaged_workbook":    "PK\x03\x04truncated",
 		"binary_file":         "\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR\x01\x02\x03",
+		"cell_too_long":       "name,mark\n" + strings.Repeat("x", 10_001),
 		"too_many_columns":    "name,mark\n" + strings.Repeat("x,", 501),
 		"too_many_rows":       "name,mark\n" + strings.Repeat("Nia,1\n", tabular.MaxRowCount+1),
 	}

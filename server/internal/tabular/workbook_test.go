@@ -90,8 +90,8 @@ func TestWorkbookThatInflatesPastTheLimitIsRefused(t *testing.T) {
 }
 
 func TestSharedStringThatInflatesPastTheLimitIsRefused(t *testing.T) {
-	row := slices.Repeat([]any{strings.Repeat("x", 32_000)}, 400)
-	requireErrorCode(t, encodeWorkbook(t, newWorkbook(t, row, row, row)), "workbook_too_large")
+	row := slices.Repeat([]any{strings.Repeat("€", 32_000)}, 400)
+	requireErrorCode(t, encodeWorkbook(t, newWorkbook(t, row)), "workbook_too_large")
 }
 
 func TestCellInADistantColumnIsRefused(t *testing.T) {

@@ -7,14 +7,14 @@ import (
 	"golang.org/x/text/unicode/norm"
 )
 
-// FoldText returns text in lower case and without accents.
+// FoldText returns text in lower case, without accents and with plain forms for full-width letters.
 func FoldText(text string) string {
 	return strings.Map(func(character rune) rune {
 		if unicode.Is(unicode.Mn, character) {
 			return -1
 		}
 		return unicode.ToLower(character)
-	}, norm.NFD.String(text))
+	}, norm.NFKD.String(text))
 }
 
 // FoldWords returns the runs of letters and digits in FoldText(text).

@@ -22,6 +22,7 @@ export const rosterImport = {
     omittedRows_other: '{{count}} rows will be skipped.',
     nothingToImport: 'Nothing to import',
     correctionNote: 'Your file stays as it is.',
+    fixHint: 'Tap a row to fix it',
     skipRow: 'Skip row',
     includeRow: 'Include row',
   },
@@ -86,7 +87,7 @@ export const rosterImport = {
   },
   parentEmails: {
     title: 'These are parents’ emails',
-    subtitle: 'Makes a guardian of each athlete’s address',
+    subtitle: 'Each athlete’s address becomes a guardian',
   },
   noEmail: 'No email',
   noRole: 'No role',
@@ -126,6 +127,7 @@ export const rosterImport = {
     isParentEmail: 'This is a parent’s email',
     isParentEmailHint: 'The parent signs in for this athlete',
     parentName: 'Parent’s name',
+    parentNameHint: 'Optional. Siblings with this email share one guardian.',
     guardianName: 'Guardian name',
     guardianEmail: 'Guardian email',
   },
@@ -162,6 +164,7 @@ export const rosterImport = {
     import_too_large: 'An import can be up to 5 MB. Split it into smaller parts.',
     workbook_too_large: 'This workbook unpacks to more than 32 MB. Save the sheet you need as CSV.',
     too_many_rows: 'An import can have up to 20,000 rows. Split it into smaller parts.',
+    cell_too_long: 'A cell has more than 10,000 characters. Shorten it and choose the file again.',
     too_many_columns: 'The file has more than 500 columns. Remove the ones you don’t need.',
   },
 };

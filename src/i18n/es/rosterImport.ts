@@ -23,6 +23,7 @@ export const rosterImport: typeof en.rosterImport = {
     omittedRows_other: 'Se omitirán {{count}} filas.',
     nothingToImport: 'Nada que importar',
     correctionNote: 'Tu archivo no se modifica.',
+    fixHint: 'Toca una fila para corregirla',
     skipRow: 'Omitir fila',
     includeRow: 'Incluir fila',
   },
@@ -126,6 +127,7 @@ export const rosterImport: typeof en.rosterImport = {
     isParentEmail: 'Es el correo de su madre o padre',
     isParentEmailHint: 'Iniciará sesión en nombre del atleta',
     parentName: 'Nombre de la madre o el padre',
+    parentNameHint: 'Opcional. Los hermanos con este correo comparten un tutor.',
     guardianName: 'Nombre del tutor',
     guardianEmail: 'Correo del tutor',
   },
@@ -166,6 +168,8 @@ export const rosterImport: typeof en.rosterImport = {
       'Este libro ocupa más de 32 MB al descomprimirse. Guarda como CSV la hoja que necesitas.',
     too_many_rows:
       'Una importación puede tener hasta 20,000 filas. Divídela en partes más pequeñas.',
+    cell_too_long:
+      'Una celda tiene más de 10,000 caracteres. Acórtala y vuelve a elegir el archivo.',
     too_many_columns: 'El archivo tiene más de 500 columnas. Quita las que no necesites.',
   },
 };

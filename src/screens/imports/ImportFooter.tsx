@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Divider } from '@/components/ui/Divider';
 import { PrimaryButton } from '@/components/ui/PrimaryButton';
 import { Text } from '@/components/ui/Text';
 
@@ -25,7 +27,8 @@ export function ImportFooter<Choices, Preview, Result>({
   const omissionNote =
     omittedRowCount > 0 ? ` ${t('rosterImport.file.omittedRows', { count: omittedRowCount })}` : '';
   return (
-    <>
+    <View style={styles.footer}>
+      <Divider />
       <Text variant="caption" color="textSecondary" align="center">
         {blockingReason ?? t('rosterImport.file.confirmNote') + omissionNote}
       </Text>
@@ -38,6 +41,9 @@ export function ImportFooter<Choices, Preview, Result>({
         isSubmitting={draft.importMutation.isPending || draft.previewQuery.isFetching}
         onPress={draft.importMutation.mutate}
       />
-    </>
+    </View>
   );
 }
+
+// The negative margin puts the divider at the edge under which the list scrolls.
+const styles = StyleSheet.create({ footer: { gap: 8, marginTop: -8 } });

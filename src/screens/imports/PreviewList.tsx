@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { ListCardCell } from '@/components/ui/ListCardCell';
@@ -9,6 +10,7 @@ import { BLOCK_GAP } from '@/theme/layout';
 interface PreviewSection<Item> {
   key: string;
   title: string;
+  /** Set for a section that needs the importer's attention. */
   hue?: Hue;
   data: Item[];
 }
@@ -26,6 +28,7 @@ export function PreviewList<Item>({
   getKey,
   renderItem,
 }: PreviewListProps<Item>): ReactElement {
+  const { t } = useTranslation();
   return (
     <SectionList<Item, PreviewSection<Item>>
       sections={sections}
@@ -36,7 +39,10 @@ export function PreviewList<Item>({
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
-          <SectionHeader title={`${section.title} · ${section.data.length}`} />
+          <SectionHeader
+            title={`${section.title} · ${section.data.length}`}
+            caption={section.hue === 'danger' ? t('rosterImport.file.fixHint') : undefined}
+          />
         </View>
       )}
       renderItem={({ item, index, section }) => (

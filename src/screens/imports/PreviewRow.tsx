@@ -8,16 +8,18 @@ import { Touchable } from '@/components/ui/Touchable';
 interface PreviewRowProps {
   rowNumber: number;
   title: string;
+  subtitle: string;
+  /** Further lines, which span the row's width. */
   details: string[];
   trailing: ReactNode;
   onPress?: () => void;
-  /** RowMessages, which span the row's width. */
   children: ReactNode;
 }
 
 export function PreviewRow({
   rowNumber,
   title,
+  subtitle,
   details,
   trailing,
   onPress,
@@ -40,14 +42,17 @@ export function PreviewRow({
             <Text variant="bodySemibold" numberOfLines={2}>
               {title}
             </Text>
-            {details.map((detail) => (
-              <Text key={detail} variant="caption" color="textSecondary" numberOfLines={2}>
-                {detail}
-              </Text>
-            ))}
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
           </View>
           <View style={styles.trailing}>{trailing}</View>
         </View>
+        {details.map((detail) => (
+          <Text key={detail} variant="caption" color="textSecondary" numberOfLines={2}>
+            {detail}
+          </Text>
+        ))}
         {children}
       </View>
     </>

@@ -57,7 +57,8 @@ export function useImportDraft<Choices, Preview, Result>(
     enabled: documents.length > 0,
     placeholderData: (previous, query) =>
       query?.queryKey[1] === selectionId ? previous : undefined,
-    staleTime: 'static',
+    staleTime: Infinity,
+    refetchOnWindowFocus: false,
     gcTime: 0,
     structuralSharing: false,
     meta: { isPersisted: false },

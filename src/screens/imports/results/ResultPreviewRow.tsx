@@ -70,7 +70,8 @@ export function ResultPreviewRow({ row, hasDate, onPress }: ResultPreviewRowProp
     <PreviewRow
       rowNumber={row.rowNumber}
       title={getName(row.athleteId) ?? row.athleteName ?? row.team ?? t('rosterImport.file.noName')}
-      details={row.relayLegs ? [summary, row.relayLegs.join(', ')] : [summary]}
+      subtitle={summary}
+      details={row.relayLegs ? [row.relayLegs.join(', ')] : []}
       trailing={
         <>
           {isImprovedRecord(row) && <PersonalRecordBadge />}

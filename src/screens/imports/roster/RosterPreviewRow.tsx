@@ -43,15 +43,13 @@ export const RosterPreviewRow = memo(function RosterPreviewRow({
     <PreviewRow
       rowNumber={row.rowNumber}
       title={cells.name || t('rosterImport.file.noName')}
-      details={[
-        joinDetails(
-          email || t('rosterImport.noEmail'),
-          row.group && t(`common.groups.${row.group}`),
-        ),
-        ...guardians.map((guardian) =>
-          joinDetails(t('rosterImport.guardianLine', { name: guardian.name }), guardian.email),
-        ),
-      ]}
+      subtitle={joinDetails(
+        email || t('rosterImport.noEmail'),
+        row.group && t(`common.groups.${row.group}`),
+      )}
+      details={guardians.map((guardian) =>
+        joinDetails(t('rosterImport.guardianLine', { name: guardian.name }), guardian.email),
+      )}
       trailing={
         <Badge
           hue={getRoleHue(row)}

@@ -64,6 +64,7 @@ export function RosterRowForm({
           form={form}
           name="parentName"
           label={t('rosterImport.form.parentName')}
+          hint={t('rosterImport.form.parentNameHint')}
           {...NAME_INPUT}
         />
       )}
