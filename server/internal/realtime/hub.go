@@ -56,7 +56,14 @@ func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 		http.Error(writer, "the LISTEN connection to PostgreSQL is down", http.StatusServiceUnavailable)
 		return
 	}
-	h.handler.ServeHTTP(writer, request)
+	// A session id asks for a transport upgrade, which a WebSocket-only client never needs.
+	if request.URL.Query().Has("sid") {
+		http.Error(writer, "parameter sid is not supported", http.StatusBadRequest)
+		return
+	}
+	upgradeDone := make(chan struct{})
+	defer close(upgradeDone)
+	h.handler.ServeHTTP(gatedWriter{writer, upgradeDone}, request)
 }
 
 func (h *Hub) authenticateSocket(client *socket.Socket) (access.Viewer, error) {
@@ -97,12 +104,19 @@ func (h *Hub) joinRooms(client *socket.Socket) {
 }
 
 func (h *Hub) emitEvent(event Event, payload Payload, rooms ...socket.Room) {
-	// With no rooms, To addresses every socket of every club.
+	// An empty room list selects every socket of every club.
 	if len(rooms) == 0 {
 		return
 	}
-	if err := h.server.To(rooms...).Emit(string(event), payload); err != nil {
-		slog.Error("socket event was not emitted", "event", event, "error", err)
+	// Each socket gets its own packet: after a broadcast packet, engine.io v2.5.0 drops the other
+	// packets that are waiting for the same write.
+	namespace := h.server.Sockets()
+	for _, socketID := range namespace.Adapter().Sockets(types.NewSet(rooms...)).Keys() {
+		if client, ok := namespace.Sockets().Load(socketID); ok {
+			if err := client.Emit(string(event), payload); err != nil {
+				slog.Error("socket event was not emitted", "event", event, "error", err)
+			}
+		}
 	}
 }
 

@@ -83,6 +83,24 @@ func TestPublishSplitsUsersThatExceedOneNotification(t *testing.T) {
 	require.Equal(t, expected, client.ReadEvents())
 }
 
+func TestBurstOfEventsArrivesCompleteAndInOrder(t *testing.T) {
+	t.Parallel()
+	club := apitest.NewClub(t)
+	client := club.ConnectSocket(club.Athlete)
+	var expected []apitest.SocketEvent
+
+	club.Read(func(tx *gorm.DB) (err error) {
+		for range 100 {
+			event := apitest.SocketEvent{Name: realtime.PostNew, Payload: realtime.Payload{"id": uuid.New()}}
+			expected = append(expected, event)
+			err = errors.Join(err, realtime.PublishToClub(tx, event.Name, event.Payload))
+		}
+		return err
+	})
+
+	require.Equal(t, expected, client.ReadEvents())
+}
+
 func TestRolledBackEventIsNotDelivered(t *testing.T) {
 	t.Parallel()
 	club := apitest.NewClub(t)
