@@ -13,12 +13,11 @@ export interface RecordedPush {
   data: PushData;
 }
 
-/** Resolves once the server has answered a registration of the device's current page. */
-export async function waitForPushRegistration({ page }: Device) {
-  await page.waitForFunction(() =>
-    performance
-      .getEntriesByType('resource')
-      .some(({ name }) => name.endsWith('/push-registration')),
+/** Resolves once the server has answered the current page's registration in each of its clubs. */
+export async function waitForPushRegistration({ page }: Device, clubCount = 1) {
+  await page.waitForFunction(
+    ({ url, count }) => performance.getEntriesByName(url).length >= count,
+    { url: `${API_URL}/me/push-registration`, count: clubCount },
   );
 }
 

@@ -6,11 +6,13 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { getLockerQuery, refetchMessages } from '@/api/messages';
 import { loadNextPage } from '@/api/pagedQuery';
-import type { LockerMessage } from '@/api/schema';
 import { QueryBoundary } from '@/components/QueryBoundary';
+import { SharedClipCard } from '@/components/SharedClipCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useSharedClips } from '@/hooks/useSharedClips';
+import { type LockerItem, mergeLockerItems } from '@/lib/lockerItems';
 import { BLOCK_GAP, RADII } from '@/theme/layout';
 
 import { LockerMessageCard } from './LockerMessageCard';
@@ -28,17 +30,25 @@ export function LockerSkeleton(): ReactElement {
 export function LockerList({ athleteId }: { athleteId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useInfiniteQuery(getLockerQuery(athleteId));
-  const refreshControl = useRefreshControl(refetchMessages);
-  const listRef = useRef<FlatList<LockerMessage>>(null);
+  const { sharedClips, refetch: refetchClips } = useSharedClips();
+  const clips = sharedClips.filter((clip) => clip.athleteId === athleteId);
+  const refreshControl = useRefreshControl(() => Promise.all([refetchMessages(), refetchClips()]));
+  const listRef = useRef<FlatList<LockerItem>>(null);
   useScrollToTop(listRef);
   return (
     <QueryBoundary query={query} errorTitle={t('locker.loadFailed')} skeleton={<LockerSkeleton />}>
       {(messages) => (
         <FlatList
           ref={listRef}
-          data={messages}
-          keyExtractor={(item) => item.message.id}
-          renderItem={({ item, index }) => <LockerMessageCard item={item} isFirst={index === 0} />}
+          data={mergeLockerItems(messages, clips, query.hasNextPage)}
+          keyExtractor={(item) => ('clip' in item ? item.clip.id : item.message.id)}
+          renderItem={({ item, index }) =>
+            'clip' in item ? (
+              <SharedClipCard sharedClip={item} />
+            ) : (
+              <LockerMessageCard item={item} isFirst={index === 0} />
+            )
+          }
           ListEmptyComponent={
             <EmptyState
               icon="locker"
