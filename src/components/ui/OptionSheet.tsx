@@ -119,6 +119,7 @@ function OptionList<Value extends string>({
           renderOption(item, index)
         }
         initialNumToRender={14}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={emptyText}
       />

@@ -64,7 +64,8 @@ export function MarksTable({
         ref={listRef}
         testID="marks-table"
         data={rows}
-        keyExtractor={(row) => row.mark.id}
+        // Rows hold no state, so index keys let a sort or filter reuse the mounted views.
+        keyExtractor={(_, index) => String(index)}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
         windowSize={5}
         contentContainerStyle={styles.content}

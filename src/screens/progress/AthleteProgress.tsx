@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCard } from '@/components/ui/ListCard';
 import { MetricTile } from '@/components/ui/MetricTile';
 import { useExport } from '@/hooks/useExport';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import type { SeasonSelection } from '@/hooks/useSelectedSeason';
 import { useViewer } from '@/hooks/useViewer';
 import { formatAttendedRatio } from '@/lib/attendanceSummary';
@@ -18,6 +19,7 @@ import { formatImprovement } from '@/lib/markFormat';
 import { computeMeanImprovement, countRecords } from '@/lib/markSeries';
 import { getFirstName } from '@/lib/names';
 import { shareSeasonReport } from '@/services/exports';
+import { syncNow } from '@/services/syncedData';
 import { BLOCK_GAP } from '@/theme/layout';
 
 import { AttendanceCard } from './AttendanceCard';
@@ -35,6 +37,7 @@ export function AthleteProgress({ athlete, selection }: AthleteProgressProps): R
   const { canSee } = useViewer();
   const { runExport } = useExport();
   const scrollRef = useRef<ScrollView>(null);
+  const refreshControl = useRefreshControl(syncNow);
   const progress = useProgress(athlete.id, selection.range);
   const { summaries, chartedSummary, attendance } = progress;
 
@@ -46,6 +49,7 @@ export function AthleteProgress({ athlete, selection }: AthleteProgressProps): R
   return (
     <ScrollView
       ref={scrollRef}
+      refreshControl={refreshControl}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
     >
