@@ -133,6 +133,16 @@ func TestMarkWithMoreDecimalsThanItsExportIsNotDoubled(t *testing.T) {
 	require.Zero(t, importResults(club, noChoices, header+"Maya Okafor,100 m,12.31 s,,2025-05-10,Valley Open,Meet"))
 }
 
+func TestExportOfAnImpossibleTimeIsAlreadyRecorded(t *testing.T) {
+	t.Parallel()
+	club := apitest.NewClub(t)
+	club.AddMark(club.Athlete, club.AddEvent(api.EventKindMeet, meetStart), "400m", 20)
+
+	preview := previewResults(club, noChoices, header+"Maya Okafor,400 m,20.00 s,,2025-05-10,Valley Open,Meet")
+
+	require.Equal(t, []api.ResultRowStatus{"recorded"}, listStatuses(preview))
+}
+
 func TestPreviewPredictsThePRs(t *testing.T) {
 	t.Parallel()
 	club := apitest.NewClub(t)

@@ -42,12 +42,12 @@ type meet struct {
 	readyCount int
 }
 
-// resolveMeets gives each pending row without errors a meet.
+// resolveMeets gives a meet to each pending row that may be ready or already recorded.
 func (p *Plan) resolveMeets() {
 	meetsByKey := map[string]*meet{}
 	namedMeetCountByDate := map[time.Time]int{}
 	for _, r := range p.rows {
-		if !r.isPending() || len(r.Errors) > 0 {
+		if !r.isPending() || r.hasErrorOtherThan(api.ResultRowErrorAmbiguousFormat) {
 			continue
 		}
 		identity := meetIdentity{title: r.source.MeetName, kind: r.source.EventKind}

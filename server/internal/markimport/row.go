@@ -20,11 +20,17 @@ type row struct {
 	isConfirmed         bool
 	athlete, discipline reference
 	meet                *meet
+	// mark is also set for an ambiguous text, whose literal reading may be a stored mark.
+	mark marknotation.Mark
 }
 
 func (r *row) isPending() bool { return r.Status == "" }
 
 func (r *row) addError(code api.ResultRowError) { r.Errors = append(r.Errors, code) }
+
+func (r *row) hasErrorOtherThan(code api.ResultRowError) bool {
+	return slices.ContainsFunc(r.Errors, func(other api.ResultRowError) bool { return other != code })
+}
 
 // parseRow applies correction to source, matches its names and reads its mark.
 func (p *Plan) parseRow(fileIndex int, source resultfile.Result, correction api.ResultCorrection) *row {
@@ -101,6 +107,7 @@ func (r *row) checkSource() {
 
 func (r *row) parseMark(discipline model.Discipline) {
 	mark, err := marknotation.Parse(r.Cells.Mark, discipline)
+	r.mark = mark
 	if err != nil {
 		r.addError(api.ResultRowError(err.Error()))
 		return
@@ -117,7 +124,7 @@ func (r *row) parseMark(discipline model.Discipline) {
 
 // decideStatus sets the status of a pending row that is not a duplicate.
 func (p *Plan) decideStatus(r *row) {
-	isInvalid := slices.ContainsFunc(r.Errors, func(code api.ResultRowError) bool { return code != api.ResultRowErrorAmbiguousDate })
+	isInvalid := r.hasErrorOtherThan(api.ResultRowErrorAmbiguousDate)
 	r.addQuestionError(r.athlete, api.ResultRowErrorUnknownAthlete, api.ResultRowErrorAmbiguousAthlete)
 	r.addQuestionError(r.discipline, api.ResultRowErrorUnknownDiscipline, api.ResultRowErrorAmbiguousDiscipline)
 	switch {

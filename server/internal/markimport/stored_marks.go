@@ -89,7 +89,7 @@ func (p *Plan) decideStatuses(storedMarks []model.Mark) {
 		case equalMark == nil:
 			p.decideStatus(r)
 		case equalMark.isStored:
-			r.Status = api.ResultRowStatusRecorded
+			r.Status, r.Errors, r.Value = api.ResultRowStatusRecorded, []api.ResultRowError{}, &r.mark.Value
 		default:
 			r.setAside(api.ResultRowErrorDuplicateResult)
 		}
@@ -104,14 +104,14 @@ func (p *Plan) decideStatuses(storedMarks []model.Mark) {
 // claimEqualMark tries every athlete and discipline that the row's names can denote, so that a
 // file that is imported again raises none of its questions again.
 func (p *Plan) claimEqualMark(known knownMarks, r *row) *knownMark {
-	if r.meet == nil || r.Value == nil {
+	if r.meet == nil {
 		return nil
 	}
 	for _, athleteID := range r.athlete.ids {
 		for _, disciplineID := range r.discipline.ids {
-			for _, mark := range known[newMarkKey(seriesKey{athleteID, disciplineID}, p.getMeetDate(r.meet), *r.Value)] {
+			for _, mark := range known[newMarkKey(seriesKey{athleteID, disciplineID}, p.getMeetDate(r.meet), r.mark.Value)] {
 				// A length in feet equals its official conversion, which is rounded down to the centimeter.
-				isEqual := mark.value == *r.Value || mark.isImperial != r.IsImperial
+				isEqual := mark.value == r.mark.Value || mark.isImperial != r.mark.IsImperial
 				if isEqual && mark.claimedFileIndex != r.FileIndex {
 					mark.claimedFileIndex, r.AthleteID, r.DisciplineID = r.FileIndex, &athleteID, &disciplineID
 					return mark

@@ -59,7 +59,8 @@ func IsResultCode(text string) bool {
 	return slices.Contains(resultCodes, strings.ToUpper(normalizeText(text)))
 }
 
-// Parse returns the mark that text denotes in discipline. Each error is an Error.
+// Parse returns the mark that text denotes in discipline. Each error is an Error. With
+// ErrAmbiguousFormat it also returns the literal reading of text.
 func Parse(text string, discipline model.Discipline) (Mark, error) {
 	if IsResultCode(text) {
 		return Mark{}, ErrNonNumericResult
@@ -85,7 +86,7 @@ func Parse(text string, discipline model.Discipline) (Mark, error) {
 		return Mark{}, ErrOutOfRange
 	}
 	if result.isAmbiguous {
-		return Mark{}, ErrAmbiguousFormat
+		return result.Mark, ErrAmbiguousFormat
 	}
 	return result.Mark, nil
 }
