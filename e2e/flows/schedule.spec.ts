@@ -42,7 +42,7 @@ test('a weekly 4:30 PM practice keeps its time across daylight saving and on a p
   ]);
 });
 
-test('an admin cancels the rest of a series, and undoes a delete', async ({ signIn }) => {
+test('an admin moves and cancels the rest of a series, and undoes a delete', async ({ signIn }) => {
   const device = await signIn(await createClub('empty'), 'admin');
   const practices = device.getButton(/4:30–6:00\sPM/);
   await device.openTab('Schedule');
@@ -50,6 +50,15 @@ test('an admin cancels the rest of a series, and undoes a delete', async ({ sign
   await device.page.getByRole('switch', { name: 'Repeat weekly' }).click();
   await submitForm(device);
   await openScheduleList(device);
+
+  await practices.nth(4).click();
+  await device.getButton('Edit', { exact: true }).click();
+  await device.getField('Location').fill('School gym');
+  await device.page.getByRole('radio', { name: 'This and following' }).click();
+  await submitForm(device);
+  await expect(device.getText('5 events saved')).toBeVisible();
+  await device.goBack();
+  await expect(practices.filter({ hasText: 'School gym' })).toHaveCount(5);
 
   await practices.nth(6).click();
   await device.getButton('Cancel event').click();

@@ -52,8 +52,16 @@ for (const locale of LOCALES) {
     await captureScreen(device, 'club-settings');
     await device.getButton(`${t('club.timeZone')}: `).click();
     await captureScreen(device, 'club-time-zones');
-    await closeSheet(device);
+    await device.getField(t('common.search')).fill('bogotá');
+    await pickSheetOption(device, 'Bogota');
+    await captureScreen(device, 'club-settings-edited');
+    await submitForm(device);
+    await expect(device.getText(t('club.saved'))).toBeVisible();
+
     await device.getButton(t('club.seasons.start')).click();
     await captureScreen(device, 'club-new-season');
+    await device.getField(t('club.seasons.name')).fill('Outdoor');
+    await device.getButton(t('club.seasons.save')).click();
+    await expect(device.getButton(/^Outdoor/)).toBeVisible();
   });
 }

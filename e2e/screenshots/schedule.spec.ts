@@ -39,6 +39,7 @@ for (const locale of LOCALES) {
     await captureScreen(device, 'schedule-empty');
     await device.getButton(t('schedule.addFirst')).click();
     await page.getByRole('switch', { name: t('schedule.editor.repeat') }).click();
+    await device.getButton(t('schedule.slots.add')).click();
     await captureScreen(device, 'schedule-editor-practice');
   });
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
@@ -6,6 +7,9 @@ export const API_PORT = Number(process.env.E2E_PORT ?? 4100);
 export const PREVIEW_PORT = API_PORT + 1;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+
+// Set once by the runner. The test server and the workers inherit its environment.
+process.env.SECRET_KEY ??= randomUUID();
 
 export const VIEWPORTS = {
   small: { width: 360, height: 640 },

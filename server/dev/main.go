@@ -79,6 +79,10 @@ func runDevServer(ctx context.Context, isTemporary bool) (err error) {
 	fakeSet := &fakes.Set{}
 	dependencies := fakeSet.NewDependencies(db, databaseURL)
 	dependencies.Objects = objectstore.New(s3Server.Config)
+	// With the key of the splitline command, the server accepts the codes that create-club prints.
+	if secretKey := os.Getenv("SECRET_KEY"); secretKey != "" {
+		dependencies.Secret = []byte(secretKey)
+	}
 	if !isTemporary {
 		if err := seed.EnsureDefaultClubs(ctx, dependencies); err != nil {
 			return err

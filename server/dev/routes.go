@@ -20,6 +20,9 @@ func registerDevRoutes(router *echo.Echo, dependencies app.Dependencies, fakeSet
 	router.Pre(middleware.CORSWithConfig(middleware.CORSConfig{MaxAge: 7200}))
 
 	router.POST("/dev/clubs", func(c echo.Context) error { return createClub(c, dependencies) })
+	router.GET("/dev/database", func(c echo.Context) error {
+		return c.JSON(http.StatusOK, echo.Map{"name": dependencies.DB.Migrator().CurrentDatabase()})
+	})
 	router.GET("/dev/mail", func(c echo.Context) error {
 		return c.JSON(http.StatusOK, echo.Map{"items": fakeSet.Mail.ListMessages(), "nextCursor": nil})
 	})

@@ -18,8 +18,8 @@ export const club: typeof en.club = {
   saved: 'Ajustes del club guardados',
   operatorSection: 'Los define quien opera el servidor',
   codeCaption: 'Los miembros lo escriben para iniciar sesión',
-  renderSlots_one: '{{count}} espacio de procesamiento',
-  renderSlots_other: '{{count}} espacios de procesamiento',
+  renderSlots_one: '{{count}} cupo de render',
+  renderSlots_other: '{{count}} cupos de render',
   renderSlotsCaption: 'Videos que la Sala de video procesa a la vez',
   seasons: {
     title: 'Temporadas',

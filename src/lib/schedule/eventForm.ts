@@ -125,6 +125,20 @@ export function changeStartDate(values: EventFormValues, startDate: string): Eve
   };
 }
 
+export function hasEventEdits(initial: EventFormValues, edited: EventFormValues): boolean {
+  const fields = [
+    'kind',
+    'title',
+    'startDate',
+    'startTime',
+    'endDate',
+    'endTime',
+    'location',
+    'miles',
+  ] as const;
+  return fields.some((field) => edited[field] !== initial[field]);
+}
+
 export function listOccurrenceDates({
   startDate,
   isRepeating,

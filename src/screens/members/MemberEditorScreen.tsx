@@ -53,11 +53,12 @@ export function MemberEditorScreen({
   const locale = useLocale();
   const memberId = route.params?.memberId;
   const member = useMember(memberId);
+  const canEditAccount = isAdmin || !memberId;
   // A retry after a lost response sends the same id, and so adds nobody twice.
   const [newMemberId] = useState(createId);
   const form = useForm({
     initialValues: createMemberFormValues(member, locale),
-    validationSchema: memberSchema,
+    validationSchema: canEditAccount ? memberSchema : memberSchema.pick(['name']),
     async onSubmit(values) {
       if (memberId) {
         const input = buildMemberInput(values);
@@ -72,7 +73,6 @@ export function MemberEditorScreen({
     },
   });
   const isAthlete = form.values.role === 'athlete';
-  const canEditAccount = isAdmin || !memberId;
 
   function getEmailHint(): string | undefined {
     if (member?.email && member.email !== form.values.email)

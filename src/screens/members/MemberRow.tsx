@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
 import { getFirstName } from '@/lib/names';
 import { isAwaitingActivation, isStaffMember, lacksGuardian, type RosterEntry } from '@/lib/roster';
 
@@ -16,7 +17,7 @@ function formatSubtitle({ member, relatives }: RosterEntry, t: TFunction): strin
     if (names.length === 0) return groupName;
     return `${groupName} · ${t('members.guardianNames', { count: names.length, names: names.join(', ') })}`;
   }
-  if (isStaffMember(member)) return member.email;
+  if (isStaffMember(member)) return undefined;
   if (relatives.length === 0) return t('members.noChildren');
   return t('members.guardianOf', {
     names: relatives.map(({ name }) => getFirstName(name)).join(', '),
@@ -46,6 +47,12 @@ export const MemberRow = memo(function MemberRow({ entry }: { entry: RosterEntry
       leading={<Avatar name={member.name} hue={member.group} size={40} />}
       trailing={<StatusBadge entry={entry} />}
       onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}
-    />
+    >
+      {isStaffMember(member) && (
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {member.email}
+        </Text>
+      )}
+    </ListRow>
   );
 });

@@ -1,8 +1,9 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getCapacityQuery } from '@/api/renders';
 import { getReportedRepliesQuery } from '@/api/timeline';
 import { ListCard } from '@/components/ui/ListCard';
 import { useSelectedSeason } from '@/hooks/useSelectedSeason';
@@ -23,7 +24,7 @@ export function ClubShortcuts(): ReactElement | null {
   if (isStaff) {
     return (
       <View style={styles.tiles}>
-        {canSee('clips') && <MenuTile entryKey="filmRoom" />}
+        {canSee('clips') && <FilmRoomTile />}
         <TimelineTile />
         {hasLeaderboards && <MenuTile entryKey="leaderboards" subtitle={seasonName} />}
       </View>
@@ -35,6 +36,15 @@ export function ClubShortcuts(): ReactElement | null {
       <MenuRow entryKey="leaderboards" subtitle={seasonName} />
     </ListCard>
   );
+}
+
+function FilmRoomTile(): ReactElement {
+  const { t } = useTranslation();
+  const { data: capacity } = useQuery(getCapacityQuery());
+  const subtitle =
+    capacity &&
+    t('more.freeSlotCount', { count: Math.max(0, capacity.renderSlots - capacity.runningCount) });
+  return <MenuTile entryKey="filmRoom" subtitle={subtitle} />;
 }
 
 function TimelineTile(): ReactElement {

@@ -28,7 +28,9 @@ export function MoreScreen(): ReactElement {
         >
           <ListCard>
             {isStaff && <MenuRow entryKey="childLocker" />}
-            {isStaff && canSee('marks') && <MenuRow entryKey="childProgress" />}
+            {isStaff && (canSee('marks') || canSee('attendance')) && (
+              <MenuRow entryKey="childProgress" />
+            )}
             <MenuRow entryKey="childData" />
           </ListCard>
         </Section>
@@ -43,7 +45,7 @@ export function MoreScreen(): ReactElement {
             <MenuRow entryKey="rosterImport" />
             <MenuRow entryKey="visibility" />
             <MenuRow entryKey="addMeet" />
-            <MenuRow entryKey="resultsImport" />
+            {canSee('marks') && <MenuRow entryKey="resultsImport" />}
             <MenuRow entryKey="dataExport" />
             {isAdmin && <MenuRow entryKey="clubSettings" />}
           </ListCard>

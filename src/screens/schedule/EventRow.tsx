@@ -38,6 +38,7 @@ export function EventRow({
   const isToday = startDate <= today && today <= endDate;
   const hue = isActive ? EVENT_HUES[event.kind] : 'neutral';
   const openCount = slots.filter((slot) => !slot.userId).length;
+  const [venueName] = event.location.split(',');
   const timeText =
     startDate === endDate
       ? formatTimeRange(event.startsAt, event.endsAt)
@@ -50,7 +51,7 @@ export function EventRow({
     <ListRow
       title={formatTitle(event)}
       titleColor={isActive ? 'text' : 'textSecondary'}
-      subtitle={joinDetails(timeText, event.location)}
+      subtitle={joinDetails(timeText, venueName)}
       leading={
         <View style={[styles.dateTile, { backgroundColor: hues[hue].tint }]}>
           <Text variant="badge" color={hue}>

@@ -1,22 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
 import { FormDateTimeField } from '@/components/ui/FormDateTimeField';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { Form } from '@/hooks/useForm';
 import { useLocale } from '@/hooks/useLocale';
 import { formatCalendarDate } from '@/lib/dates';
 import { listWeekDates } from '@/lib/schedule/calendar';
 import { type EventFormValues, listOccurrenceDates } from '@/lib/schedule/eventForm';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 
 import { capitalizeText } from './capitalizeText';
 
 export function RepeatFields({ form }: { form: Form<EventFormValues> }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const locale = useLocale();
   const { isRepeating, startDate, extraWeekdays } = form.values;
 
@@ -25,6 +29,28 @@ export function RepeatFields({ form }: { form: Form<EventFormValues> }): ReactEl
     void form.setFieldValue(
       'extraWeekdays',
       extraWeekdays.includes(weekday) ? otherWeekdays : [...otherWeekdays, weekday],
+    );
+  }
+
+  function renderWeekday(date: string, weekday: number): ReactElement {
+    const isChecked = date === startDate || extraWeekdays.includes(weekday);
+    return (
+      <Touchable
+        key={date}
+        role="checkbox"
+        aria-label={formatCalendarDate(date, 'fullWeekday', locale)}
+        aria-checked={isChecked}
+        disabled={date === startDate}
+        haptic="selection"
+        onPress={() => toggleWeekday(weekday)}
+        style={styles.weekdayTarget}
+      >
+        <View style={[styles.weekday, isChecked && styles.checkedWeekday]}>
+          <Text variant="label" color={isChecked ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.3}>
+            {capitalizeText(formatCalendarDate(date, 'weekday', locale))}
+          </Text>
+        </View>
+      </Touchable>
     );
   }
 
@@ -43,23 +69,13 @@ export function RepeatFields({ form }: { form: Form<EventFormValues> }): ReactEl
       />
       {isRepeating && (
         <View style={styles.fields}>
-          <View style={styles.weekdays}>
-            {listWeekDates(startDate).map((date, weekday) => (
-              <Chip
-                key={date}
-                label={capitalizeText(formatCalendarDate(date, 'weekday', locale))}
-                aria-label={formatCalendarDate(date, 'fullWeekday', locale)}
-                icon={date === startDate ? 'lock' : undefined}
-                isSelected={date === startDate || extraWeekdays.includes(weekday)}
-                onPress={() => date !== startDate && toggleWeekday(weekday)}
-              />
-            ))}
-          </View>
+          <View style={styles.weekdays}>{listWeekDates(startDate).map(renderWeekday)}</View>
           <FormDateTimeField
             form={form}
             name="repeatUntil"
             mode="date"
             label={t('schedule.editor.repeatUntil')}
+            style={styles.endField}
           />
         </View>
       )}
@@ -67,7 +83,23 @@ export function RepeatFields({ form }: { form: Form<EventFormValues> }): ReactEl
   );
 }
 
-const styles = StyleSheet.create({
-  fields: { gap: 8, padding: 14, paddingTop: 8 },
-  weekdays: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-});
+const useStyles = createStyleHook(({ colors }) => ({
+  fields: { padding: 4, paddingTop: 8 },
+  weekdays: { flexDirection: 'row' },
+  weekdayTarget: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  weekday: {
+    width: 42,
+    height: 42,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+  checkedWeekday: { backgroundColor: colors.accent },
+  endField: { margin: 6 },
+}));

@@ -12,6 +12,7 @@ import {
   createEventFormValues,
   type EventFormValues,
   eventSchema,
+  hasEventEdits,
   toEventFormValues,
 } from '@/lib/schedule/eventForm';
 import { applyEventEdit, createOccurrences, listFollowingEvents } from '@/lib/schedule/series';
@@ -63,10 +64,13 @@ export function useEventForm({
 
   async function saveEdits(editedEvent: Event, values: EventFormValues): Promise<number> {
     const targets = values.scope === 'one' ? [editedEvent] : [editedEvent, ...followingEvents];
-    await saveRows(
-      'events',
-      targets.map((target) => applyEventEdit(target, initialValues, values, timeZone)),
-    );
+    // Saving an unchanged event could overwrite another coach's edit that has not been pulled yet.
+    if (hasEventEdits(initialValues, values)) {
+      await saveRows(
+        'events',
+        targets.map((target) => applyEventEdit(target, initialValues, values, timeZone)),
+      );
+    }
     if (hasSlotEdits(values.slotEdits))
       await enqueueSlotEdits([{ eventId: editedEvent.id, edits: values.slotEdits }]);
     return targets.length;
