@@ -22,9 +22,13 @@ const (
 // WritePhoto converts the photo at inputPath to an upright JPEG without EXIF data, whose sides
 // are at most maxSide.
 func WritePhoto(ctx context.Context, inputPath, outputPath string, maxSide int) error {
+	input, err := buildPhotoInput(inputPath)
+	if err != nil {
+		return err
+	}
 	// explode rejects a truncated photo, which would be padded with a flat color. Errors after the
 	// first picture do not count, because a motion photo has a video appended to it.
-	input := slices.Concat([]string{"-err_detect", "explode", "-max_error_rate", "1"}, buildPhotoInput(inputPath))
+	input = slices.Concat([]string{"-err_detect", "explode", "-max_error_rate", "1"}, input)
 	return writeJPEG(ctx, input, buildFitFilter(maxSide)+","+flattenAlphaFilter, outputPath)
 }
 

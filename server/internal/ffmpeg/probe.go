@@ -77,7 +77,11 @@ func ProbeVideo(ctx context.Context, path string) (VideoInfo, error) {
 
 // ProbePhotoSize returns the stored size of the photo at path.
 func ProbePhotoSize(ctx context.Context, path string) (width, height int, err error) {
-	stream, err := probeFirstStream(ctx, buildPhotoInput(path))
+	input, err := buildPhotoInput(path)
+	if err != nil {
+		return 0, 0, err
+	}
+	stream, err := probeFirstStream(ctx, input)
 	return stream.Width, stream.Height, err
 }
 

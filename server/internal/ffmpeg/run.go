@@ -11,6 +11,8 @@ import (
 	"strconv"
 	"strings"
 	"time"
+
+	"github.com/gabriel-vasile/mimetype"
 )
 
 const (
@@ -25,6 +27,10 @@ const (
 	// interruptedExitCode is the exit code of an ffmpeg that received SIGINT or SIGTERM.
 	interruptedExitCode = 255
 )
+
+var photoDemuxersByMIMEType = map[string]string{
+	"image/jpeg": "jpeg_pipe", "image/png": "png_pipe", "image/webp": "webp_pipe", "image/gif": "gif", "image/bmp": "bmp_pipe",
+}
 
 // ErrInvalidInput reports that ffmpeg or ffprobe rejected its input, so a retry would fail too.
 var ErrInvalidInput = errors.New("the input cannot be decoded")
@@ -42,12 +48,22 @@ func buildVideoInput(path string, maxPixelCount int) []string {
 	}
 }
 
-func buildPhotoInput(path string) []string {
-	return []string{
-		"-protocol_whitelist", "file", "-format_whitelist", "jpeg_pipe,png_pipe,webp_pipe,gif,gif_pipe,bmp_pipe",
-		"-codec_whitelist", "mjpeg,png,webp,gif,bmp", "-max_pixels", strconv.Itoa(maxPhotoPixelCount), "-i", "file:" + path,
+// buildPhotoInput names the demuxer, because ffmpeg's own detection can reject a JPEG that has a
+// second picture or a video appended to it.
+func buildPhotoInput(path string) ([]string, error) {
+	mimeType, err := mimetype.DetectFile(path)
+	if err != nil {
+		return nil, fmt.Errorf("detect photo type: %w", err)
 	}
+	demuxer, ok := photoDemuxersByMIMEType[mimeType.String()]
+	if !ok {
+		return nil, fmt.Errorf("%s is not a photo type: %w", mimeType, ErrInvalidInput)
+	}
+	return []string{"-protocol_whitelist", "file", "-f", demuxer, "-max_pixels", strconv.Itoa(maxPhotoPixelCount), "-i", "file:" + path}, nil
 }
+
+// IsPhotoType reports whether WritePhoto reads files of mimeType.
+func IsPhotoType(mimeType string) bool { return photoDemuxersByMIMEType[mimeType] != "" }
 
 // Run runs ffmpeg with args and kills it when ctx is cancelled. onProgress, unless it is nil,
 // receives the duration of the output written so far, about twice a second.

@@ -7,6 +7,7 @@ import (
 	"io"
 	"os"
 	"path/filepath"
+	"slices"
 	"time"
 
 	"github.com/gabriel-vasile/mimetype"
@@ -26,11 +27,7 @@ const (
 	sniffedByteCount  = 3072
 )
 
-var kindsByMIMEType = map[string]api.MediaKind{
-	"image/jpeg": api.MediaKindPhoto, "image/png": api.MediaKindPhoto, "image/webp": api.MediaKindPhoto, "image/gif": api.MediaKindPhoto,
-	"image/bmp": api.MediaKindPhoto,
-	"video/mp4": api.MediaKindVideo, "video/quicktime": api.MediaKindVideo, "video/x-m4v": api.MediaKindVideo, "video/3gpp": api.MediaKindVideo,
-}
+var videoMIMETypes = []string{"video/mp4", "video/quicktime", "video/x-m4v", "video/3gpp"}
 
 var (
 	errUnsupportedType = apperror.New(apperror.UnsupportedType, "unsupported_media_type", "the file is not a JPEG, PNG, WebP, GIF, BMP, MP4 or QuickTime file")
@@ -45,10 +42,10 @@ func receiveFile(ctx context.Context, content io.Reader, outputDirectory string)
 	buffered := bufio.NewReaderSize(content, sniffedByteCount)
 	header, err := buffered.Peek(sniffedByteCount)
 	if err == nil || errors.Is(err, io.EOF) {
-		switch kindsByMIMEType[mimetype.Detect(header).String()] {
-		case api.MediaKindPhoto:
+		switch mimeType := mimetype.Detect(header).String(); {
+		case ffmpeg.IsPhotoType(mimeType):
 			file, err = receivePhoto(ctx, buffered, outputDirectory)
-		case api.MediaKindVideo:
+		case slices.Contains(videoMIMETypes, mimeType):
 			file, err = receiveVideo(ctx, buffered, outputDirectory)
 		default:
 			err = errUnsupportedType

@@ -6,6 +6,7 @@ export const media = {
     waiting: 'Waiting for connection',
     queued: 'Waiting for an earlier upload',
     progress: 'Uploading {{percent}}%',
+    failed: 'A post or clip couldn’t be uploaded. It’s still on this phone.',
     finishing: 'Sending…',
   },
   permission: {

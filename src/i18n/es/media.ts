@@ -8,6 +8,7 @@ export const media: typeof en.media = {
     waiting: 'Esperando conexión',
     queued: 'Esperando una carga anterior',
     progress: 'Subiendo {{percent}}%',
+    failed: 'No se pudo subir una publicación o un clip. Sigue en este teléfono.',
     finishing: 'Enviando…',
   },
   permission: {

@@ -13,7 +13,7 @@ import { MAX_POST_FILE_COUNT } from '@/lib/timeline';
 import type { PickOptions } from '@/platform/mediaTypes';
 import { createStyleHook } from '@/theme/createStyleHook';
 import type { IconName } from '@/theme/icons';
-import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
+import { BLOCK_GAP, MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 
 import { FileGrid } from './FileGrid';
 
@@ -90,7 +90,7 @@ export function AttachmentField({ picker, files, onChange }: AttachmentFieldProp
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  sources: { flexDirection: 'row', gap: 6 },
+  sources: { flexDirection: 'row', gap: 6, marginBottom: BLOCK_GAP },
   source: {
     flex: 1,
     minHeight: 68,

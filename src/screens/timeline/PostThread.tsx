@@ -103,7 +103,7 @@ export function PostThread({ post, sentReplyId }: PostThreadProps): ReactElement
               <Button
                 label={t('timeline.earlierReplies')}
                 isSubmitting={query.isFetchingNextPage}
-                onPress={query.fetchNextPage}
+                style={styles.earlierButton} onPress={query.fetchNextPage}
               />
             )}
           </View>
@@ -138,6 +138,7 @@ export function PostThread({ post, sentReplyId }: PostThreadProps): ReactElement
 
 const styles = StyleSheet.create({
   list: { paddingBottom: BLOCK_GAP },
-  header: { gap: BLOCK_GAP, paddingBottom: 8 },
+  header: { gap: BLOCK_GAP },
+  earlierButton: { marginBottom: 8 },
   empty: { paddingVertical: 24 },
 });

@@ -31,7 +31,7 @@ export function ReportedReplyCard({ reply, reportCount }: ReportedReply): ReactE
         reportLabel={t('timeline.reports.count', { count: reportCount })}
         action={
           <TextButton
-            label={t('timeline.reports.openPost')}
+            label={t('timeline.reports.openPost')} style={styles.postLink}
             onPress={() => navigation.navigate('PostDetail', { postId: reply.postId })}
           />
         }
@@ -64,5 +64,6 @@ export function ReportedReplyCard({ reply, reportCount }: ReportedReply): ReactE
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
+  postLink: { marginRight: 10 },
   buttons: { paddingHorizontal: 14, paddingBottom: 14 },
 });

@@ -1,6 +1,7 @@
 import { getErrorCode, isRetryableError } from '@/api/errors';
 import { uploadMedia } from '@/api/media';
 import type { Session } from '@/api/schema';
+import { i18n } from '@/i18n/i18n';
 import { computeRetryDelayMs } from '@/lib/backoff';
 import type { LocalMedia } from '@/lib/media';
 import {
@@ -15,7 +16,7 @@ import {
   readUploads,
   writeUpload,
 } from '@/repositories/uploadRepository';
-import { showErrorToast } from '@/stores/toastStore';
+import { showErrorToast, showToast } from '@/stores/toastStore';
 import { findUpload, setUploadActivity, updateUploads, useUploadStore } from '@/stores/uploadStore';
 
 import { createTarget } from './createTarget';
@@ -108,7 +109,7 @@ export class UploadQueue {
       } catch (error) {
         if (signal.aborted) return;
         if (!isRetryableError(error)) {
-          showErrorToast(error);
+          showToast({ message: i18n.t('media.upload.failed'), isError: true });
           return this.saveChanges(uploadId, { errorCode: getErrorCode(error) });
         }
         setUploadActivity(uploadId, { state: 'retrying' });
