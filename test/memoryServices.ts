@@ -39,7 +39,8 @@ export function createMemoryMediaFiles(
     deleteStagedFile: async (fileName) => void stagedFileNames.delete(fileName),
     uploadFile: () => Promise.reject(new Error('The network is unavailable')),
     resolveVideoSource: async (source) => source,
-    clearCaches: async () => undefined,
+    clearDownloadCache: async () => undefined,
+    clearPickerCache: async () => undefined,
   };
 }
 

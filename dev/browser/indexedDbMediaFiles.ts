@@ -50,7 +50,9 @@ export const indexedDbMediaFiles: MediaFiles = {
     objectUrlsByVideoUri.set(uri, objectUrl);
     return { uri: objectUrl };
   },
-  async clearCaches() {
+  // A browser's picker makes no copy.
+  clearPickerCache: () => Promise.resolve(),
+  async clearDownloadCache() {
     objectUrlsByVideoUri.forEach((objectUrl) => URL.revokeObjectURL(objectUrl));
     objectUrlsByVideoUri.clear();
   },

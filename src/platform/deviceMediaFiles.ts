@@ -33,8 +33,10 @@ export const deviceMediaFiles: MediaFiles = {
         onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),
     }),
   resolveVideoSource: async (source) => source,
-  async clearCaches() {
+  async clearDownloadCache() {
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  },
+  async clearPickerCache() {
     const pickerDirectory = new Directory(Paths.cache, 'ImagePicker');
     if (pickerDirectory.exists) pickerDirectory.delete();
   },

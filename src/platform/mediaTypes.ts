@@ -42,6 +42,8 @@ export interface MediaFiles {
   uploadFile(options: FileUploadOptions): Promise<{ status: number; body: string }>;
   /** Returns a source from which the video player can read `source`. */
   resolveVideoSource(source: MediaSource): Promise<MediaSource>;
-  /** Erases downloaded pictures and the picker's copies. Staged files stay. */
-  clearCaches(): Promise<void>;
+  /** Erases the pictures and videos that were downloaded. */
+  clearDownloadCache(): Promise<void>;
+  /** Erases the picker's copies of chosen files. Staged files stay. */
+  clearPickerCache(): Promise<void>;
 }

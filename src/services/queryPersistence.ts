@@ -53,6 +53,8 @@ export function startQueryPersistence(session: Session): () => void {
 
 /** Erases the stored queries of `session`, and those in memory if it is the active session. */
 export async function clearQueryCache(session: Session): Promise<void> {
+  // The cached pictures belong to the items of those queries.
+  getPlatformServices().mediaFiles.clearDownloadCache().catch(showErrorToast);
   const persister = activePersisters.get(session);
   if (!persister) return getPlatformServices().keyValueStore.removeItems([getStorageKey(session)]);
   void queryClient.resetQueries();

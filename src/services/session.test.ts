@@ -201,3 +201,10 @@ describe('the query cache', () => {
     expect([...storageEntries.values()].join()).not.toContain('Bus at 7');
   });
 });
+
+test('sign-out erases the cached pictures', async () => {
+  const app = await signInAndGoOffline();
+  const clearDownloadCache = jest.spyOn(services.mediaFiles, 'clearDownloadCache');
+  await app.signOut();
+  expect(clearDownloadCache).toHaveBeenCalledTimes(1);
+});

@@ -69,8 +69,12 @@ async function updateSessions(update: (current: SessionSet) => SessionSet): Prom
     await enqueueSignOuts(endedSessions.map(({ token }) => token));
     await writeSessions(next, previous);
     await applySessions(next);
-    if (endedSessions.length > 0)
-      getPlatformServices().mediaFiles.clearCaches().catch(showErrorToast);
+    if (endedSessions.length > 0) {
+      const { mediaFiles } = getPlatformServices();
+      Promise.all([mediaFiles.clearDownloadCache(), mediaFiles.clearPickerCache()]).catch(
+        showErrorToast,
+      );
+    }
   });
   void syncSessions();
 }

@@ -103,7 +103,8 @@ export function PostThread({ post, sentReplyId }: PostThreadProps): ReactElement
               <Button
                 label={t('timeline.earlierReplies')}
                 isSubmitting={query.isFetchingNextPage}
-                style={styles.earlierButton} onPress={query.fetchNextPage}
+                style={styles.earlierButton}
+                onPress={query.fetchNextPage}
               />
             )}
           </View>

@@ -31,7 +31,8 @@ export function ReportedReplyCard({ reply, reportCount }: ReportedReply): ReactE
         reportLabel={t('timeline.reports.count', { count: reportCount })}
         action={
           <TextButton
-            label={t('timeline.reports.openPost')} style={styles.postLink}
+            label={t('timeline.reports.openPost')}
+            style={styles.postLink}
             onPress={() => navigation.navigate('PostDetail', { postId: reply.postId })}
           />
         }
