@@ -4,7 +4,7 @@ import { createClub, openApiSession } from '../support/club';
 import type { Device } from '../support/Device';
 import {
   chooseVideo,
-  dragOnClip,
+  dragAcross,
   getClipCard,
   getSurface,
   openCompare,
@@ -97,7 +97,7 @@ test('a drawing on a mirrored clip is saved in frame coordinates, and can be del
   await getSurface(device, 'A').click();
   await device.getButton('Mirror').click();
   await device.getButton('Arrow').click();
-  await dragOnClip(device, 'A', [0.2, 0.8], [0.8, 0.2]);
+  await dragAcross(getSurface(device, 'A'), [0.2, 0.8], [0.8, 0.2]);
   const points = [
     { x: expect.closeTo(0.8, 1), y: expect.closeTo(0.8, 1) },
     { x: expect.closeTo(0.2, 1), y: expect.closeTo(0.2, 1) },
@@ -163,4 +163,31 @@ test('a coach tags, filters and deletes clips', async ({ signIn }) => {
   await device.getButton('Delete', { exact: true }).click();
   await device.getButton('Delete clip').click();
   await expect(device.getText('No clips of this athlete')).toBeVisible();
+});
+
+test('a render request has the scrubbed offset and the panned zoom that the coach saw', async ({
+  signIn,
+}) => {
+  const device = await signIn(await createClub(), 'coach');
+  const { page } = device;
+  await openFilmRoom(device);
+  await pickClips(device);
+  await openCompare(device);
+
+  await device.getButton('Unlink the clips').click();
+  await dragAcross(page.getByRole('slider'), [0.1, 0.4], [0.95, 0.4]);
+  await device.getButton('Sync here').click();
+  await pressRepeatedly(device, 'Zoom', 2);
+  await dragAcross(getSurface(device, 'A'), [0.05, 0.5], [0.95, 0.5]);
+  const request = page.waitForRequest(
+    (sent) => sent.url().endsWith('/render-jobs') && sent.method() === 'POST',
+  );
+  await device.getButton('Render', { exact: true }).click();
+
+  expect((await request).postDataJSON()).toMatchObject({
+    offsetMs: expect.closeTo(-3800, -2),
+    layout: 'sideBySide',
+    alignmentA: { zoom: 2, center: { x: 0.25, y: expect.closeTo(0.5, 1) } },
+    alignmentB: { zoom: 1 },
+  });
 });

@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import type { TestClub } from './club';
 import type { Device } from './Device';
@@ -6,7 +6,7 @@ import { API_URL } from './environment';
 
 const DEMO_MEDIA_DIRECTORY = 'server/dev/seed/demomedia';
 
-export type Letter = 'A' | 'B';
+type Letter = 'A' | 'B';
 
 /** While held, a club's running renders keep their slots and make no progress. */
 export async function setRendersHeld(club: TestClub, isHeld: boolean) {
@@ -53,15 +53,10 @@ export async function saveClipTitle(device: Device, title: string) {
   await expect(device.page.getByRole('dialog')).toHaveCount(0);
 }
 
-/** `from` and `to` are fractions of the clip's picture. */
-export async function dragOnClip(
-  device: Device,
-  letter: Letter,
-  from: [number, number],
-  to: [number, number],
-) {
-  const { x, y, width, height } = (await getSurface(device, letter).boundingBox())!;
-  const { mouse } = device.page;
+/** `from` and `to` are fractions of the size of `element`. */
+export async function dragAcross(element: Locator, from: [number, number], to: [number, number]) {
+  const { x, y, width, height } = (await element.boundingBox())!;
+  const { mouse } = element.page();
   await mouse.move(x + from[0] * width, y + from[1] * height);
   await mouse.down();
   await mouse.move(x + to[0] * width, y + to[1] * height, { steps: 6 });

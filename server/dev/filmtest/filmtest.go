@@ -1,12 +1,17 @@
-// Package filmtest adds clips and render jobs to a test club through the API.
+// Package filmtest makes clips, render jobs and composite sources for tests.
 package filmtest
 
 import (
+	"testing"
+
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"splitline/server/api"
 	"splitline/server/dev/apitest"
 	"splitline/server/dev/mediatest"
+	"splitline/server/internal/composite"
+	"splitline/server/internal/ffmpeg"
 )
 
 // AddClip adds a clip of the coach whose file is a placeholder, tagged with athleteID unless it is nil.
@@ -38,4 +43,14 @@ func NewLine() api.Annotation {
 // QueueRender requests a composite of clipA and clipB. It renders during apitest.Club.RunJobs.
 func QueueRender(club *apitest.Club, clipA, clipB api.Clip) api.RenderJob {
 	return apitest.Decode[api.RenderJob](club.Coach.Post("/render-jobs", api.RenderJobInput{ClipA: clipA.ID, ClipB: clipB.ID}))
+}
+
+// ProbeSource describes the playback rendition at renditionPath, without alignment or annotations.
+func ProbeSource(t testing.TB, renditionPath string) composite.Source {
+	info, err := ffmpeg.ProbeVideo(t.Context(), renditionPath)
+	require.NoError(t, err)
+	return composite.Source{
+		Path: renditionPath, Width: info.Width, Height: info.Height, Alignment: composite.DefaultAlignment,
+		Timing: composite.Timing{FrameRate: info.FrameRate, DurationMs: int(info.Duration.Milliseconds())},
+	}
 }

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"image"
 	"math"
+	"slices"
 	"strings"
 
 	"splitline/server/api"
@@ -22,7 +23,12 @@ func buildFilterGraph(spec Spec, overlays []overlay) string {
 	timeline, panes := spec.GetTimeline(), spec.GetPanes()
 	var chains []string
 	for index, source := range spec.Sources {
-		filters := append(listTimingFilters(source, timeline, index), listAlignmentFilters(source, panes[index].Size())...)
+		timingFilters, alignmentFilters := listTimingFilters(source, timeline, index), listAlignmentFilters(source, panes[index].Size())
+		// Scaling comes after frames are dropped and before they are repeated.
+		filters := slices.Concat(timingFilters, alignmentFilters)
+		if source.FrameRate*timeline.getFrameStep() < timeline.FrameRate {
+			filters = slices.Concat(alignmentFilters, timingFilters)
+		}
 		chains = append(chains, fmt.Sprintf("[%d:v]%s[pane%d]", index, strings.Join(filters, ","), index))
 	}
 	chains = append(chains, fmt.Sprintf("[pane0][pane1]%s=shortest=1[layer0]", stackFilterByLayout[spec.Layout]))

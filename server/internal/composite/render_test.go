@@ -54,9 +54,8 @@ func TestHDRHEVCClipStacksAbove240FPSClip(t *testing.T) {
 
 func TestPortraitVariableFrameRateClipIsUprightBesideLandscapeClip(t *testing.T) {
 	t.Parallel()
-	// A phone stores portrait video as landscape frames with a rotation. This one turns them clockwise.
 	stored := generateVideo(t, "color=black:s=128x72:r=30:d=1,drawbox=0:0:32:18:white:fill,select='not(eq(mod(n,7),3))'", "-fps_mode", "vfr")
-	portraitPath := mediatest.GenerateVideo(t, "-i", stored, "-c", "copy", "-metadata:s:v", "rotate=270")
+	portraitPath := mediatest.RotateClockwise(t, stored)
 	landscape := newSource(t, generateVideo(t, "color=black:s=228x128:r=60:d=1,drawbox=0:0:56:32:white:fill"))
 	spec := newSideBySideSpec(newSource(t, portraitPath), landscape, 0)
 

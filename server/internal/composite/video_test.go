@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"splitline/server/api"
+	"splitline/server/dev/filmtest"
 	"splitline/server/dev/mediatest"
 	"splitline/server/internal/composite"
 	"splitline/server/internal/ffmpeg"
@@ -36,12 +37,7 @@ func newSource(t *testing.T, path string) composite.Source {
 	require.NoError(t, err)
 	renditionPath := filepath.Join(t.TempDir(), "rendition.mp4")
 	require.NoError(t, ffmpeg.WriteRendition(t.Context(), path, renditionPath, original))
-	info, err := ffmpeg.ProbeVideo(t.Context(), renditionPath)
-	require.NoError(t, err)
-	return composite.Source{
-		Path: renditionPath, Width: info.Width, Height: info.Height, Alignment: composite.DefaultAlignment,
-		Timing: composite.Timing{FrameRate: info.FrameRate, DurationMs: int(info.Duration.Milliseconds())},
-	}
+	return filmtest.ProbeSource(t, renditionPath)
 }
 
 // renderFrames renders spec and returns the luma of each frame of the file.

@@ -1,8 +1,6 @@
 package media_test
 
 import (
-	"bytes"
-	"encoding/binary"
 	"image"
 	"os"
 	"os/exec"
@@ -25,16 +23,6 @@ func encodeVideo(t *testing.T, graph string, outputArgs ...string) []byte {
 	content, err := os.ReadFile(mediatest.GenerateVideo(t, slices.Concat(args, outputArgs)...))
 	require.NoError(t, err)
 	return content
-}
-
-// setClockwiseRotation writes the display matrix of a portrait phone clip into the track header.
-// The ffmpeg option for it differs between versions.
-func setClockwiseRotation(video []byte) {
-	const matrixOffset = 44
-	matrix := video[bytes.LastIndex(video, []byte("tkhd"))+matrixOffset:]
-	for index, value := range []int32{0, 1 << 16, 0, -1 << 16, 0} {
-		binary.BigEndian.PutUint32(matrix[4*index:], uint32(value))
-	}
 }
 
 // transcodeVideo uploads video to a new club, runs its job and returns the resulting row.
@@ -126,7 +114,7 @@ func TestRenditionOfVariableFrameRateVideoHasEvenlySpacedFrames(t *testing.T) {
 func TestRenditionOfRotatedVideoIsUpright(t *testing.T) {
 	t.Parallel()
 	video := encodeVideo(t, "color=blue:size=128x64:duration=0.4,drawbox=w=64:color=red:t=fill", "-colorspace", "bt470bg")
-	setClockwiseRotation(video)
+	mediatest.SetClockwiseRotation(video)
 
 	club, file := transcodeVideo(t, video)
 

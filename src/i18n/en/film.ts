@@ -116,6 +116,7 @@ export const film = {
     pinnedTo: 'Pinned to {{seconds}} s',
     textHint: 'Tap where the text goes',
     color: 'Color',
+    list: 'List',
     addText: 'Add text',
     textPlaceholder: 'What should they notice?',
   },

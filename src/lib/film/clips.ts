@@ -63,11 +63,11 @@ export function applyAnnotationChanges<Item extends Pick<Clip, 'id' | 'annotatio
     }, clip);
 }
 
-/** Adds or removes `clipId`. A third clip replaces the second, so the first stays the reference. */
+/** Adds or removes `clipId`. A third clip replaces the one that was picked first. */
 export function toggleSelection(selectedIds: readonly string[], clipId: string): string[] {
   return selectedIds.includes(clipId)
     ? selectedIds.filter((id) => id !== clipId)
-    : [...selectedIds.slice(0, 1), clipId];
+    : [...selectedIds.slice(-1), clipId];
 }
 
 export function getTrackLetter(trackIndex: number): string {

@@ -102,7 +102,7 @@ function OffsetStepper(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  offset: { flexGrow: 4, minWidth: 148, borderRadius: RADII.control },
+  offset: { flexGrow: 2, minWidth: 148, borderRadius: RADII.control },
   stepper: { flexDirection: 'row', justifyContent: 'space-between', gap: 0 },
   stepButton: {
     width: MIN_TOUCH_SIZE,

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { MediaBadge } from '@/components/media/MediaBadge';
 import { IconButton } from '@/components/ui/IconButton';
-import { useClipDateFormatter } from '@/hooks/useClipDateFormatter';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { getPairItem, getTrackLetter } from '@/lib/film/clips';
 import type { PaneLayout } from '@/lib/film/paneLayout';
 import { listVisibleAnnotations } from '@/lib/film/timeline';
@@ -19,6 +20,8 @@ import { usePlaybackState } from '../playback/PlaybackProvider';
 import { TimeBadge } from '../playback/TimeBadge';
 
 export const PANE_GAP = 6;
+// A narrower pane has no room for two badges in a row.
+const MIN_WIDE_PANE_WIDTH = 160;
 
 export function ComparePanes({
   comparison,
@@ -38,7 +41,8 @@ export function ComparePanes({
 function ComparePane({ comparison, trackIndex, pane }: PaneProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const formatClipDate = useClipDateFormatter();
+  const isTablet = useIsTablet();
+  const { formatInstant } = useDateFormatter();
   const clip = getPairItem(comparison.clips, trackIndex);
   const paneProps = { trackIndex, pane, alignment: getPairItem(comparison.alignments, trackIndex) };
   const isActive = usePlaybackState((state) => state.activeIndex === trackIndex);
@@ -48,7 +52,10 @@ function ComparePane({ comparison, trackIndex, pane }: PaneProps): ReactElement 
     ),
   );
   return (
-    <View testID={`pane-${getTrackLetter(trackIndex)}`} style={styles.cell}>
+    <View
+      testID={`pane-${getTrackLetter(trackIndex)}`}
+      style={[styles.cell, isTablet && styles.tabletCell]}
+    >
       <ClipVideo clip={clip} {...paneProps}>
         <AnnotationLayer
           annotations={clip.annotations}
@@ -59,10 +66,10 @@ function ComparePane({ comparison, trackIndex, pane }: PaneProps): ReactElement 
       </ClipVideo>
       <View style={[StyleSheet.absoluteFill, styles.outline, isActive && styles.activeOutline]} />
       <MediaBadge
-        label={`${getTrackLetter(trackIndex)} · ${formatClipDate(clip)}`}
+        label={`${getTrackLetter(trackIndex)} · ${formatInstant(clip.createdAt, 'day')}`}
         style={styles.name}
       />
-      <TimeBadge trackIndex={trackIndex} />
+      <TimeBadge trackIndex={trackIndex} isAtBottom={pane.width < MIN_WIDE_PANE_WIDTH} />
       {selectedAnnotation && (
         <IconButton
           icon="delete"
@@ -77,16 +84,16 @@ function ComparePane({ comparison, trackIndex, pane }: PaneProps): ReactElement 
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  panes: { flex: 1, gap: PANE_GAP },
+  panes: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: PANE_GAP },
   row: { flexDirection: 'row' },
   cell: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.control,
     backgroundColor: colors.mediaBackground,
     overflow: 'hidden',
   },
+  tabletCell: { flexGrow: 1, alignSelf: 'stretch' },
   outline: {
     borderRadius: RADII.control,
     borderWidth: 1,

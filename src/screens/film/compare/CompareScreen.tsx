@@ -9,7 +9,6 @@ import { layOutPanes, type Pair } from '@/lib/film/paneLayout';
 import type { ScreenProps } from '@/navigation/types';
 
 import { ComparePanes, PANE_GAP } from './ComparePanes';
-import { DrawingsSheet } from './DrawingsSheet';
 import { LabelSheet } from './LabelSheet';
 import { RenderBar } from './RenderBar';
 import { ToolPanels } from './ToolPanels';
@@ -48,7 +47,6 @@ function CompareContent({ clips }: { clips: Pair<LibraryClip> }): ReactElement {
   const formFactor = useFormFactor();
   const comparison = useComparison(clips);
   const [stage, setStage] = useState<Size>();
-  const [isListOpen, setIsListOpen] = useState(false);
 
   const { alignments } = comparison;
   const frames: Pair<Size> = [
@@ -68,11 +66,6 @@ function CompareContent({ clips }: { clips: Pair<LibraryClip> }): ReactElement {
       actions={
         <>
           <IconButton
-            icon="list"
-            label={t('film.drawings.title')}
-            onPress={() => setIsListOpen(true)}
-          />
-          <IconButton
             icon="undo"
             label={t('common.undo')}
             isDisabled={!comparison.canUndo}
@@ -91,11 +84,6 @@ function CompareContent({ clips }: { clips: Pair<LibraryClip> }): ReactElement {
         <ToolPanels comparison={comparison} />
       </StageLayout>
       <LabelSheet comparison={comparison} />
-      <DrawingsSheet
-        comparison={comparison}
-        isOpen={isListOpen}
-        onClose={() => setIsListOpen(false)}
-      />
     </ScreenLayout>
   );
 }

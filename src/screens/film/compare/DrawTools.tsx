@@ -6,19 +6,13 @@ import type { AnnotationShape } from '@/api/schema';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { ANNOTATION_COLORS, type AnnotationColorName } from '@/lib/film/shapes';
 import { createStyleHook } from '@/theme/createStyleHook';
-import type { IconName } from '@/theme/icons';
 import { RADII } from '@/theme/layout';
 
+import { DrawingsSheet } from './DrawingsSheet';
+import { SHAPE_ICONS } from './shapeIcons';
 import { ToolTile } from './ToolTile';
 import type { Comparison } from './useComparison';
 import { usePlayback } from '../playback/PlaybackProvider';
-
-export const SHAPE_ICONS: Record<AnnotationShape, IconName> = {
-  line: 'lineTool',
-  arrow: 'arrowTool',
-  circle: 'circle',
-  text: 'textTool',
-};
 
 const SHAPES = Object.keys(SHAPE_ICONS) as AnnotationShape[];
 const COLOR_NAMES = Object.keys(ANNOTATION_COLORS) as AnnotationColorName[];
@@ -27,7 +21,7 @@ export function DrawTools({ comparison }: { comparison: Comparison }): ReactElem
   const { t } = useTranslation();
   const styles = useStyles();
   const playback = usePlayback();
-  const [isChoosingColor, setIsChoosingColor] = useState(false);
+  const [sheet, setSheet] = useState<'color' | 'list'>();
   const { tool, colorName } = comparison;
 
   function toggleTool(shape: AnnotationShape): void {
@@ -54,11 +48,17 @@ export function DrawTools({ comparison }: { comparison: Comparison }): ReactElem
         label={t('film.draw.color')}
         aria-label={`${t('film.draw.color')}: ${t(`film.colors.${colorName}`)}`}
         icon={renderSwatch(colorName)}
-        onPress={() => setIsChoosingColor(true)}
+        onPress={() => setSheet('color')}
+      />
+      <ToolTile label={t('film.draw.list')} icon="list" onPress={() => setSheet('list')} />
+      <DrawingsSheet
+        comparison={comparison}
+        isOpen={sheet === 'list'}
+        onClose={() => setSheet(undefined)}
       />
       <OptionSheet
-        isOpen={isChoosingColor}
-        onClose={() => setIsChoosingColor(false)}
+        isOpen={sheet === 'color'}
+        onClose={() => setSheet(undefined)}
         title={t('film.draw.color')}
         options={COLOR_NAMES.map((name) => ({
           value: name,

@@ -11,7 +11,7 @@ import { getTrackLetter } from '@/lib/film/clips';
 import { listMarkers, type Marker } from '@/lib/film/scrubberScale';
 import { formatTimelineSeconds } from '@/lib/film/timeline';
 
-import { SHAPE_ICONS } from './DrawTools';
+import { SHAPE_ICONS } from './shapeIcons';
 import type { Comparison } from './useComparison';
 import { usePlayback } from '../playback/PlaybackProvider';
 import { RowWithActions } from '../RowWithActions';

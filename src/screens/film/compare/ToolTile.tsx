@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStyleHook } from '@/theme/createStyleHook';
 import type { IconName } from '@/theme/icons';
-import { RADII } from '@/theme/layout';
+import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 
 interface ToolTileProps {
   label: string;
@@ -43,7 +43,8 @@ export function ToolTile({
 export const useTileStyles = createStyleHook(({ colors, hues }) => ({
   tile: {
     flexGrow: 1,
-    minWidth: 54,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingHorizontal: 4,
     minHeight: 54,
     alignItems: 'center',
     justifyContent: 'center',

@@ -87,3 +87,9 @@ test('a released player is not called, and the other one pauses', () => {
   expect(players[0].pause).toHaveBeenCalled();
   expect(players[1].pause).not.toHaveBeenCalled();
 });
+
+test('a single clip plays once it has loaded', () => {
+  const player = createPlayer();
+  new LinkedPlayback([TIMINGS[0]]).attachPlayer(0, player, TIMINGS[0]);
+  expect(player.play).toHaveBeenCalled();
+});

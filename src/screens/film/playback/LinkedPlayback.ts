@@ -42,9 +42,12 @@ export class LinkedPlayback {
   private readonly timings: ClipTiming[];
   private readonly playersByTrackIndex = new Map<number, Player>();
   private animationFrameId = 0;
+  private isAutoplayPending: boolean;
 
   constructor(timings: readonly ClipTiming[]) {
     this.timings = [...timings];
+    // A single clip is opened to be watched; two are opened to be aligned first.
+    this.isAutoplayPending = timings.length === 1;
     this.store = createStore<PlaybackState>(() => ({
       timeline: createTimeline(timings),
       isPlaying: false,
@@ -56,10 +59,12 @@ export class LinkedPlayback {
 
   /** `player` must have loaded its source. The returned function does not call it: it may be released by then. */
   attachPlayer(trackIndex: number, player: Player, timing: ClipTiming): () => void {
+    const { isAutoplayPending } = this;
     this.pausePlayback();
     this.playersByTrackIndex.set(trackIndex, player);
     this.timings[trackIndex] = timing;
     this.showTimeline((timeline) => createTimeline(this.timings, timeline));
+    if (isAutoplayPending) this.startPlayback();
     return () => {
       this.playersByTrackIndex.delete(trackIndex);
     };
@@ -71,6 +76,7 @@ export class LinkedPlayback {
   }
 
   pausePlayback(): void {
+    this.isAutoplayPending = false;
     if (this.state.isPlaying) this.showTimeline((timeline) => timeline);
   }
 

@@ -7,13 +7,23 @@ import { formatTimelineSeconds, getFrameTimeMs } from '@/lib/film/timeline';
 
 import { usePlaybackState } from './PlaybackProvider';
 
-/** The timestamp of the frame that a track shows, for the top right corner of its picture. */
-export function TimeBadge({ trackIndex }: { trackIndex: number }): ReactElement {
+interface TimeBadgeProps {
+  trackIndex: number;
+  isAtBottom?: boolean;
+}
+
+/** The timestamp of the frame that a track shows, in a corner of its picture. */
+export function TimeBadge({ trackIndex, isAtBottom = false }: TimeBadgeProps): ReactElement {
   const { t } = useTranslation();
   const seconds = usePlaybackState(({ timeline }) =>
     formatTimelineSeconds(timeline, getFrameTimeMs(timeline, trackIndex)),
   );
-  return <MediaBadge label={t('film.seconds', { seconds })} style={styles.badge} />;
+  return (
+    <MediaBadge
+      label={t('film.seconds', { seconds })}
+      style={isAtBottom ? styles.bottom : styles.top}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ badge: { top: 8, right: 8 } });
+const styles = StyleSheet.create({ top: { top: 8, right: 8 }, bottom: { bottom: 8, left: 8 } });
