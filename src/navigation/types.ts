@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-import type { EventKind, PasswordResetInput } from '@/api/schema';
+import type { ChildRecordKind, DeletionReceipt, EventKind, PasswordResetInput } from '@/api/schema';
 
 export type TabParamList = {
   Practice: undefined;
@@ -52,8 +52,8 @@ export type RootStackParamList = {
   ResultsImport: { eventId?: string } | undefined;
   DataExport: undefined;
   ChildData: undefined;
-  ChildRecords: { athleteId: string; kind: string };
-  DeletionReceipt: { receiptId: string };
+  ChildRecords: { athleteId: string; kind: ChildRecordKind };
+  DeletionReceipt: { receipt: DeletionReceipt };
 
   MessageCompose: { recipientId?: string; hasPoll?: boolean } | undefined;
   MessageDetail: { messageId: string };

@@ -16,6 +16,7 @@ import (
 	"splitline/server/internal/media"
 	"splitline/server/internal/notify"
 	"splitline/server/internal/objectstore"
+	"splitline/server/internal/privacy"
 	"splitline/server/internal/push"
 	"splitline/server/internal/timeline"
 )
@@ -50,14 +51,19 @@ func (d Dependencies) NewFilmService() film.Service {
 	return film.Service{DB: d.DB, Media: d.NewMediaService(), Now: d.Now}
 }
 
+func (d Dependencies) newPrivacyService() privacy.Service {
+	return privacy.Service{DB: d.DB, Secret: d.Secret, Mailer: d.Mailer, Now: d.Now}
+}
+
 // NewRouter returns the HTTP API.
 func (d Dependencies) NewRouter() (*echo.Echo, error) {
 	return httpapi.NewRouter(&httpapi.Server{
-		DB:    d.DB,
-		Auth:  d.NewAuthService(),
-		Media: d.NewMediaService(),
-		Film:  d.NewFilmService(),
-		Now:   d.Now,
+		DB:      d.DB,
+		Auth:    d.NewAuthService(),
+		Media:   d.NewMediaService(),
+		Film:    d.NewFilmService(),
+		Privacy: d.newPrivacyService(),
+		Now:     d.Now,
 	})
 }
 
@@ -69,5 +75,6 @@ func (d Dependencies) NewJobHandlers() jobs.Handlers {
 	push.Sender{DB: d.DB, Gateway: d.PushGateway, Now: d.Now}.RegisterJobs(handlers)
 	d.NewMediaService().RegisterJobs(handlers)
 	d.NewFilmService().RegisterJobs(handlers)
+	d.newPrivacyService().RegisterJobs(handlers)
 	return handlers
 }

@@ -17,15 +17,17 @@ import (
 	"splitline/server/internal/database"
 	"splitline/server/internal/film"
 	"splitline/server/internal/media"
+	"splitline/server/internal/privacy"
 )
 
 // Server implements api.StrictServerInterface, with one file of handlers per resource.
 type Server struct {
-	DB    *gorm.DB
-	Auth  auth.Service
-	Media media.Service
-	Film  film.Service
-	Now   func() time.Time
+	DB      *gorm.DB
+	Auth    auth.Service
+	Media   media.Service
+	Film    film.Service
+	Privacy privacy.Service
+	Now     func() time.Time
 }
 
 // NewRouter returns the Echo instance that routes every API operation to server.

@@ -1,3 +1,70 @@
 import type { en } from '../en';
 
-export const childData: typeof en.childData = { errors: {} };
+export const childData: typeof en.childData = {
+  title: 'Datos del menor',
+  heldBy: 'Guardados por {{club}}',
+  recordUnit_one: 'registro',
+  recordUnit_other: 'registros',
+  recordCount_one: '{{count}} registro',
+  recordCount_other: '{{count}} registros',
+  export: 'Exportar todos los registros',
+  otherKinds: 'Otros registros',
+  loadFailed: 'No se cargaron los datos',
+  noChildrenTitle: 'Sin hijos vinculados',
+  noChildrenMessage: 'Un admin del club puede vincular a un menor con tu cuenta.',
+  noRecordsTitle: 'No hay nada aquí',
+  noRecordsMessage: 'El club no tiene registros de este tipo sobre {{name}}.',
+  kinds: {
+    marks: 'Marcas',
+    attendance: 'Asistencia',
+    clips: 'Clips',
+    votes: 'Votos en encuestas',
+    replies: 'Respuestas',
+    laps: 'Tiempos de series y relevos',
+    messages: 'Mensajes directos',
+    clipShares: 'Acceso a otros clips',
+    reactions: 'Reacciones',
+    readReceipts: 'Confirmaciones de lectura',
+    signups: 'Inscripciones',
+    reports: 'Respuestas reportadas',
+    devices: 'Teléfonos con sesión',
+  },
+  profile: {
+    title: 'Perfil',
+    name: 'Nombre',
+    email: 'Correo',
+    group: 'Grupo',
+    language: 'Idioma',
+    guardians: 'Tutores',
+  },
+  columns: { kind: 'Tipo', date: 'Fecha', record: 'Registro', context: 'Detalles' },
+  device: 'Teléfono con sesión',
+  receivesPushes: 'Recibe notificaciones',
+  mediaPost: 'Publicación con foto o video',
+  sentBy: 'De {{name}}',
+  deletion: {
+    title: 'No se puede deshacer',
+    message_one:
+      'Se eliminará {{count}} registro y la cuenta de {{name}} quedará desactivada para siempre. Recibirás un comprobante.',
+    message_other:
+      'Se eliminarán los {{count}} registros y la cuenta de {{name}} quedará desactivada para siempre. Recibirás un comprobante.',
+    siblings_one: 'Los datos de {{name}} no cambian.',
+    siblings_other: 'Los datos de tus otros hijos no cambian.',
+    confirm: 'Escribe {{name}} para confirmar',
+    submit: 'Eliminar datos de {{name}}',
+    disabledReason: 'Escribe el nombre arriba para activarlo.',
+  },
+  receipt: {
+    title: 'Comprobante',
+    listTitle: 'Comprobantes de eliminación',
+    number: 'Comprobante {{number}}',
+    heading: 'Datos eliminados',
+    requestedBy: 'Solicitado por {{name}}',
+    deactivated:
+      'La cuenta quedó desactivada para siempre. Cada tutor vinculado recibe este comprobante por correo.',
+    limits:
+      'No se revisaron los textos ni las fotos del equipo que publicaron otras personas. Pide al club que quite los que se refieran a tu hijo o hija.',
+    share: 'Compartir comprobante',
+  },
+  errors: { confirmation_mismatch: 'Ese no es el nombre que el club tiene registrado.' },
+};

@@ -22,7 +22,7 @@ import { NotificationSection } from './NotificationSection';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
-  const { user, children } = useViewer();
+  const { user } = useViewer();
   const settings = useSettingsStore();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   return (
@@ -55,7 +55,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <NotificationSection />
       <Section title={t('settings.privacy')}>
         <ListCard>
-          {children.length > 0 && (
+          {user.role !== 'athlete' && (
             <ListRow
               title={t('more.childData.title')}
               subtitle={t('more.childData.subtitle')}

@@ -1,0 +1,30 @@
+import { captureScreen, LOCALES } from '../support/captureScreen';
+import { createClub } from '../support/club';
+import { expect, test } from '../support/test';
+
+for (const locale of LOCALES) {
+  test(`child data in ${locale}`, async ({ signIn }) => {
+    const device = await signIn(await createClub(), 'guardian', { locale });
+    const { t } = device;
+    const confirmationField = device.getField(
+      t('childData.deletion.confirm', { name: 'Maya Okafor' }),
+    );
+    await device.openFromMore(t('childData.title'));
+    await expect(confirmationField).toBeVisible();
+    await captureScreen(device, 'child-data');
+
+    await device.getButton(t('childData.kinds.marks')).click();
+    await captureScreen(device, 'child-data-records');
+    await device.goBack();
+
+    await confirmationField.fill('Maya Okafor');
+    await captureScreen(device, 'child-data-confirmed');
+
+    await device.getButton(t('childData.deletion.submit', { name: 'Maya' })).click();
+    await expect(device.getText(t('childData.receipt.heading'))).toBeVisible();
+    await device.goBack();
+    await device.openFromMore(t('childData.title'));
+    await device.getButton(t('childData.receipt.number', { number: '' })).click();
+    await captureScreen(device, 'child-data-receipt');
+  });
+}

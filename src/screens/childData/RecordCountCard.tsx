@@ -1,0 +1,92 @@
+import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ChildRecordKind, DeletedRecordCount } from '@/api/schema';
+import { Divider } from '@/components/ui/Divider';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import type { Hue } from '@/theme/colors';
+
+import { KIND_ICONS } from './recordKinds';
+
+const COLLAPSED_ROW_COUNT = 5;
+
+interface RecordCountCardProps {
+  hue: Hue;
+  title: string;
+  subtitle: string;
+  leading: ReactNode;
+  counts: DeletedRecordCount[];
+  onOpenHeader?: () => void;
+  onOpenKind?: (kind: ChildRecordKind) => void;
+}
+
+export function sumCounts(counts: DeletedRecordCount[]): number {
+  return counts.reduce((total, { count }) => total + count, 0);
+}
+
+export function RecordCountCard({
+  hue,
+  counts,
+  onOpenHeader,
+  onOpenKind,
+  ...header
+}: RecordCountCardProps): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(onOpenKind === undefined);
+  const total = sumCounts(counts);
+  return (
+    <HeroCard hue={hue} contentStyle={styles.content}>
+      <ListRow
+        {...header}
+        hasChevron={false}
+        onPress={onOpenHeader}
+        trailing={
+          <View>
+            <Text variant="numeral" align="right">
+              {total}
+            </Text>
+            <Text variant="caption" color="textSecondary" align="right">
+              {t('childData.recordUnit', { count: total })}
+            </Text>
+          </View>
+        }
+      />
+      {counts.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map(({ kind, count }) => (
+        <Fragment key={kind}>
+          <Divider />
+          <ListRow
+            title={t(`childData.kinds.${kind}`)}
+            leading={<IconTile {...KIND_ICONS[kind]} size={32} />}
+            trailing={<Text variant="numeralS">{count}</Text>}
+            onPress={onOpenKind && (() => onOpenKind(kind))}
+          />
+        </Fragment>
+      ))}
+      {!isExpanded && (
+        <>
+          <Divider />
+          <ListRow
+            title={t('childData.otherKinds')}
+            leading={<IconTile icon="menu" size={32} />}
+            trailing={
+              <>
+                <Text variant="numeralS">{sumCounts(counts.slice(COLLAPSED_ROW_COUNT))}</Text>
+                <Icon name="chevronDown" size={18} color="accent" />
+              </>
+            }
+            aria-expanded={false}
+            hasChevron={false}
+            onPress={() => setIsExpanded(true)}
+          />
+        </>
+      )}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: 0 } });
