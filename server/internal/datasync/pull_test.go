@@ -16,7 +16,7 @@ func TestFirstPullResetsAndHoldsTheClub(t *testing.T) {
 
 	require.True(t, page.Reset)
 	require.False(t, page.HasMore)
-	require.Equal(t, new(f.Club.ToAPI()), page.Rows.Club)
+	require.Equal(t, new(f.ToAPI()), page.Rows.Club)
 	require.Len(t, page.Rows.Members, 4)
 	require.Len(t, page.Rows.Visibility[0].Roles, 4)
 	require.Contains(t, page.Rows.Disciplines, f.GetDiscipline("100m_hurdles_33in").ToAPI())
