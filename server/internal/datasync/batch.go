@@ -23,7 +23,9 @@ type batch struct {
 	changes []*change
 	// appliedClientIDs holds the accepted clientIds, from earlier batches and from this one.
 	appliedClientIDs map[uuid.UUID]bool
-	tombstones       []api.Tombstone
+	// newClientIDs holds the clientIds of this batch that no earlier batch has recorded.
+	newClientIDs []uuid.UUID
+	tombstones   []api.Tombstone
 }
 
 // applyChanges writes events first, so that the other tables can refer to an event of the batch.
@@ -62,7 +64,7 @@ func (w Writer) applyChanges(changes []*change) (Outcome, error) {
 	if err := notify.QueueResults(w.Tx, markResult.revisions, w.Now); err != nil {
 		return Outcome{}, err
 	}
-	if err := b.recordClientIDs(); err != nil {
+	if err := b.deleteRejectedClientIDs(); err != nil {
 		return Outcome{}, err
 	}
 	return Outcome{Tombstones: b.tombstones, Rows: api.SyncRows{
@@ -77,14 +79,9 @@ func (w Writer) applyChanges(changes []*change) (Outcome, error) {
 // startBatch finds the replays and leaves out the changes to tables that the viewer may not write.
 // Such a change is rejected, unless it was applied while the viewer still had the permission.
 func (w Writer) startBatch(changes []*change) (*batch, error) {
-	var replayedClientIDs []uuid.UUID
-	err := w.Tx.Table("applied_changes").Where("client_id = ANY(?)", listPushedClientIDs(changes)).Pluck("client_id", &replayedClientIDs).Error
-	if err != nil {
-		return nil, fmt.Errorf("find replayed changes: %w", err)
-	}
 	b := &batch{Writer: w, appliedClientIDs: make(map[uuid.UUID]bool, len(changes)), tombstones: []api.Tombstone{}}
-	for _, clientID := range replayedClientIDs {
-		b.appliedClientIDs[clientID] = true
+	if err := b.recordClientIDs(listPushedClientIDs(changes)); err != nil {
+		return nil, err
 	}
 	for _, change := range changes {
 		if change.err != nil {
@@ -99,10 +96,35 @@ func (w Writer) startBatch(changes []*change) (*batch, error) {
 	return b, nil
 }
 
-func (b *batch) recordClientIDs() error {
-	err := b.Tx.Exec("INSERT INTO applied_changes (client_id) SELECT unnest(?::uuid[]) ON CONFLICT DO NOTHING", listPushedClientIDs(b.changes)).Error
+// recordClientIDs inserts clientIDs into applied_changes. Those that exist already are replays.
+func (b *batch) recordClientIDs(clientIDs database.UUIDArray) error {
+	err := b.Tx.Raw("INSERT INTO applied_changes (client_id) SELECT unnest(?::uuid[]) ON CONFLICT DO NOTHING RETURNING client_id", clientIDs).
+		Scan(&b.newClientIDs).Error
 	if err != nil {
-		return fmt.Errorf("record applied changes: %w", err)
+		return fmt.Errorf("record %d clientIds: %w", len(clientIDs), err)
+	}
+	for _, clientID := range clientIDs {
+		b.appliedClientIDs[clientID] = true
+	}
+	for _, clientID := range b.newClientIDs {
+		b.appliedClientIDs[clientID] = false
+	}
+	return nil
+}
+
+// deleteRejectedClientIDs lets a phone retry a rejected change with the same clientId.
+func (b *batch) deleteRejectedClientIDs() error {
+	var rejectedIDs database.UUIDArray
+	for _, clientID := range b.newClientIDs {
+		if !b.appliedClientIDs[clientID] {
+			rejectedIDs = append(rejectedIDs, clientID)
+		}
+	}
+	if len(rejectedIDs) == 0 {
+		return nil
+	}
+	if err := b.Tx.Exec("DELETE FROM applied_changes WHERE client_id = ANY(?)", rejectedIDs).Error; err != nil {
+		return fmt.Errorf("delete %d rejected clientIds: %w", len(rejectedIDs), err)
 	}
 	return nil
 }
@@ -155,5 +177,15 @@ func (b *batch) recomputePRs(eventRevisions []model.Revision[model.Event], markR
 	if err != nil {
 		return nil, err
 	}
-	return findByIDs[model.Mark](b.Tx, "id", append(reflaggedIDs, model.ConvertRows(markResult.rows, model.Mark.GetID)...))
+	resultingMarks, err := findByIDs[model.Mark](b.Tx, "id", reflaggedIDs)
+	isReflagged := make(map[uuid.UUID]bool, len(reflaggedIDs))
+	for _, markID := range reflaggedIDs {
+		isReflagged[markID] = true
+	}
+	for _, mark := range markResult.rows {
+		if !isReflagged[mark.ID] {
+			resultingMarks = append(resultingMarks, mark)
+		}
+	}
+	return resultingMarks, err
 }

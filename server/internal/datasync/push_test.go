@@ -23,12 +23,16 @@ func TestPushReturnsTheRowsThatAPullReturns(t *testing.T) {
 		apitest.NewChange("events", "insert", meet, time.Now()),
 		apitest.NewChange("attendance", "insert", f.newAttendance("late"), time.Now()),
 		apitest.NewChange("marks", "insert", f.newMark(12.5), time.Now()),
+		apitest.NewChange("marks", "insert", f.newMark(12.9000001), time.Now()),
 		apitest.NewChange("notes", "insert", api.PracticeNoteInput{EventID: f.event.ID, Body: `"Windy"; 100% \ <b>ñ</b> 🏃`}, time.Now()),
 		apitest.NewChange("stopwatchSessions", "insert", apitest.NewStopwatchSessionInput(f.Athlete), time.Now()),
 	)
 
-	require.Len(t, pushed.Rows.StopwatchSessions, 1)
-	require.Equal(t, pushed.Rows, f.Admin.PullChanges(cursor).Rows)
+	pulled := f.Admin.PullChanges(cursor)
+	require.Len(t, pulled.Rows.Marks, 2)
+	require.ElementsMatch(t, pulled.Rows.Marks, pushed.Rows.Marks)
+	pulled.Rows.Marks, pushed.Rows.Marks = nil, nil
+	require.Equal(t, pulled.Rows, pushed.Rows)
 }
 
 func TestBatchSentTwiceStoresEachRecordOnce(t *testing.T) {
@@ -44,6 +48,15 @@ func TestBatchSentTwiceStoresEachRecordOnce(t *testing.T) {
 	require.Equal(t, first.Rows, second.Rows)
 	require.Len(t, f.listMarks(), 1)
 	require.Len(t, f.listAttendance(), 1)
+}
+
+func TestChangeRepeatedWithinABatchIsAReplay(t *testing.T) {
+	f := newFixture(t)
+	change := apitest.NewChange("marks", "insert", f.newMark(12.5), getTime(1))
+
+	pushAccepted(t, f.Coach, change, change)
+
+	require.Len(t, f.listMarks(), 1)
 }
 
 func TestReplayAfterALostReplyKeepsALaterEdit(t *testing.T) {

@@ -60,9 +60,9 @@ func CheckWind(wind *float64) error {
 }
 
 // roundWind rounds toward positive to 0.1, so that +2.03 stays wind aided. The inner rounding
-// removes the binary representation error first.
+// removes the binary representation error first, and the conversion to int removes negative zero.
 func roundWind(wind float64) float64 {
-	return math.Ceil(math.Round(wind*1e6)/1e5) / 10
+	return float64(int(math.Ceil(math.Round(wind*1e6)/1e5))) / 10
 }
 
 // List returns one page of the marks that viewer may read and that match params.
