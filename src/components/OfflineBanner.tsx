@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useDeferredSyncState } from '@/hooks/useDeferredSyncState';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useSessionRenewal } from '@/hooks/useSessionRenewal';
-import { useConnectionState, useFailedCount, usePendingCount } from '@/hooks/useSyncStatus';
+import { selectPendingCount, useConnectionState, useFailedCount } from '@/hooks/useSyncStatus';
 import { joinDetails } from '@/lib/markFormat';
 import { PHONE_GUTTER, RADII, TABLET_GUTTER } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeContext';
@@ -29,7 +30,7 @@ export function OfflineBanner(): ReactElement | null {
   const renewSession = useSessionRenewal();
   const isTablet = useIsTablet();
   const connection = useConnectionState();
-  const pendingCount = usePendingCount();
+  const pendingCount = useDeferredSyncState(selectPendingCount);
   const failedCount = useFailedCount();
   if (connection === 'online' && failedCount === 0) return null;
 

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import { memoizeByIdentity } from '@/lib/memoize';
-import type { LoadedScope, PendingChange } from '@/lib/sync/types';
+import type { LoadedScope, PendingChange, SyncState } from '@/lib/sync/types';
 import { useAuthStore } from '@/stores/authStore';
 import { useSyncStore } from '@/stores/syncStore';
 
@@ -13,18 +13,18 @@ const collectRowIds = memoizeByIdentity(
     new Set(changes.map((change) => change.payload.id)),
 );
 
-/** Returns the ids of the rows that have a change which the server has not acknowledged. */
-export function usePendingRowIds(): ReadonlySet<string> {
-  return useSyncStore((state) => collectRowIds(state.pendingChanges));
-}
-
+/** True while the row has a change that the server has not acknowledged. */
 export function useIsRowPending(rowId: string | undefined): boolean {
   return useSyncStore((state) => collectRowIds(state.pendingChanges).has(rowId ?? ''));
 }
 
 /** Several pending changes of one row count once. */
+export function selectPendingCount(state: SyncState): number {
+  return collectRowIds(state.pendingChanges).size;
+}
+
 export function usePendingCount(): number {
-  return useSyncStore((state) => collectRowIds(state.pendingChanges).size);
+  return useSyncStore(selectPendingCount);
 }
 
 export function useFailedCount(): number {

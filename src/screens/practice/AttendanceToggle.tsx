@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,35 +24,54 @@ export function AttendanceToggle({
   value,
   onToggle,
 }: AttendanceToggleProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
     <View role="radiogroup" style={styles.toggle}>
-      {statuses.map((status) => {
-        const { fill, onFill, icon, selectedIcon } = STATUS_APPEARANCE[status];
-        const isSelected = status === value;
-        return (
-          <Touchable
-            key={status}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={`${athleteName}: ${t(`practice.statuses.${status}`)}`}
-            haptic="selection"
-            onPress={() => onToggle(status)}
-            style={[styles.cell, isSelected && { backgroundColor: colors[fill] }]}
-          >
-            <Icon
-              name={isSelected ? selectedIcon : icon}
-              size={22}
-              color={isSelected ? onFill : 'textSecondary'}
-            />
-          </Touchable>
-        );
-      })}
+      {statuses.map((status) => (
+        <StatusCell
+          key={status}
+          athleteName={athleteName}
+          status={status}
+          isSelected={status === value}
+          onToggle={onToggle}
+        />
+      ))}
     </View>
   );
 }
+
+interface StatusCellProps extends Pick<AttendanceToggleProps, 'athleteName' | 'onToggle'> {
+  status: AttendanceStatus;
+  isSelected: boolean;
+}
+
+const StatusCell = memo(function StatusCell({
+  athleteName,
+  status,
+  isSelected,
+  onToggle,
+}: StatusCellProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { fill, onFill, icon, selectedIcon } = STATUS_APPEARANCE[status];
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${athleteName}: ${t(`practice.statuses.${status}`)}`}
+      haptic="selection"
+      onPress={() => onToggle(status)}
+      style={[styles.cell, isSelected && { backgroundColor: colors[fill] }]}
+    >
+      <Icon
+        name={isSelected ? selectedIcon : icon}
+        size={22}
+        color={isSelected ? onFill : 'textSecondary'}
+      />
+    </Touchable>
+  );
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   toggle: {
