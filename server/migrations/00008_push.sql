@@ -43,11 +43,11 @@ CALL enable_club_isolation('queued_push_recipients');
 -- an undone change sends none. batch_id names the job that takes the row.
 CREATE TABLE pending_results (
   club_id uuid NOT NULL,
-  mark_id uuid NOT NULL,
   athlete_id uuid NOT NULL,
   batch_id uuid NOT NULL,
-  PRIMARY KEY (club_id, mark_id),
-  FOREIGN KEY (club_id, mark_id) REFERENCES marks ON DELETE CASCADE,
+  -- May name marks that have been deleted since.
+  mark_ids uuid[] NOT NULL,
+  PRIMARY KEY (club_id, athlete_id),
   FOREIGN KEY (club_id, athlete_id) REFERENCES users
 );
 CALL enable_club_isolation('pending_results');

@@ -48,7 +48,7 @@ func ListLockerMessages(tx *gorm.DB, viewer access.Viewer, athleteID uuid.UUID, 
 	var pinned []model.Message
 	err := filterLocker(tx, athleteID).Order("created_at DESC").Limit(pageSize).Find(&pinned, `id IN (
 		SELECT message_id FROM polls WHERE coalesce(closes_at, 'infinity') > ?
-			AND NOT EXISTS (SELECT FROM votes WHERE poll_id = polls.id AND athlete_id = ? AND voted_at < ?))`,
+			AND coalesce((SELECT voted_at FROM votes WHERE poll_id = polls.id AND athlete_id = ?), 'infinity') > ?)`,
 		now, athleteID, now.Add(-answeredPollPinDuration)).Error
 	if err != nil {
 		return api.LockerPage{}, fmt.Errorf("list pinned polls of athlete %s: %w", athleteID, err)

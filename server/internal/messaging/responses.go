@@ -51,7 +51,8 @@ func CastVote(tx *gorm.DB, viewer access.Viewer, pollID, athleteID uuid.UUID, op
 	if err := insertReceipt(tx, model.ReadReceipt{MessageID: message.ID, AthleteID: athleteID, ActorID: viewer.UserID, ReadAt: now}); err != nil {
 		return err
 	}
-	return publishToReaders(tx, realtime.PollVote, message)
+	// Other families are left out, or each vote in a club poll would make every open app refetch.
+	return publishAboutAthlete(tx, realtime.PollVote, message.ID, athleteID)
 }
 
 // ClosePoll closes pollID at now, unless it is closed already. Only staff may call it.

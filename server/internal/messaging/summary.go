@@ -1,6 +1,7 @@
 package messaging
 
 import (
+	"database/sql"
 	"fmt"
 	"time"
 
@@ -22,6 +23,26 @@ const recipientStatesQuery = `
 		SELECT * FROM votes
 		WHERE poll_id = (SELECT id FROM polls WHERE message_id = mr.message_id) AND athlete_id = mr.athlete_id LIMIT 1) v ON true
 	WHERE mr.message_id IN ?`
+
+// recipientGroupsQuery merges the three tables by grouping, which reads each in one index range
+// where recipientStatesQuery would look up every athlete of every message. OFFSET 0 keeps the
+// planner from starting at the club's votes.
+const recipientGroupsQuery = `
+	WITH facts (message_id, athlete_id, is_recipient, read_at, option_index) AS (
+		SELECT message_id, athlete_id, true, NULL::timestamptz, NULL::integer
+		FROM list_message_recipients() WHERE message_id IN @ids
+		UNION ALL
+		SELECT message_id, athlete_id, false, read_at, NULL FROM read_receipts WHERE message_id IN @ids
+		UNION ALL
+		SELECT p.message_id, v.athlete_id, false, NULL, v.option_index
+		FROM polls p, LATERAL (SELECT * FROM votes WHERE poll_id = p.id OFFSET 0) v WHERE p.message_id IN @ids
+	), states AS (
+		SELECT message_id, max(read_at) AS read_at, max(option_index) AS option_index
+		FROM facts GROUP BY athlete_id, message_id HAVING bool_or(is_recipient)
+	)
+	SELECT message_id, option_index, count(*) AS recipient_count, count(read_at) AS read_count,
+		max(max(read_at)) OVER (PARTITION BY message_id) AS last_read_at
+	FROM states GROUP BY message_id, option_index`
 
 // recipientGroup counts the recipients of one message who chose one option, or none.
 type recipientGroup struct {
@@ -65,11 +86,7 @@ func summarizeMessages(tx *gorm.DB, messages []model.Message, now time.Time) ([]
 	}
 
 	var groups []recipientGroup
-	err := tx.Raw(`
-		SELECT message_id, option_index, count(*) AS recipient_count, count(read_at) AS read_count,
-			max(max(read_at)) OVER (PARTITION BY message_id) AS last_read_at
-		FROM (`+recipientStatesQuery+`) states GROUP BY message_id, option_index`, messageIDs).Scan(&groups).Error
-	if err != nil {
+	if err := tx.Raw(recipientGroupsQuery, sql.Named("ids", messageIDs)).Scan(&groups).Error; err != nil {
 		return nil, fmt.Errorf("count receipts and votes: %w", err)
 	}
 	for _, group := range groups {

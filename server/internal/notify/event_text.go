@@ -31,7 +31,6 @@ var eventWordsByLocale = map[api.Locale]struct {
 var (
 	spanishWeekdays = strings.Fields("dom lun mar mié jue vie sáb")
 	spanishMonths   = strings.Fields("ene feb mar abr may jun jul ago sep oct nov dic")
-	spanishMeridiem = strings.NewReplacer("AM", "a. m.", "PM", "p. m.")
 )
 
 // formatEventsText describes one change to an event, or to several events of one series.
@@ -51,6 +50,6 @@ func formatDateTime(instant time.Time, locale api.Locale) string {
 	if locale == api.LocaleEn {
 		return instant.Format("Mon, Jan 2, 3:04 PM")
 	}
-	return fmt.Sprintf("%s, %d %s, %s", spanishWeekdays[instant.Weekday()], instant.Day(), spanishMonths[instant.Month()-1],
-		spanishMeridiem.Replace(instant.Format("3:04 PM")))
+	return fmt.Sprintf("%s, %d %s, %d:%02d", spanishWeekdays[instant.Weekday()], instant.Day(), spanishMonths[instant.Month()-1],
+		instant.Hour(), instant.Minute())
 }

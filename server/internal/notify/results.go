@@ -41,17 +41,15 @@ func QueueResults(tx *gorm.DB, revisions []model.Revision[model.Mark], now time.
 		return nil
 	}
 	batchID := uuid.New()
-	// A mark with a tombstone is not new: its deletion was undone.
 	insertion := tx.Exec(`
-		WITH recent AS (
-			SELECT mark_id, athlete_id FROM unnest(?::uuid[], ?::uuid[], ?::uuid[]) AS inserted (mark_id, athlete_id, event_id)
-			WHERE (SELECT ends_at FROM events WHERE id = event_id) > ?
-				AND NOT EXISTS (SELECT FROM tombstones WHERE table_name = 'marks' AND row_id = mark_id)
-		), postponed AS (
-			UPDATE pending_results SET batch_id = ? WHERE athlete_id = ANY (ARRAY(SELECT DISTINCT athlete_id FROM recent))
-		)
-		INSERT INTO pending_results (mark_id, athlete_id, batch_id) SELECT mark_id, athlete_id, ? FROM recent`,
-		markIDs, athleteIDs, eventIDs, now.Add(-maxResultAge), batchID, batchID)
+		INSERT INTO pending_results (athlete_id, batch_id, mark_ids)
+		SELECT athlete_id, ?, array_agg(mark_id)
+		FROM unnest(?::uuid[], ?::uuid[], ?::uuid[]) AS inserted (mark_id, athlete_id, event_id)
+		WHERE event_id = ANY (ARRAY(SELECT id FROM events WHERE ends_at > ?))
+		GROUP BY athlete_id
+		ON CONFLICT (club_id, athlete_id)
+		DO UPDATE SET batch_id = excluded.batch_id, mark_ids = pending_results.mark_ids || excluded.mark_ids`,
+		batchID, markIDs, athleteIDs, eventIDs, now.Add(-maxResultAge))
 	if insertion.Error != nil {
 		return fmt.Errorf("queue results: %w", insertion.Error)
 	}
@@ -63,14 +61,16 @@ func QueueResults(tx *gorm.DB, revisions []model.Revision[model.Mark], now time.
 
 func takeResultNotifications(batch pendingBatch) ([]push.Notification, error) {
 	var results []result
+	// A mark with a tombstone is not new: its deletion was undone.
 	err := batch.tx.Raw(`
-		WITH taken AS (DELETE FROM pending_results WHERE batch_id = ? RETURNING mark_id)
+		WITH taken AS (DELETE FROM pending_results WHERE batch_id = ? RETURNING mark_ids)
 		SELECT m.*, d.name AS discipline_name, d.name_es AS discipline_name_es, d.unit,
 			(SELECT name FROM users WHERE id = m.athlete_id) AS athlete_name,
 			m.is_pr AND EXISTS (
 				SELECT FROM marks WHERE athlete_id = m.athlete_id AND discipline_id = m.discipline_id AND id <> m.id) AS is_improvement
 		FROM marks m JOIN disciplines d ON d.id = m.discipline_id
-		WHERE m.id = ANY (ARRAY(SELECT mark_id FROM taken))
+		WHERE m.id = ANY (ARRAY(SELECT unnest(mark_ids) FROM taken))
+			AND NOT EXISTS (SELECT FROM tombstones WHERE table_name = 'marks' AND row_id = m.id)
 		ORDER BY is_improvement DESC, d.sort_order, m.created_at`, batch.id).Scan(&results).Error
 	if err != nil {
 		return nil, fmt.Errorf("take pending results: %w", err)

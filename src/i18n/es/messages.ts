@@ -38,7 +38,7 @@ export const messages: typeof en.messages = {
     readByGuardian: 'Lo leyó {{name}}',
     noVote: 'Sin voto',
     noVoters: 'Nadie ha elegido esta opción.',
-    votersHint: 'Toca una opción para ver quién votó',
+    votersHint: 'Toca para ver nombres',
     showMore: 'Mostrar {{count}} más',
     write: 'Escribir',
     writeTo: 'Escribir a {{name}}',

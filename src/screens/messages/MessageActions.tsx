@@ -37,7 +37,6 @@ export function MessageActions({ message }: { message: Message }): ReactElement 
       <ButtonRow>
         {poll?.isClosed === false && (
           <Button
-            icon="lockOutline"
             label={t('messages.detail.closePoll')}
             onPress={() => setIsConfirmationOpen(true)}
           />
