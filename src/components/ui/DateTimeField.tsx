@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useLocale } from '@/hooks/useLocale';
-import { formatCalendarDate, formatTimeOfDay } from '@/lib/dates';
+import { type DateStyle, formatCalendarDate, formatTimeOfDay } from '@/lib/dates';
 import { getPlatformServices } from '@/platform/platformServices';
 import { useTheme } from '@/theme/ThemeContext';
 
@@ -14,12 +14,14 @@ interface DateTimeFieldProps extends Omit<SelectFieldProps, 'onPress'> {
   /** YYYY-MM-DD or HH:mm, as on a wall clock at the club. */
   value: string;
   onChange: (value: string) => void;
+  dateStyle?: DateStyle;
 }
 
 export function DateTimeField({
   mode,
   value,
   onChange,
+  dateStyle = 'fullDate',
   ...fieldProps
 }: DateTimeFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +35,7 @@ export function DateTimeField({
         {...fieldProps}
         value={
           mode === 'date'
-            ? formatCalendarDate(value, 'fullDate', locale)
+            ? formatCalendarDate(value, dateStyle, locale)
             : formatTimeOfDay(value, locale)
         }
         onPress={() => {

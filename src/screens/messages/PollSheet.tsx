@@ -79,6 +79,7 @@ function ClosingFields({ form }: { form: Form<PollDraft> }): ReactElement {
     <View style={styles.closing}>
       <DateTimeField
         mode="date"
+        dateStyle="weekdayAndDay"
         label={t('messages.poll.closingDate')}
         value={closingDate}
         onChange={setClosingDate}
