@@ -12,6 +12,11 @@ Tomás Vega,tomas.vega@example.org,athlete
 Joss Whitlock,joss.w@example.org,Captain
 Wren Hollis,wren.h@example.org,athlete`;
 
+const UPDATED_ROSTER = `name,email,role,group
+Nia Abara,nia.abara@example.org,athlete,jumps
+Tommy Vega,tomas.vega@example.org,athlete,
+Wren Hollis,,athlete,`;
+
 const HEAT = `5,1,2,Girls 100 Meter Dash,+1.1,m/s
 1,101,4,Okafor,Maya,Riverside Striders,12.301
 2,214,5,Okonwell,Imani,Cedar Gap,13.300
@@ -67,11 +72,18 @@ for (const locale of LOCALES) {
     await captureScreen(device, 'import-roster-preview');
 
     await getImportRows(device, 'Remy Duval').click();
-    await page.getByRole('switch', { name: t('rosterImport.form.isParentEmail') }).click();
     await captureSheet(device, 'import-roster-correction');
+    await page.getByRole('switch', { name: t('rosterImport.form.isParentEmail') }).click();
+    await captureSheet(device, 'import-roster-parent-email');
     await device.getButton(t('common.save')).click();
     await confirmImport(device, t('rosterImport.result.title'));
     await captureScreen(device, 'import-roster-done');
+
+    await device.goBack();
+    await device.openFromMore(t('more.rosterImport.title'));
+    await pickDocuments(device, t('rosterImport.introduction.choose'), { 'fall-roster.csv': UPDATED_ROSTER });
+    await expect(device.getButton(t('rosterImport.updateMembers', { count: 1 }))).toBeVisible();
+    await captureScreen(device, 'import-roster-matches');
   });
 
   test(`heat import in ${locale}`, async ({ signIn }) => {

@@ -92,7 +92,7 @@ export const resultsImport: typeof en.resultsImport = {
     unit_mismatch: 'La unidad de la marca no corresponde a esta prueba',
     invalid_format: 'Escríbela como 12.31, 2:05.34, 5.43 m o 18-04.25',
     out_of_range: 'Una marca es mayor que 0 y menor que 10 horas o 120 m',
-    ambiguous_format: 'Se puede leer de dos formas. Escríbela como 2:33.00 o 5-10',
+    ambiguous_format: 'Se puede leer de dos formas. Revisa la puntuación y la unidad',
     invalid_wind: 'El viento es un número entre −20 y +20',
     invalid_date: 'Escribe la fecha como 2026-05-09',
     future_date: 'La fecha es futura',
