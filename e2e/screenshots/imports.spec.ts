@@ -81,7 +81,9 @@ for (const locale of LOCALES) {
 
     await device.goBack();
     await device.openFromMore(t('more.rosterImport.title'));
-    await pickDocuments(device, t('rosterImport.introduction.choose'), { 'fall-roster.csv': UPDATED_ROSTER });
+    await pickDocuments(device, t('rosterImport.introduction.choose'), {
+      'fall-roster.csv': UPDATED_ROSTER,
+    });
     await expect(device.getButton(t('rosterImport.updateMembers', { count: 1 }))).toBeVisible();
     await captureScreen(device, 'import-roster-matches');
   });

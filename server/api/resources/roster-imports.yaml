@@ -136,6 +136,7 @@ components:
         - invalid_guardian_email
         - guardian_is_athlete
         - role_not_allowed
+        - deleted_child
     RosterRowNotice:
       type: string
       description: A fact about a row that does not prevent its import.

@@ -18,7 +18,7 @@ func (s *Server) PreviewRosterImport(ctx context.Context, request api.PreviewRos
 		return nil, err
 	}
 	return runAsViewer(ctx, s, func(tx *gorm.DB, viewer access.Viewer) (api.PreviewRosterImportResponseObject, error) {
-		plan, err := rosterimport.NewPlan(tx, viewer, file, choices, s.Now())
+		plan, err := s.planRosterImport(tx, viewer, file, choices)
 		if err != nil {
 			return nil, err
 		}
@@ -32,13 +32,21 @@ func (s *Server) ApplyRosterImport(ctx context.Context, request api.ApplyRosterI
 		return nil, err
 	}
 	return writeAsViewer(ctx, s, func(tx *gorm.DB, viewer access.Viewer) (api.ApplyRosterImportResponseObject, error) {
-		plan, err := rosterimport.NewPlan(tx, viewer, file, choices, s.Now())
+		plan, err := s.planRosterImport(tx, viewer, file, choices)
 		if err != nil {
 			return nil, err
 		}
 		result, err := plan.Apply(tx)
 		return api.ApplyRosterImport200JSONResponse(result), err
 	})
+}
+
+func (s *Server) planRosterImport(tx *gorm.DB, viewer access.Viewer, file rosterimport.File, choices api.RosterChoices) (*rosterimport.Plan, error) {
+	erasedChildren, err := s.Privacy.LoadErasedChildren(tx, viewer.ClubID)
+	if err != nil {
+		return nil, err
+	}
+	return rosterimport.NewPlan(tx, viewer, file, choices, erasedChildren, s.Now())
 }
 
 // readRosterForm runs before the transaction, so that a slow upload holds no connection or lock.

@@ -113,3 +113,16 @@ func TestAdminCannotRestoreTheChild(t *testing.T) {
 	deleteChild(club)
 	club.Admin.Post("/members/"+club.Athlete.ID.String()+"/restore", nil).RequireError(403, "access_denied")
 }
+
+func TestRosterImportFlagsTheChild(t *testing.T) {
+	club := apitest.NewClub(t)
+	deleteChild(club)
+	roster := "name,email,role\nMAYA OKAFOR,,athlete\nM. Okafor," + *club.Athlete.Email + ",athlete\nNia Abara,,athlete\n"
+	preview := apitest.Decode[api.RosterPreview](club.Admin.Post("/roster-imports/preview", apitest.NewImportForm(api.RosterChoices{}, roster)))
+
+	var rowErrors [][]api.RosterRowError
+	for _, row := range preview.Rows {
+		rowErrors = append(rowErrors, row.Errors)
+	}
+	require.Equal(t, [][]api.RosterRowError{{"deleted_child"}, {"deleted_child"}, {}}, rowErrors)
+}

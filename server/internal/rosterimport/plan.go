@@ -12,6 +12,7 @@ import (
 	"splitline/server/internal/access"
 	"splitline/server/internal/database"
 	"splitline/server/internal/model"
+	"splitline/server/internal/privacy"
 )
 
 // Plan is what importing a File does to the club. The preview and the import build the same Plan.
@@ -30,7 +31,7 @@ type Plan struct {
 }
 
 // NewPlan compares file, as changed by choices, with the club's members. viewer must be staff.
-func NewPlan(tx *gorm.DB, viewer access.Viewer, file File, choices api.RosterChoices, now time.Time) (*Plan, error) {
+func NewPlan(tx *gorm.DB, viewer access.Viewer, file File, choices api.RosterChoices, erasedChildren privacy.ErasedChildren, now time.Time) (*Plan, error) {
 	members, err := loadDirectory(tx)
 	if err != nil {
 		return nil, err
@@ -46,7 +47,7 @@ func NewPlan(tx *gorm.DB, viewer access.Viewer, file File, choices api.RosterCho
 	flagRepeatedPeople(includedRows)
 	p.assignGuardianNames(includedRows, choices.Corrections)
 	for _, r := range includedRows {
-		p.checkEligibility(r)
+		p.checkEligibility(r, erasedChildren)
 		p.planMember(r)
 	}
 	// Guardians come last, because a later row may create the member that an earlier row links.
@@ -67,10 +68,15 @@ func parseRows(file File, choices api.RosterChoices) []*row {
 }
 
 // checkEligibility holds every rule that refuses the person in a row, as opposed to its text.
-func (p *Plan) checkEligibility(r *row) {
+func (p *Plan) checkEligibility(r *row, erasedChildren privacy.ErasedChildren) {
 	isStaffRow := r.Role != nil && (*r.Role == api.RoleAdmin || *r.Role == api.RoleCoach)
 	if isStaffRow && r.member == nil && !p.viewer.IsAdmin() {
 		r.addError(api.RosterRowErrorRoleNotAllowed)
+	}
+	// A match by name is not enough: it could give a namesake the deleted child's email or guardian.
+	isMatchedByEmail := r.member != nil && r.Email != nil && p.directory.membersByEmail[*r.Email] != nil
+	if r.isAthlete() && !isMatchedByEmail && erasedChildren.Contains(r.Cells.Name, r.Email) {
+		r.addError(api.RosterRowErrorDeletedChild)
 	}
 }
 

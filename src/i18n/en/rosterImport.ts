@@ -107,6 +107,7 @@ export const rosterImport = {
     email_taken: '{{name}} already has this email',
     invalid_guardian_email: 'Check the guardian’s email',
     guardian_is_athlete: 'The guardian’s email is also an athlete’s',
+    deleted_child: 'A guardian deleted this athlete’s data. Add a namesake under Members',
     role_not_allowed: 'Only an admin can add coaches and admins',
   },
   notices: {

@@ -107,6 +107,8 @@ export const rosterImport: typeof en.rosterImport = {
     email_taken: '{{name}} ya tiene este correo',
     invalid_guardian_email: 'Revisa el correo del tutor',
     guardian_is_athlete: 'El correo del tutor también es de un atleta',
+    deleted_child:
+      'Un tutor eliminó los datos de este atleta. Si es otra persona, agrégala en Miembros',
     role_not_allowed: 'Solo un administrador puede agregar entrenadores y administradores',
   },
   notices: {
