@@ -32,7 +32,7 @@ test('an archived member is signed out, and signs in again once restored', async
   const club = await createClub('demo');
   const [admin, athlete] = await Promise.all([signIn(club, 'admin'), signIn(club, 'athlete')]);
   await admin.openFromMore('Members');
-  await openMember(admin, 'máya');
+  await openMember(admin, 'Maya Okafor', 'máya');
   await admin.getButton('Archive member').click();
   await admin.getButton('Archive', { exact: true }).click();
   await expect(athlete.getButton('Sign in', { exact: true })).toBeVisible();

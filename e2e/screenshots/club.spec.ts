@@ -18,7 +18,7 @@ for (const locale of LOCALES) {
     await device.goBack();
     await device.getButton(t('common.discard'), { exact: true }).click();
 
-    await openMember(device, 'elena munoz');
+    await openMember(device, 'Elena Muñoz', 'elena munoz');
     await captureScreen(device, 'club-member-detail');
     await device.getButton(t('members.code.show')).click();
     await expect(page.getByTestId('activation-code')).toBeVisible();
@@ -26,7 +26,7 @@ for (const locale of LOCALES) {
     await closeSheet(device);
     await device.goBack();
 
-    await openMember(device, 'dana');
+    await openMember(device, 'Dana Reyes');
     await device.getButton(t('members.children.link')).click();
     await pickSheetOption(device, 'Bree Novak');
     await expect(device.getText(t('members.linked'))).toBeVisible();

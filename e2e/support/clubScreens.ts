@@ -31,9 +31,10 @@ export async function openScheduleList(device: Device) {
   await device.getButton(device.t('schedule.showList')).click();
 }
 
-/** Opens the only match of `query` from the Members list. */
-export async function openMember(device: Device, query: string) {
+/** Searches the Members list for `query` and opens the member with `name`. */
+export async function openMember(device: Device, name: string, query = name) {
   await device.getField(device.t('members.search')).fill(query);
-  await expect(device.page.getByTestId('member-row')).toHaveCount(1);
-  await device.page.getByTestId('member-row').click();
+  const rows = device.page.getByTestId('member-row');
+  await expect(rows).toHaveText([new RegExp(name)]);
+  await rows.click();
 }
