@@ -1,6 +1,7 @@
 package media_test
 
 import (
+	"fmt"
 	"image"
 	"os"
 	"os/exec"
@@ -161,6 +162,20 @@ func TestProcessingVideoIsNotServed(t *testing.T) {
 	require.Equal(t, api.MediaStateProcessing, file.State)
 	getVariant(club.Coach, file, "full").RequireError(409, "media_processing")
 	getVariant(club.Coach, file, "original").RequireError(422, "invalid_value")
+}
+
+func TestOneFailedFFmpegRunDoesNotFailTheVideo(t *testing.T) {
+	video, directory := encodeVideo(t, "color=size=64x64:duration=0.4"), t.TempDir()
+	ffmpegPath, err := exec.LookPath("ffmpeg")
+	require.NoError(t, err)
+	failOnceScript := fmt.Sprintf("#!/bin/sh\nmkdir \"$0.failed\" && exit 1\nexec %q \"$@\"\n", ffmpegPath)
+	require.NoError(t, os.WriteFile(filepath.Join(directory, "ffmpeg"), []byte(failOnceScript), 0o700))
+	t.Setenv("PATH", directory+":"+os.Getenv("PATH"))
+
+	_, file := transcodeVideo(t, video)
+
+	require.DirExists(t, filepath.Join(directory, "ffmpeg.failed"))
+	require.Equal(t, api.MediaStateReady, file.State)
 }
 
 func TestVideoWithIntactHeadersAndMissingFramesFails(t *testing.T) {
