@@ -7,7 +7,6 @@ export const progress = {
   attendance: 'Attendance',
   attendanceRate: '{{percent}}% of practices',
   noAttendance: 'No roll call this season yet.',
-  statuses: { present: 'Present', late: 'Late', absent: 'Absent' },
   workouts: 'Recent workouts',
   average: 'average {{time}}',
   bestRep: 'best',

@@ -9,7 +9,6 @@ export const progress: typeof en.progress = {
   attendance: 'Asistencia',
   attendanceRate: '{{percent}}% de las prácticas',
   noAttendance: 'Aún no se ha tomado asistencia esta temporada.',
-  statuses: { present: 'Presente', late: 'Tarde', absent: 'Ausente' },
   workouts: 'Series recientes',
   average: 'promedio {{time}}',
   bestRep: 'la mejor',

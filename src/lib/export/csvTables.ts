@@ -56,7 +56,7 @@ export function formatAttendanceCsv(
   const columns = t('dataExport.columns', { returnObjects: true });
   const kindNames = t('common.eventKinds', { returnObjects: true });
   const groupNames = t('common.groups', { returnObjects: true });
-  const statusNames = t('progress.statuses', { returnObjects: true });
+  const statusNames = t('practice.statuses', { returnObjects: true });
   const rowsByAthleteId = groupBy(rows, (row) => row.attendance.athleteId);
   const sortedRows = members
     .flatMap((athlete) => rowsByAthleteId.get(athlete.id)?.map((row) => ({ athlete, row })) ?? [])

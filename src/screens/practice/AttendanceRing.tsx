@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { STATUSES_BY_EVENT_KIND } from '@/lib/rollCall';
 import { useTheme } from '@/theme/ThemeContext';
 
-import { STATUS_APPEARANCE } from './statusAppearance';
+import { STATUS_APPEARANCE } from '@/theme/attendanceAppearance';
 import { useRollCallCounts } from './useRollCallCounts';
 
 const DIAMETER = 68;

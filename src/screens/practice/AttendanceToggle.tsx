@@ -9,7 +9,7 @@ import { createStyleHook } from '@/theme/createStyleHook';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeContext';
 
-import { STATUS_APPEARANCE } from './statusAppearance';
+import { STATUS_APPEARANCE } from '@/theme/attendanceAppearance';
 
 interface AttendanceToggleProps {
   athleteName: string;

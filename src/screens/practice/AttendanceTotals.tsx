@@ -8,7 +8,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { STATUSES_BY_EVENT_KIND } from '@/lib/rollCall';
 import { createStyleHook } from '@/theme/createStyleHook';
 
-import { STATUS_APPEARANCE } from './statusAppearance';
+import { STATUS_APPEARANCE } from '@/theme/attendanceAppearance';
 import { useRollCallCounts } from './useRollCallCounts';
 
 // The layout must not depend on the counts: a wrap after a tap would move the rows under the thumb.

@@ -13,7 +13,7 @@ import { showErrorToast } from '@/stores/toastStore';
 
 import { selectAttendance, toggleStatus } from './attendanceActions';
 import { AttendanceToggle } from './AttendanceToggle';
-import { STATUS_APPEARANCE } from './statusAppearance';
+import { STATUS_APPEARANCE } from '@/theme/attendanceAppearance';
 
 const MIN_WIDTH_WITH_AVATAR = 375;
 

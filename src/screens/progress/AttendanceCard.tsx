@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { AttendanceStatus } from '@/api/schema';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -10,14 +9,10 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useMarkLabels } from '@/hooks/useMarkLabels';
 import type { AttendanceSummary } from '@/lib/attendanceSummary';
+import { STATUSES_BY_EVENT_KIND } from '@/lib/rollCall';
+import { STATUS_APPEARANCE } from '@/theme/attendanceAppearance';
 
 const RECENT_PRACTICE_COUNT = 6;
-const STATUSES: AttendanceStatus[] = ['present', 'late', 'absent'];
-const STATUS_APPEARANCE = {
-  present: { icon: 'checkBold', hue: 'accent' },
-  late: { icon: 'clock', hue: 'warning' },
-  absent: { icon: 'closeBold', hue: 'danger' },
-} as const;
 
 export function AttendanceCard({ summary }: { summary: AttendanceSummary }): ReactElement {
   const { t } = useTranslation();
@@ -41,13 +36,13 @@ export function AttendanceCard({ summary }: { summary: AttendanceSummary }): Rea
     >
       <Card style={styles.card}>
         <View style={styles.counts}>
-          {STATUSES.map((status) => (
+          {STATUSES_BY_EVENT_KIND.practice.map((status) => (
             <View key={status} accessible style={styles.count}>
-              <Text variant="numeral" color={STATUS_APPEARANCE[status].hue}>
+              <Text variant="numeral" color={STATUS_APPEARANCE[status].color}>
                 {counts[status]}
               </Text>
               <Text variant="bodySmall" color="textSecondary">
-                {t(`progress.statuses.${status}`)}
+                {t(`practice.statuses.${status}`)}
               </Text>
             </View>
           ))}
@@ -58,10 +53,10 @@ export function AttendanceCard({ summary }: { summary: AttendanceSummary }): Rea
             <View
               key={event.id}
               accessible
-              aria-label={`${formatEventDay(event)}: ${t(`progress.statuses.${status}`)}`}
+              aria-label={`${formatEventDay(event)}: ${t(`practice.statuses.${status}`)}`}
               style={styles.practice}
             >
-              <IconTile {...STATUS_APPEARANCE[status]} size={32} />
+              <IconTile icon={STATUS_APPEARANCE[status].selectedIcon} hue={STATUS_APPEARANCE[status].color} size={32} />
               <Text variant="caption" color="textSecondary" align="center">
                 {formatEventDay(event)}
               </Text>

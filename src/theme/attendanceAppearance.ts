@@ -1,9 +1,10 @@
 import type { AttendanceStatus } from '@/api/schema';
-import type { ColorName } from '@/theme/colors';
-import type { IconName } from '@/theme/icons';
+
+import type { ColorName, Hue } from './colors';
+import type { IconName } from './icons';
 
 interface StatusAppearance {
-  color: ColorName;
+  color: Hue;
   fill: ColorName;
   onFill: ColorName;
   icon: IconName;
