@@ -1,5 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ListRenderItemInfo, View } from 'react-native';
 
@@ -76,33 +76,24 @@ function OptionList<Value extends string>({
     </Text>
   );
 
+  // A stable callback lets the rows skip the render that a choice causes in the sheet's owner.
+  const onSelectRef = useRef(onSelect);
+  useEffect(() => {
+    onSelectRef.current = onSelect;
+  }, [onSelect]);
+  const selectOption = useCallback((value: string) => onSelectRef.current(value as Value), []);
+
   function renderOption(option: SheetOption<Value>, index: number): ReactElement {
-    const isSelected = isMultiple ? selected.includes(option.value) : selected === option.value;
     return (
-      <ListCardCell
+      <OptionRow
         key={option.value}
+        option={option}
+        isMultiple={isMultiple}
+        isSelected={isMultiple ? selected.includes(option.value) : selected === option.value}
         isFirst={index === 0}
         isLast={index === matchingOptions.length - 1}
-      >
-        <ListRow
-          role={isMultiple ? 'checkbox' : 'radio'}
-          aria-checked={isSelected}
-          title={option.label}
-          subtitle={option.caption}
-          leading={option.leading}
-          trailing={
-            (isSelected || isMultiple) && (
-              <Icon
-                name={isSelected ? 'checkCircle' : 'circle'}
-                size={22}
-                color={isSelected ? 'accent' : 'controlBorder'}
-              />
-            )
-          }
-          hasChevron={false}
-          onPress={() => onSelect(option.value)}
-        />
-      </ListCardCell>
+        onSelect={selectOption}
+      />
     );
   }
 
@@ -126,3 +117,43 @@ function OptionList<Value extends string>({
     </>
   );
 }
+
+interface OptionRowProps {
+  option: SheetOption;
+  isMultiple: boolean;
+  isSelected: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+  onSelect: (value: string) => void;
+}
+
+const OptionRow = memo(function OptionRow({
+  option,
+  isMultiple,
+  isSelected,
+  onSelect,
+  ...cellProps
+}: OptionRowProps): ReactElement {
+  return (
+    <ListCardCell {...cellProps}>
+      <ListRow
+        role={isMultiple ? 'checkbox' : 'radio'}
+        aria-checked={isSelected}
+        title={option.label}
+        subtitle={option.caption}
+        leading={option.leading}
+        trailing={
+          (isSelected || isMultiple) && (
+            <Icon
+              name={isSelected ? 'checkCircle' : 'circle'}
+              size={22}
+              color={isSelected ? 'accent' : 'controlBorder'}
+            />
+          )
+        }
+        hasChevron={false}
+        onPress={() => onSelect(option.value)}
+      />
+    </ListCardCell>
+  );
+});
