@@ -25,6 +25,7 @@ test.each([
   ['miles', 195, '195 mi'],
   ['miles', 49.56, '49.6 mi'],
   ['improvement', 10, '10.0%'],
+  ['improvement', 1.15, '1.2%'],
 ] as const)('formats the %s value %d as %s', (kind, value, expected) => {
   expect(formatLeaderboardValue(kind, value)).toBe(expected);
 });

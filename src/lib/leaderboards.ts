@@ -1,6 +1,6 @@
 import type { LeaderboardKind, Locale, VisibilityResource } from '@/api/schema';
 
-import { formatImprovement } from './markFormat';
+import { formatImprovement, roundToTenth } from './markFormat';
 
 const KIND_RESOURCES: [LeaderboardKind, VisibilityResource][] = [
   ['attendance', 'attendance'],
@@ -30,7 +30,7 @@ export function formatLeaderboardValue(kind: LeaderboardKind, value: number): st
     case 'attendance':
       return String(value);
     case 'miles':
-      return `${Math.round(value * 10) / 10} mi`;
+      return `${roundToTenth(value)} mi`;
     case 'improvement':
       return formatImprovement(value);
   }

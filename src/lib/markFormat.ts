@@ -94,9 +94,14 @@ export function formatWind(wind: number): string {
   return `${sign}${Math.abs(wind).toFixed(1)}`;
 }
 
+/** Rounds a half up as the server's decimals do; `(1.15).toFixed(1)` is "1.1". */
+export function roundToTenth(value: number): number {
+  return Math.round(Number((value * 10).toFixed(5))) / 10;
+}
+
 /** Formats "6.2%", or a dash when `percent` is null. */
 export function formatImprovement(percent: number | null): string {
-  return percent === null ? EMPTY_VALUE : `${percent.toFixed(1)}%`;
+  return percent === null ? EMPTY_VALUE : `${roundToTenth(percent).toFixed(1)}%`;
 }
 
 /** Joins the parts of a caption with a middle dot, leaving out the absent ones. */
