@@ -78,6 +78,16 @@ for (const locale of LOCALES) {
     await captureScreen(device, 'almanac-empty');
   });
 
+  test(`loading almanac in ${locale}`, async ({ openDevice }) => {
+    const club = await createClub();
+    const device = await openDevice({ locale });
+    // A handler that never answers leaves the request pending.
+    await device.page.route('**/sync/changes*', () => undefined);
+    await device.submitSignIn(club.clubCode, club.emails.coach, club.password);
+    await device.openTab('Almanac');
+    await captureScreen(device, 'almanac-loading');
+  });
+
   test(`progress in ${locale}`, async ({ signIn }) => {
     const device = await signIn(await createClub(), 'guardian', { locale });
     const { t, page } = device;

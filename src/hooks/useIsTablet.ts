@@ -9,3 +9,8 @@ export function useIsTablet(): boolean {
   const { width, height } = useWindowDimensions();
   return width >= TABLET_MIN_WIDTH && height >= TABLET_MIN_HEIGHT;
 }
+
+export function useIsLandscapePhone(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width > height && height < TABLET_MIN_HEIGHT;
+}

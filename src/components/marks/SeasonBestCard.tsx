@@ -1,10 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { useMarkLabels } from '@/hooks/useMarkLabels';
 import { formatMark, joinDetails } from '@/lib/markFormat';
 import { findRecords, type SeasonSummary } from '@/lib/markSeries';
+import { MAX_CONTENT_WIDTH } from '@/theme/layout';
 
 import { ImprovementLabel } from './ImprovementLabel';
 import { MarkNumeral } from './MarkNumeral';
@@ -17,18 +24,18 @@ import { Text } from '../ui/Text';
 
 interface SeasonBestCardProps {
   summary: SeasonSummary;
-  /** Puts the figures beside the chart and fills the parent row. */
-  isWide?: boolean;
   onSelectMark?: (markId: string | undefined) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The season of one athlete in one discipline: best mark, improvement and chart. */
 export function SeasonBestCard({
   summary,
-  isWide = false,
   onSelectMark,
+  style,
 }: SeasonBestCardProps): ReactElement {
   const { t } = useTranslation();
+  const isWide = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
   const { formatDiscipline } = useMarkLabels();
   const { discipline, entries, first, best, improvementPercent } = summary;
   const { record, bestOfficial } = findRecords(summary);
@@ -47,7 +54,7 @@ export function SeasonBestCard({
     <HeroCard
       testID="season-best"
       hue={discipline.group}
-      style={isWide && styles.fill}
+      style={style}
       contentStyle={isWide && styles.wideContent}
     >
       <View style={isWide && styles.wideFigures}>
@@ -91,7 +98,6 @@ export function SeasonBestCard({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   figureRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   figureColumn: { flexGrow: 1, justifyContent: 'space-between' },
   best: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },

@@ -1,5 +1,13 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { memo, type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import {
+  memo,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ListRenderItemInfo, View } from 'react-native';
 

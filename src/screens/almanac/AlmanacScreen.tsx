@@ -12,7 +12,7 @@ import { PrimaryButton } from '@/components/ui/PrimaryButton';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextButton } from '@/components/ui/TextButton';
-import { useIsTablet } from '@/hooks/useIsTablet';
+import { useIsLandscapePhone, useIsTablet } from '@/hooks/useIsTablet';
 import { useLoadStatus } from '@/hooks/useSyncStatus';
 
 import { AlmanacShareButton } from './AlmanacShareButton';
@@ -28,6 +28,7 @@ export function AlmanacScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTablet = useIsTablet();
+  const isLandscapePhone = useIsLandscapePhone();
   const isLoaded = useLoadStatus() === 'ready';
   const almanac = useAlmanac();
   const table = useMarkTable(almanac.rows, isTablet ? almanac.subject : undefined);
@@ -44,6 +45,19 @@ export function AlmanacScreen(): ReactElement {
     icon: 'add',
     onPress: () => navigation.navigate('MarkEntry', entryParams),
   } as const;
+
+  const viewControl = !isTablet && !isEmpty && (
+    <SegmentedControl
+      label={t('almanac.view')}
+      options={[
+        { value: 'chart', label: t('almanac.seasonChart') },
+        { value: 'table', label: t('almanac.allMarks') },
+      ]}
+      value={almanac.view}
+      onChange={almanac.selectView}
+      style={isLandscapePhone && styles.headerViewControl}
+    />
+  );
 
   function renderContent(): ReactElement {
     if (isEmpty) {
@@ -79,6 +93,7 @@ export function AlmanacScreen(): ReactElement {
       overline={<SeasonPicker hasAllTime selection={almanac.seasonSelection} />}
       actions={
         <>
+          {isLandscapePhone && viewControl}
           {hasMarks && isTablet && (
             <SubjectPicker hasAllDisciplines almanac={almanac} style={styles.headerPicker} />
           )}
@@ -97,17 +112,7 @@ export function AlmanacScreen(): ReactElement {
         </>
       }
     >
-      {!isTablet && !isEmpty && (
-        <SegmentedControl
-          label={t('almanac.view')}
-          options={[
-            { value: 'chart', label: t('almanac.seasonChart') },
-            { value: 'table', label: t('almanac.allMarks') },
-          ]}
-          value={almanac.view}
-          onChange={almanac.selectView}
-        />
-      )}
+      {!isLandscapePhone && viewControl}
       <SyncedDataBoundary
         errorTitle={t('almanac.loadFailed')}
         skeleton={<SeasonSkeleton tileCount={2} />}
@@ -121,4 +126,5 @@ export function AlmanacScreen(): ReactElement {
 const styles = StyleSheet.create({
   table: { flex: 1, gap: 4, paddingTop: 4 },
   headerPicker: { width: '42%' },
+  headerViewControl: { width: 300 },
 });

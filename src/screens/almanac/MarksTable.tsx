@@ -8,6 +8,7 @@ import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useIsLandscapePhone } from '@/hooks/useIsTablet';
 import { useMarkLabels } from '@/hooks/useMarkLabels';
 import type { MarkRow } from '@/lib/markTable';
 import { BLOCK_GAP, MIN_TOUCH_SIZE } from '@/theme/layout';
@@ -36,6 +37,7 @@ export function MarksTable({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const labels = useMarkLabels();
+  const hasFooter = !useIsLandscapePhone();
   const listRef = useRef<FlatList<MarkRow>>(null);
   const { rows, filter, sort } = table;
   const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
@@ -67,7 +69,7 @@ export function MarksTable({
         // Rows hold no state, so index keys let a sort or filter reuse the mounted views.
         keyExtractor={(_, index) => String(index)}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={styles.content}
         renderItem={({ item, index }) => (
           <MarkTableRow
@@ -90,10 +92,19 @@ export function MarksTable({
           </EmptyState>
         }
       />
+      {hasFooter && <TableFooter rowCount={rows.length} />}
+    </Card>
+  );
+}
+
+function TableFooter({ rowCount }: { rowCount: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
       <Divider />
       <View style={styles.footer}>
         <Text variant="caption" color="textSecondary" style={styles.count}>
-          {t('marks.markCount', { count: rows.length })}
+          {t('marks.markCount', { count: rowCount })}
         </Text>
         <Text variant="caption" color="textSecondary">
           <Text variant="label">h</Text> {t('almanac.table.handTimed')}
@@ -102,7 +113,7 @@ export function MarksTable({
           <Text variant="label">w</Text> {t('almanac.table.windAided')}
         </Text>
       </View>
-    </Card>
+    </>
   );
 }
 

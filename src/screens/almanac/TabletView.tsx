@@ -29,7 +29,7 @@ export function TabletView({
     <View style={styles.view}>
       {discipline && athlete && summary && (
         <View style={styles.overview}>
-          <SeasonBestCard isWide summary={summary} onSelectMark={setSelectedMarkId} />
+          <SeasonBestCard summary={summary} onSelectMark={setSelectedMarkId} style={styles.card} />
           <SeasonStatistics summary={summary} />
         </View>
       )}
@@ -50,6 +50,7 @@ export function TabletView({
 const styles = StyleSheet.create({
   view: { flex: 1, gap: 4 },
   overview: { flexDirection: 'row', gap: BLOCK_GAP },
+  card: { flex: 1 },
   toolbar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 24 },
   filters: { flexShrink: 1 },
 });

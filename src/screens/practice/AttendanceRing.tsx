@@ -5,9 +5,9 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { STATUSES_BY_EVENT_KIND } from '@/lib/rollCall';
+import { STATUS_APPEARANCE } from '@/theme/attendanceAppearance';
 import { useTheme } from '@/theme/ThemeContext';
 
-import { STATUS_APPEARANCE } from '@/theme/attendanceAppearance';
 import { useRollCallCounts } from './useRollCallCounts';
 
 const DIAMETER = 68;

@@ -5,11 +5,10 @@ import { View } from 'react-native';
 import type { AttendanceStatus } from '@/api/schema';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { STATUS_APPEARANCE } from '@/theme/attendanceAppearance';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeContext';
-
-import { STATUS_APPEARANCE } from '@/theme/attendanceAppearance';
 
 interface AttendanceToggleProps {
   athleteName: string;

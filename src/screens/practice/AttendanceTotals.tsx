@@ -6,9 +6,9 @@ import type { Event, Locale } from '@/api/schema';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { STATUSES_BY_EVENT_KIND } from '@/lib/rollCall';
+import { STATUS_APPEARANCE } from '@/theme/attendanceAppearance';
 import { createStyleHook } from '@/theme/createStyleHook';
 
-import { STATUS_APPEARANCE } from '@/theme/attendanceAppearance';
 import { useRollCallCounts } from './useRollCallCounts';
 
 // The layout must not depend on the counts: a wrap after a tap would move the rows under the thumb.

@@ -10,10 +10,10 @@ import { Text } from '@/components/ui/Text';
 import { STATUSES_BY_EVENT_KIND } from '@/lib/rollCall';
 import { useSyncStore } from '@/stores/syncStore';
 import { showErrorToast } from '@/stores/toastStore';
+import { STATUS_APPEARANCE } from '@/theme/attendanceAppearance';
 
 import { selectAttendance, toggleStatus } from './attendanceActions';
 import { AttendanceToggle } from './AttendanceToggle';
-import { STATUS_APPEARANCE } from '@/theme/attendanceAppearance';
 
 const MIN_WIDTH_WITH_AVATAR = 375;
 

@@ -56,7 +56,11 @@ export function AttendanceCard({ summary }: { summary: AttendanceSummary }): Rea
               aria-label={`${formatEventDay(event)}: ${t(`practice.statuses.${status}`)}`}
               style={styles.practice}
             >
-              <IconTile icon={STATUS_APPEARANCE[status].selectedIcon} hue={STATUS_APPEARANCE[status].color} size={32} />
+              <IconTile
+                icon={STATUS_APPEARANCE[status].selectedIcon}
+                hue={STATUS_APPEARANCE[status].color}
+                size={32}
+              />
               <Text variant="caption" color="textSecondary" align="center">
                 {formatEventDay(event)}
               </Text>
