@@ -191,3 +191,16 @@ test('a render request has the scrubbed offset and the panned zoom that the coac
     alignmentB: { zoom: 1 },
   });
 });
+
+test('a guardian plays a shared clip from the Locker, which marks it read', async ({ signIn }) => {
+  const device = await signIn(await createClub(), 'guardian');
+  const card = device.getButton('Race stride');
+  await expect(card).toContainText('New');
+  await card.click();
+  await expect(device.page.locator('video')).not.toHaveJSProperty('currentTime', 0);
+  await device.getButton('Go to the start').click();
+  await expect(device.page.getByTestId('annotation-text')).toHaveText('Hold this line');
+
+  await device.goBack();
+  await expect(card).not.toContainText('New');
+});

@@ -2,6 +2,7 @@ import { object, string } from 'yup';
 
 export const MAX_CLIP_TITLE_LENGTH = 80;
 export const MAX_LABEL_LENGTH = 40;
+export const MAX_ANNOTATION_COUNT = 100;
 
 // Characters that the server's label font can draw: Latin letters, digits, punctuation and arrows.
 const LABEL_PATTERN =

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
+import { CodedError } from '@/api/errors';
 import type { Annotation, AnnotationShape, ClipAlignment, FramePoint } from '@/api/schema';
 import { type AnnotationEdit, getPairItem, type LibraryClip } from '@/lib/film/clips';
+import { MAX_ANNOTATION_COUNT } from '@/lib/film/filmSchemas';
 import { DEFAULT_ALIGNMENT } from '@/lib/film/geometry';
 import type { Pair } from '@/lib/film/paneLayout';
 import { ANNOTATION_COLORS, type AnnotationColorName } from '@/lib/film/shapes';
@@ -75,15 +77,21 @@ export function useComparison(clips: Pair<LibraryClip>): Comparison {
     setSelectedAnnotationId,
     labelPoint,
     setLabelPoint,
-    addAnnotation(drawing) {
+    async addAnnotation(drawing) {
       const { timeline, activeIndex } = playback.store.getState();
+      const clip = getPairItem(clips, activeIndex);
+      if (clip.annotations.length >= MAX_ANNOTATION_COUNT)
+        throw new CodedError(
+          'too_many_annotations',
+          `Clip ${clip.id} has ${MAX_ANNOTATION_COUNT} annotations`,
+        );
       const annotation = {
         ...drawing,
         id: createId(),
         atMs: getFrameTimeMs(timeline, activeIndex),
         color: ANNOTATION_COLORS[colorName],
       };
-      return applyEdit({ op: 'insert', clipId: getPairItem(clips, activeIndex).id, annotation });
+      await applyEdit({ op: 'insert', clipId: clip.id, annotation });
     },
     deleteAnnotation(trackIndex, annotation) {
       applyEdit({ op: 'delete', clipId: getPairItem(clips, trackIndex).id, annotation }).catch(
