@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { createApp } from '@/createApp';
 import { createDeviceServices } from '@/platform/createDeviceServices';
 import type { PlatformServices } from '@/platform/types';
+import { registerPushToken } from '@/services/push/registerPushToken';
 
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { browserDocumentPicker } from './browser/browserDocumentPicker';
@@ -36,7 +37,7 @@ function createBrowserServices(): PlatformServices {
 
 function createPhoneServices(): PlatformServices {
   const bundlerHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
-  const services = createDeviceServices(`http://${bundlerHost}:${API_PORT}`);
+  const services = createDeviceServices(`http://${bundlerHost}:${API_PORT}`, registerPushToken);
   return { ...services, pushGateway: createFakePushGateway(services.keyValueStore) };
 }
 

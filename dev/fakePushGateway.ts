@@ -2,6 +2,7 @@ import type { PushData } from '@/api/schema';
 import { createId } from '@/platform/createId';
 import type { PushGateway, PushPermission } from '@/platform/pushGateway';
 import type { KeyValueStore } from '@/platform/types';
+import { registerPushToken } from '@/services/push/registerPushToken';
 
 const TOKEN_KEY = 'dev:pushToken';
 
@@ -9,6 +10,8 @@ type PushHandler = (data: PushData) => void;
 
 export interface FakePushGateway extends PushGateway {
   permission: PushPermission;
+  /** The token that the server has accepted since this launch. */
+  registeredToken?: string;
   /** Delivers a push to the open app. */
   receivePush: PushHandler;
   tapPush: PushHandler;
@@ -40,7 +43,11 @@ export function createFakePushGateway(keyValueStore: KeyValueStore): FakePushGat
     getPermission: async () => gateway.permission,
     requestPermission: async () => (gateway.permission = 'granted'),
     openSettings: async () => void (gateway.permission = 'granted'),
-    register: async () => ({ token: await (tokenPromise ??= loadToken()), platform: 'android' }),
+    getToken: async () => ({ token: await (tokenPromise ??= loadToken()), platform: 'android' }),
+    async register(pushToken) {
+      await registerPushToken(pushToken);
+      gateway.registeredToken = pushToken.token;
+    },
     unregister: async () => undefined,
     onReceive(handler) {
       receiveHandlers.add(handler);

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { PushData } from '@/api/schema';
@@ -24,7 +24,10 @@ export function usePushNavigation(): void {
     const athleteId =
       data.athleteId ?? [selectedAthlete, ...children].find((child) => !child?.isArchived)?.id;
     const { name, params } = getPushRoute(data, { isStaff, athleteId });
-    navigation.dispatch(CommonActions.navigate(name, params, { pop: name === 'Tabs' }));
+    // navigate would reuse an open screen of the same name, and drop a reply that is typed in it.
+    navigation.dispatch(
+      name === 'Tabs' ? StackActions.popTo(name, params) : StackActions.push(name, params),
+    );
   });
 
   useEffect(() => {

@@ -7,9 +7,13 @@ import { deviceMediaFiles } from './deviceMediaFiles';
 import { deviceMediaPicker } from './deviceMediaPicker';
 import { devicePushGateway } from './devicePushGateway';
 import { keychainTokenStore } from './keychainTokenStore';
+import type { PushGateway } from './pushGateway';
 import type { PlatformServices } from './types';
 
-export function createDeviceServices(apiUrl: string): PlatformServices {
+export function createDeviceServices(
+  apiUrl: string,
+  registerPushToken: PushGateway['register'],
+): PlatformServices {
   return {
     apiUrl,
     keyValueStore: asyncStorageKeyValueStore,
@@ -19,7 +23,7 @@ export function createDeviceServices(apiUrl: string): PlatformServices {
     documentPicker: deviceDocumentPicker,
     mediaPicker: deviceMediaPicker,
     mediaFiles: deviceMediaFiles,
-    pushGateway: devicePushGateway,
+    pushGateway: { ...devicePushGateway, register: registerPushToken },
     DateTimePicker: DeviceDateTimePicker,
   };
 }

@@ -7,6 +7,13 @@ function getStagedFile(fileName: string): File {
   return new File(Paths.document, 'uploads', fileName);
 }
 
+let hasStartedUpload = false;
+
+function deleteCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+}
+
 export const deviceMediaFiles: MediaFiles = {
   async stageFile(sourceUri, fileName) {
     const file = getStagedFile(fileName);
@@ -22,8 +29,13 @@ export const deviceMediaFiles: MediaFiles = {
     const file = getStagedFile(fileName);
     if (file.exists) file.delete();
   },
-  uploadFile: ({ fileUri, url, headers, signal, onProgress }) =>
-    new File(fileUri).upload(url, {
+  async uploadFile({ fileUri, url, headers, signal, onProgress }) {
+    if (!hasStartedUpload) {
+      hasStartedUpload = true;
+      // iOS writes each multipart body to this directory, where a force-close leaves it behind.
+      deleteCacheDirectory('uploads');
+    }
+    return new File(fileUri).upload(url, {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
       mimeType: 'application/octet-stream',
@@ -31,13 +43,11 @@ export const deviceMediaFiles: MediaFiles = {
       signal,
       onProgress: ({ bytesSent, totalBytes }) =>
         onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),
-    }),
+    });
+  },
   resolveVideoSource: async (source) => source,
   async clearDownloadCache() {
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
-  async clearPickerCache() {
-    const pickerDirectory = new Directory(Paths.cache, 'ImagePicker');
-    if (pickerDirectory.exists) pickerDirectory.delete();
-  },
+  clearPickerCache: async () => deleteCacheDirectory('ImagePicker'),
 };

@@ -5,7 +5,7 @@ import type { PushData } from '@/api/schema';
 import { i18n } from '@/i18n/i18n';
 import { isPushData } from '@/lib/pushData';
 
-import type { PushGateway } from './pushGateway';
+import type { PushGateway, PushPermission } from './pushGateway';
 
 /** Equals `defaultChannel` of the expo-notifications plugin in app.config.ts. */
 const ANDROID_CHANNEL_ID = 'club';
@@ -30,18 +30,28 @@ function reportData(
   if (isPushData(data)) handler(data);
 }
 
-export const devicePushGateway: PushGateway = {
-  getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+function convertPermission({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  // Android 13 and later report the status "denied" before the first prompt.
+  return !granted && canAskAgain ? 'undetermined' : status;
+}
+
+/** Lacks `register`, which calls the API and is therefore passed in by the entry point. */
+export const devicePushGateway: Omit<PushGateway, 'register'> = {
+  getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
 
   async requestPermission() {
     // Android 13 shows the prompt only for an app that has a channel.
     await createAndroidChannel();
-    return (await Notifications.requestPermissionsAsync()).status;
+    return convertPermission(await Notifications.requestPermissionsAsync());
   },
 
   openSettings: () => Linking.openSettings(),
 
-  async register() {
+  async getToken() {
     await createAndroidChannel();
     const { data } = await Notifications.getDevicePushTokenAsync();
     return { token: String(data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };

@@ -1,6 +1,7 @@
 import type { PushData, PushRegistration } from '@/api/schema';
 
 export type PushToken = Pick<PushRegistration, 'token' | 'platform'>;
+/** `undetermined` means that the system's prompt can still be shown. */
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
 /** The device's side of push notifications. Each `on` method returns its unsubscribe function. */
@@ -9,8 +10,10 @@ export interface PushGateway {
   requestPermission(): Promise<PushPermission>;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
-  /** Registers the device with APNs or FCM and resolves to its current token. */
-  register(): Promise<PushToken>;
+  /** Resolves to the device's current APNs or FCM token. */
+  getToken(): Promise<PushToken>;
+  /** Resolves once the server sends the user's pushes to `token`. */
+  register(token: PushToken): Promise<void>;
   /** Invalidates the token and removes the notifications that are shown. */
   unregister(): Promise<void>;
   /** Reports a push that arrives while the app is in the foreground. */

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
-import { AuthorHeader } from './AuthorHeader';
+import { MessageHeader } from './MessageHeader';
 import { PollBallot } from './PollBallot';
 
 interface LockerMessageCardProps {
@@ -36,7 +36,7 @@ export const LockerMessageCard = memo(function LockerMessageCard({
     return (
       <Touchable onPress={openMessage}>
         <Card style={styles.note}>
-          <AuthorHeader message={message} trailing={badge} />
+          <MessageHeader message={message} trailing={badge} />
           <Text numberOfLines={3}>{message.body}</Text>
         </Card>
       </Touchable>

@@ -15,7 +15,7 @@ import { getFirstName } from '@/lib/names';
 import type { ScreenProps } from '@/navigation/types';
 import { BLOCK_GAP, RADII } from '@/theme/layout';
 
-import { AuthorHeader } from './AuthorHeader';
+import { MessageHeader } from './MessageHeader';
 import { PollBallot } from './PollBallot';
 import { useOpenedMessage } from './useOpenedMessage';
 
@@ -37,7 +37,7 @@ export function LockerMessageScreen({ route }: ScreenProps<'LockerMessage'>): Re
         {({ message, recipient }) => (
           <>
             <HeroCard hue="jumps" contentStyle={styles.card}>
-              <AuthorHeader message={message} />
+              <MessageHeader message={message} />
               <Divider />
               {message.poll && <PollHeader poll={message.poll} />}
               <Text selectable variant={message.poll ? 'heading' : 'body'}>

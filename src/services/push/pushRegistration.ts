@@ -1,13 +1,10 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { createSessionApi, readData } from '@/api/client';
-import type { PushCategory, PushRegistration, Session } from '@/api/schema';
 import { getPlatformServices } from '@/platform/platformServices';
+import type { PushToken } from '@/platform/pushGateway';
 import { useAuthStore } from '@/stores/authStore';
 import { usePushStore } from '@/stores/pushStore';
 import { useSettingsStore } from '@/stores/settingsStore';
-
-export const PUSH_CATEGORIES: readonly PushCategory[] = ['announcements', 'results', 'messages'];
 
 const RETRY_DELAY_MS = 60_000;
 
@@ -24,17 +21,22 @@ export async function requestPushPermission(): Promise<void> {
  */
 export function startPushRegistration(): () => void {
   const { pushGateway } = getPlatformServices();
-  const savedBodyBySessionToken = new Map<string, string>();
+  let registeredFingerprint: string | undefined;
   let hasPrompted = false;
   let lastUpdate = Promise.resolve();
   let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
-  async function saveRegistration({ token }: Session, body: PushRegistration): Promise<void> {
-    if (savedBodyBySessionToken.get(token) === JSON.stringify(body)) return;
+  async function registerIfChanged(pushToken: PushToken): Promise<void> {
+    const fingerprint = JSON.stringify([
+      pushToken,
+      useAuthStore.getState().sessions.map(({ token }) => token),
+      useSettingsStore.getState().mutedPushCategories,
+    ]);
+    if (fingerprint === registeredFingerprint) return;
     // A request whose response is lost may still have changed the server's copy.
-    savedBodyBySessionToken.delete(token);
-    await readData(createSessionApi(token).PUT('/me/push-registration', { body }));
-    savedBodyBySessionToken.set(token, JSON.stringify(body));
+    registeredFingerprint = undefined;
+    await pushGateway.register(pushToken);
+    registeredFingerprint = fingerprint;
   }
 
   async function updateRegistrations(): Promise<void> {
@@ -49,12 +51,7 @@ export function startPushRegistration(): () => void {
     }
     if (usePushStore.getState().permission !== 'granted') return;
 
-    const deviceToken = await pushGateway.register();
-    const { mutedPushCategories } = useSettingsStore.getState();
-    const categories = PUSH_CATEGORIES.filter((name) => !mutedPushCategories.includes(name));
-    await Promise.all(
-      sessions.map((session) => saveRegistration(session, { ...deviceToken, categories })),
-    );
+    await registerIfChanged(await pushGateway.getToken());
   }
 
   function recordOutcome(hasRegistrationFailed: boolean): void {

@@ -4,6 +4,8 @@ import { CodedError } from '@/api/errors';
 import type { Session } from '@/api/schema';
 import type { LocalMedia } from '@/lib/media';
 import type { PendingUpload, UploadTarget } from '@/lib/uploads';
+import { getPlatformServices } from '@/platform/platformServices';
+import { showErrorToast } from '@/stores/toastStore';
 
 import { UploadQueue } from './UploadQueue';
 
@@ -16,6 +18,8 @@ function getActiveQueue(): UploadQueue {
 
 /** Resumes the stored uploads of `session`. Returns the stop function. */
 export function startUploadQueue(session: Session): () => void {
+  // No composer is open when a session starts, so nothing refers to the picker's copies.
+  getPlatformServices().mediaFiles.clearPickerCache().catch(showErrorToast);
   const queue = new UploadQueue(session);
   activeQueue = queue;
   const unsubscribeFunctions = [onlineManager, focusManager].map((manager) =>

@@ -9,12 +9,12 @@ import { useMember } from '@/hooks/useMembers';
 import { useMessageTimes } from '@/hooks/useMessageTimes';
 import { joinDetails } from '@/lib/markFormat';
 
-interface AuthorHeaderProps {
+interface MessageHeaderProps {
   message: Message;
   trailing?: ReactNode;
 }
 
-export function AuthorHeader({ message, trailing }: AuthorHeaderProps): ReactElement {
+export function MessageHeader({ message, trailing }: MessageHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatDayAndTime } = useMessageTimes();
   const name = useMember(message.authorId)?.name ?? t('common.roles.coach');
