@@ -78,7 +78,7 @@ test('an expired token locks nothing, and signing in again sends the queue', asy
   const listNewStatuses = await watchNewStatuses(club);
   const coach = await signIn(club, 'coach');
   await waitForStoredPull(coach);
-  await coach.context.route(`${API_URL}/sync`, (route) =>
+  await coach.context.route(`${API_URL}/sync*`, (route) =>
     route.fulfill({ status: 401, json: { code: 'session_expired' } }),
   );
 
@@ -87,7 +87,7 @@ test('an expired token locks nothing, and signing in again sends the queue', asy
   await getStatusCell(coach, 1, 'absent').click();
   await getOfflineBanner(coach).click();
   await coach.getField('Password').fill(club.password);
-  await coach.context.unroute(`${API_URL}/sync`);
+  await coach.context.unroute(`${API_URL}/sync*`);
   await coach.getButton('Sign in', { exact: true }).click();
 
   await expect.poll(listNewStatuses).toEqual(['absent', 'late']);

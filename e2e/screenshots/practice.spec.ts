@@ -35,7 +35,7 @@ for (const locale of LOCALES) {
     await captureScreen(device, 'sync-status-offline');
 
     let rejectedId: string | undefined;
-    await context.route(`${API_URL}/sync`, (route) => {
+    await context.route(`${API_URL}/sync*`, (route) => {
       rejectedId ??= (route.request().postDataJSON() as SyncChange[])[0]!.clientId;
       const results = [{ clientId: rejectedId, status: 422, code: 'not_an_athlete' }];
       return route.fulfill({ json: { results, rows: {}, tombstones: [], serverTime: new Date() } });
@@ -44,7 +44,7 @@ for (const locale of LOCALES) {
     await expect(device.getButton(t('common.discard'))).toBeVisible();
     await captureScreen(device, 'sync-status-failed');
 
-    await context.unroute(`${API_URL}/sync`);
+    await context.unroute(`${API_URL}/sync*`);
     await device.getButton(t('common.retry'), { exact: true }).click();
     await expect(device.getText(t('sync.allSynced'))).toBeVisible();
     await captureScreen(device, 'sync-status-synced');

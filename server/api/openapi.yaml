@@ -1562,6 +1562,13 @@ paths:
       operationId: pushChanges
       summary: Applies a batch of offline changes. Each change gets its own status.
       x-handler-validates-body: true
+      parameters:
+        - name: cursor
+          in: query
+          description: The client's pull cursor.
+          schema:
+            type: string
+            maxLength: 200
       requestBody:
         required: true
         content:
@@ -4384,6 +4391,10 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/Tombstone"
+        cursor:
+          type: string
+          description: The next pull cursor. Present only if this batch is the sole change
+            after the request's cursor, so that the client needs no pull.
         serverTime:
           type: string
           format: date-time

@@ -12,7 +12,9 @@ CREATE TABLE tombstones (
   is_bulk_fill boolean NOT NULL DEFAULT false,
   PRIMARY KEY (club_id, table_name, row_id)
 );
-CREATE INDEX ON tombstones (club_id, change_seq, row_id);
+-- The predicate, which is always true, limits the index to queries on change_seq. The planner would
+-- otherwise use it for lookups by id and foreign key checks, each of which then scans the whole club.
+CREATE INDEX ON tombstones (club_id, change_seq, row_id) WHERE change_seq IS NOT NULL;
 CALL enable_club_isolation('tombstones');
 
 -- +goose StatementBegin
@@ -41,7 +43,7 @@ CREATE PROCEDURE enable_change_tracking(target regclass, sync_table_name text)
 LANGUAGE plpgsql AS $$
 BEGIN
   EXECUTE format('ALTER TABLE %s ADD change_seq bigint NOT NULL DEFAULT current_change_seq()', target);
-  EXECUTE format('CREATE INDEX ON %s (club_id, change_seq, id)', target);
+  EXECUTE format('CREATE INDEX ON %s (club_id, change_seq, id) WHERE change_seq IS NOT NULL', target);
   EXECUTE format(
     'CREATE TRIGGER set_change_seq BEFORE UPDATE ON %s FOR EACH ROW EXECUTE FUNCTION set_change_seq()',
     target);

@@ -5,13 +5,16 @@ import type { SyncChange, SyncPullResponse, SyncPushResponse } from './schema';
 const TRANSFER_TIMEOUT_MS = 120_000;
 
 export interface SyncApi {
-  pushChanges(changes: SyncChange[]): Promise<SyncPushResponse>;
+  pushChanges(changes: SyncChange[], cursor: string | undefined): Promise<SyncPushResponse>;
   pullChanges(cursor: string | undefined): Promise<SyncPullResponse>;
 }
 
 export function createSyncApi(api: ApiClient): SyncApi {
   return {
-    pushChanges: (body) => readWithTimeout((signal) => api.POST('/sync', { body, signal })),
+    pushChanges: (body, cursor) =>
+      readWithTimeout((signal) =>
+        api.POST('/sync', { params: { query: { cursor } }, body, signal }),
+      ),
     pullChanges: (cursor) =>
       readWithTimeout((signal) =>
         api.GET('/sync/changes', { params: { query: { cursor } }, signal }),

@@ -4,6 +4,11 @@ paths:
       operationId: pushChanges
       summary: Applies a batch of offline changes. Each change gets its own status.
       x-handler-validates-body: true
+      parameters:
+        - name: cursor
+          in: query
+          description: The client's pull cursor.
+          schema: { type: string, maxLength: 200 }
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/SyncBatch' } } }
@@ -64,6 +69,11 @@ components:
         results: { type: array, items: { $ref: '#/components/schemas/SyncResult' } }
         rows: { $ref: '#/components/schemas/SyncRows' }
         tombstones: { type: array, items: { $ref: '#/components/schemas/Tombstone' } }
+        cursor:
+          type: string
+          description: >-
+            The next pull cursor. Present only if this batch is the sole change after the request's
+            cursor, so that the client needs no pull.
         serverTime: { type: string, format: date-time }
       description: >-
         rows and tombstones hold the stored state of every row that an accepted change named, and

@@ -1,57 +1,81 @@
 package database
 
 import (
-	"database/sql/driver"
-	"encoding/json"
+	"cmp"
 	"fmt"
 	"reflect"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
+	"gorm.io/gorm/schema"
 )
 
-const maxUpsertRowCount = 5000
+const maxStatementRowCount = 5000
 
-// UUIDArray binds ids as one uuid[] parameter, as in "id = ANY(?)". GORM expands a plain slice to
-// one parameter per element, so that each length is a new statement for PostgreSQL to prepare.
-type UUIDArray []uuid.UUID
+var (
+	sqlTypeByGoType = map[reflect.Type]string{reflect.TypeFor[uuid.UUID](): "uuid", reflect.TypeFor[time.Time](): "timestamptz"}
+	sqlTypeByGoKind = map[reflect.Kind]string{
+		reflect.Bool: "boolean", reflect.Int: "bigint", reflect.Int64: "bigint", reflect.Float64: "float8", reflect.String: "text",
+	}
+)
 
-// Value implements driver.Valuer.
-func (ids UUIDArray) Value() (driver.Value, error) {
-	return "{" + strings.Join(uuid.UUIDs(ids).Strings(), ",") + "}", nil
+// InsertRows inserts rows. They travel as one array per column, so every row count uses the same
+// prepared statement.
+func InsertRows[Row any](tx *gorm.DB, rows []Row) error {
+	return writeRows(tx, rows, func([]string) string { return "" })
 }
 
-// UpsertRows inserts rows, or replaces the stored rows that have their ids, which must be distinct.
-// The rows travel as one JSON parameter, so every row count uses the same prepared statement.
+// UpsertRows is InsertRows that replaces the stored rows with the ids of rows, which must be distinct.
 func UpsertRows[Row any](tx *gorm.DB, rows []Row) error {
+	return writeRows(tx, rows, func(columns []string) string {
+		return fmt.Sprintf("ON CONFLICT (club_id, id) DO UPDATE SET (%s) = (excluded.%s)", strings.Join(columns, ", "), strings.Join(columns, ", excluded."))
+	})
+}
+
+func writeRows[Row any](tx *gorm.DB, rows []Row, formatConflictClause func(columns []string) string) error {
 	statement := gorm.Statement{DB: tx}
 	if err := statement.Parse(new(Row)); err != nil {
 		return fmt.Errorf("parse model of %T: %w", rows, err)
 	}
-	schema := statement.Schema
-	query := fmt.Sprintf(`
-		INSERT INTO %[1]s (%[2]s) SELECT %[2]s FROM json_populate_recordset(NULL::%[1]s, ?::json)
-		ON CONFLICT (club_id, id) DO UPDATE SET (%[2]s) = (excluded.%[3]s)`,
-		schema.Table, strings.Join(schema.DBNames, ", "), strings.Join(schema.DBNames, ", excluded."))
-
-	for chunk := range slices.Chunk(rows, maxUpsertRowCount) {
-		records := make([]map[string]any, len(chunk))
-		for index, row := range chunk {
-			rowValue := reflect.ValueOf(row)
-			records[index] = make(map[string]any, len(schema.DBNames))
-			for column, field := range schema.FieldsByDBName {
-				records[index][column] = field.ReflectValueOf(tx.Statement.Context, rowValue).Interface()
-			}
+	table := statement.Schema
+	for chunk := range slices.Chunk(rows, maxStatementRowCount) {
+		var placeholders []string
+		var arrays []any
+		for _, column := range table.DBNames {
+			field := table.FieldsByDBName[column]
+			placeholders = append(placeholders, "?::"+getSQLType(field)+"[]")
+			arrays = append(arrays, collectColumn(tx, field, chunk))
 		}
-		recordsJSON, err := json.Marshal(records)
-		if err != nil {
-			return fmt.Errorf("encode %s: %w", schema.Table, err)
-		}
-		if err := tx.Exec(query, string(recordsJSON)).Error; err != nil {
-			return fmt.Errorf("upsert %d rows of %s: %w", len(chunk), schema.Table, err)
+		query := fmt.Sprintf("INSERT INTO %s (%s) SELECT * FROM unnest(%s) %s",
+			table.Table, strings.Join(table.DBNames, ", "), strings.Join(placeholders, ", "), formatConflictClause(table.DBNames))
+		if err := tx.Exec(query, arrays...).Error; err != nil {
+			return fmt.Errorf("write %d rows of %s: %w", len(chunk), table.Table, err)
 		}
 	}
 	return nil
+}
+
+func getSQLType(field *schema.Field) string {
+	return cmp.Or(sqlTypeByGoType[field.IndirectFieldType], sqlTypeByGoKind[field.IndirectFieldType.Kind()], "jsonb")
+}
+
+// collectColumn returns the value of field in each of rows. A nil pointer becomes NULL.
+func collectColumn[Row any](tx *gorm.DB, field *schema.Field, rows []Row) pgtype.Array[any] {
+	elements := make([]any, len(rows))
+	for index := range rows {
+		value := reflect.Indirect(field.ReflectValueOf(tx.Statement.Context, reflect.ValueOf(&rows[index])))
+		if !value.IsValid() {
+			continue
+		}
+		elements[index] = value.Interface()
+		// pgx would format a uuid.UUID and parse it again.
+		if id, ok := elements[index].(uuid.UUID); ok {
+			elements[index] = pgtype.UUID{Bytes: id, Valid: true}
+		}
+	}
+	return pgtype.Array[any]{Elements: elements, Dims: newDimensions(len(rows)), Valid: true}
 }

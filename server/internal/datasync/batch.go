@@ -2,6 +2,8 @@ package datasync
 
 import (
 	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -23,9 +25,9 @@ type batch struct {
 	changes []*change
 	// appliedClientIDs holds the accepted clientIds, from earlier batches and from this one.
 	appliedClientIDs map[uuid.UUID]bool
-	// newClientIDs holds the clientIds of this batch that no earlier batch has recorded.
-	newClientIDs []uuid.UUID
-	tombstones   []api.Tombstone
+	// recordedClientIDs holds the clientIds of this batch that are in applied_changes.
+	recordedClientIDs []uuid.UUID
+	tombstones        []api.Tombstone
 }
 
 // applyChanges writes events first, so that the other tables can refer to an event of the batch.
@@ -98,16 +100,20 @@ func (w Writer) startBatch(changes []*change) (*batch, error) {
 
 // recordClientIDs inserts clientIDs into applied_changes. Those that exist already are replays.
 func (b *batch) recordClientIDs(clientIDs database.UUIDArray) error {
-	err := b.Tx.Raw("INSERT INTO applied_changes (client_id) SELECT unnest(?::uuid[]) ON CONFLICT DO NOTHING RETURNING client_id", clientIDs).
-		Scan(&b.newClientIDs).Error
+	if len(clientIDs) == 0 {
+		return nil
+	}
+	var replayedIDs []uuid.UUID
+	err := b.Tx.Raw(`
+		WITH pushed AS (SELECT unnest(?::uuid[]) AS client_id),
+		inserted AS (INSERT INTO applied_changes (client_id) TABLE pushed ON CONFLICT DO NOTHING RETURNING client_id)
+		TABLE pushed EXCEPT TABLE inserted`, clientIDs).Scan(&replayedIDs).Error
 	if err != nil {
 		return fmt.Errorf("record %d clientIds: %w", len(clientIDs), err)
 	}
-	for _, clientID := range clientIDs {
+	b.recordedClientIDs = clientIDs
+	for _, clientID := range replayedIDs {
 		b.appliedClientIDs[clientID] = true
-	}
-	for _, clientID := range b.newClientIDs {
-		b.appliedClientIDs[clientID] = false
 	}
 	return nil
 }
@@ -115,7 +121,7 @@ func (b *batch) recordClientIDs(clientIDs database.UUIDArray) error {
 // deleteRejectedClientIDs lets a phone retry a rejected change with the same clientId.
 func (b *batch) deleteRejectedClientIDs() error {
 	var rejectedIDs database.UUIDArray
-	for _, clientID := range b.newClientIDs {
+	for _, clientID := range b.recordedClientIDs {
 		if !b.appliedClientIDs[clientID] {
 			rejectedIDs = append(rejectedIDs, clientID)
 		}
@@ -173,19 +179,16 @@ func (b *batch) recomputePRs(eventRevisions []model.Revision[model.Event], markR
 			}
 		}
 	}
-	reflaggedIDs, err := marks.RecomputePRs(b.Tx, affectedMarks)
-	if err != nil {
-		return nil, err
+	newFlags, err := marks.RecomputePRs(b.Tx, affectedMarks)
+	if err != nil || !b.Viewer.CanSee(api.VisibilityResourceMarks) {
+		return markResult.rows, err
 	}
-	resultingMarks, err := findByIDs[model.Mark](b.Tx, "id", reflaggedIDs)
-	isReflagged := make(map[uuid.UUID]bool, len(reflaggedIDs))
-	for _, markID := range reflaggedIDs {
-		isReflagged[markID] = true
-	}
-	for _, mark := range markResult.rows {
-		if !isReflagged[mark.ID] {
-			resultingMarks = append(resultingMarks, mark)
+	for index, mark := range markResult.rows {
+		if isPR, ok := newFlags[mark.ID]; ok {
+			markResult.rows[index].IsPR = isPR
+			delete(newFlags, mark.ID)
 		}
 	}
-	return resultingMarks, err
+	otherMarks, err := findByIDs[model.Mark](b.Tx, "id", slices.Collect(maps.Keys(newFlags)))
+	return append(otherMarks, markResult.rows...), err
 }

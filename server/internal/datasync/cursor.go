@@ -55,6 +55,22 @@ func resumeCursor(text string, club model.Club, viewer access.Viewer) (resumed c
 	return resumed, false
 }
 
+// AdvanceCursor returns the cursor that follows cursorText for a phone that has stored the Outcome of
+// w. It returns nil if anything else has changed since cursorText, so that the phone must pull.
+func (w Writer) AdvanceCursor(cursorText string) (*string, error) {
+	club, err := access.GetByID[model.Club](w.Tx, w.Viewer.ClubID)
+	if err != nil {
+		return nil, err
+	}
+	c, isReset := resumeCursor(cursorText, club, w.Viewer)
+	if isReset || c.SinceSeq != c.UntilSeq || c.SinceSeq != club.ChangeSeq-1 || c.ClubChecksum != computeChecksum(club.ToAPI()) {
+		return nil, nil
+	}
+	c.SinceSeq, c.UntilSeq = club.ChangeSeq, club.ChangeSeq
+	nextText, err := c.encode()
+	return &nextText, err
+}
+
 func computeChecksum(values ...any) uint64 {
 	return crc64.Checksum(fmt.Appendln(nil, values...), checksumTable)
 }

@@ -112,7 +112,7 @@ func readRows[Row, Item any](p *page, query *gorm.DB, idColumn string, convert f
 func buildChangedSourcesQuery() string {
 	selects := make([]string, len(sources))
 	for index, source := range sources {
-		selects[index] = fmt.Sprintf("SELECT %d WHERE (SELECT change_seq FROM %s ORDER BY change_seq DESC LIMIT 1) > @since", index, source.tableName)
+		selects[index] = fmt.Sprintf("(SELECT %d FROM %s WHERE change_seq > @since ORDER BY change_seq DESC LIMIT 1)", index, source.tableName)
 	}
 	return strings.Join(selects, " UNION ALL ") + " ORDER BY 1"
 }

@@ -62,7 +62,7 @@ func loadRowStates[Row record](tx *gorm.DB, tableName api.WritableTable, rowIDs 
 
 func (t table[Input, Row]) saveRowStates(b *batch, states []*rowState[Row]) (tableResult[Row], error) {
 	var result tableResult[Row]
-	var changedRows []Row
+	var newRows, updatedRows []Row
 	var deletedIDs database.UUIDArray
 	var newTombstones []tombstone
 	for _, state := range states {
@@ -82,8 +82,12 @@ func (t table[Input, Row]) saveRowStates(b *batch, states []*rowState[Row]) (tab
 			newTombstones = append(newTombstones, state.tombstone)
 			continue
 		}
-		changedRows = append(changedRows, *state.Current)
-		if state.Previous != nil && t.revokesAccess != nil && t.revokesAccess(*state.Previous, *state.Current) {
+		if state.Previous == nil {
+			newRows = append(newRows, *state.Current)
+			continue
+		}
+		updatedRows = append(updatedRows, *state.Current)
+		if t.revokesAccess != nil && t.revokesAccess(*state.Previous, *state.Current) {
 			state.tombstone.Version = state.getVersion()
 			newTombstones = append(newTombstones, state.tombstone)
 		}
@@ -94,7 +98,10 @@ func (t table[Input, Row]) saveRowStates(b *batch, states []*rowState[Row]) (tab
 			return result, fmt.Errorf("delete %d rows of %s: %w", len(deletedIDs), t.name, err)
 		}
 	}
-	if err := database.UpsertRows(b.Tx, changedRows); err != nil {
+	if err := database.InsertRows(b.Tx, newRows); err != nil {
+		return result, err
+	}
+	if err := database.UpsertRows(b.Tx, updatedRows); err != nil {
 		return result, err
 	}
 	return result, upsertTombstones(b.Tx, newTombstones)

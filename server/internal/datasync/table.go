@@ -1,10 +1,10 @@
 package datasync
 
 import (
-	"encoding/json"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/segmentio/encoding/json"
 
 	"splitline/server/api"
 	"splitline/server/internal/access"

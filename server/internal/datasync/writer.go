@@ -4,11 +4,11 @@ package datasync
 
 import (
 	"cmp"
-	"encoding/json"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/segmentio/encoding/json"
 	"gorm.io/gorm"
 
 	"splitline/server/api"

@@ -17,8 +17,14 @@ import (
 
 func (s *Server) PushChanges(ctx context.Context, request api.PushChangesRequestObject) (api.PushChangesResponseObject, error) {
 	return writeAsViewer(ctx, s, func(tx *gorm.DB, viewer access.Viewer) (api.PushChangesResponseObject, error) {
-		results, outcome, err := s.newRecordWriter(tx, viewer).Push(*request.Body)
+		writer := s.newRecordWriter(tx, viewer)
+		results, outcome, err := writer.Push(*request.Body)
+		if err != nil {
+			return nil, err
+		}
+		nextCursor, err := writer.AdvanceCursor(*cmp.Or(request.Params.Cursor, new("")))
 		return api.PushChanges200JSONResponse{
+			Cursor:     nextCursor,
 			Results:    model.ConvertRows(results, newSyncResult),
 			Rows:       outcome.Rows,
 			Tombstones: outcome.Tombstones,

@@ -15,7 +15,7 @@ import (
 // It ranks by value first, so that it reads an event's start only for a best mark or a former PR.
 const staleFlagsQuery = `
 	SELECT ranked.id, ranked.is_pr
-	FROM (SELECT DISTINCT * FROM unnest(?::uuid[], ?::uuid[]) AS pair (athlete_id, discipline_id)) series,
+	FROM unnest(?::uuid[], ?::uuid[]) AS series (athlete_id, discipline_id),
 	LATERAL (
 		SELECT id, is_pr, row_number() OVER (
 			ORDER BY value_rank, (SELECT e.starts_at FROM events e WHERE e.id = event_id), created_at, id
@@ -32,16 +32,19 @@ const staleFlagsQuery = `
 	WHERE ranked.is_pr <> ranked.is_best`
 
 // RecomputePRs flags the best mark of each athlete and discipline that occurs in affectedMarks, and
-// returns the ids of the marks whose flag changed. A tie goes to the earlier event, then to the
-// earlier entry. tx must hold the club's change counter.
-func RecomputePRs(tx *gorm.DB, affectedMarks []model.Mark) ([]uuid.UUID, error) {
+// returns the new flag of each mark whose flag changed. A tie goes to the earlier event, then to
+// the earlier entry. tx must hold the club's change counter.
+func RecomputePRs(tx *gorm.DB, affectedMarks []model.Mark) (map[uuid.UUID]bool, error) {
 	if len(affectedMarks) == 0 {
 		return nil, nil
 	}
 	var athleteIDs, disciplineIDs database.UUIDArray
+	isListed := map[[2]uuid.UUID]bool{}
 	for _, mark := range affectedMarks {
-		athleteIDs = append(athleteIDs, mark.AthleteID)
-		disciplineIDs = append(disciplineIDs, mark.DisciplineID)
+		if pair := [2]uuid.UUID{mark.AthleteID, mark.DisciplineID}; !isListed[pair] {
+			isListed[pair] = true
+			athleteIDs, disciplineIDs = append(athleteIDs, mark.AthleteID), append(disciplineIDs, mark.DisciplineID)
+		}
 	}
 	var staleMarks []model.Mark
 	if err := tx.Raw(staleFlagsQuery, athleteIDs, disciplineIDs).Scan(&staleMarks).Error; err != nil {
@@ -49,7 +52,9 @@ func RecomputePRs(tx *gorm.DB, affectedMarks []model.Mark) ([]uuid.UUID, error) 
 	}
 
 	var formerIDs, newIDs []uuid.UUID
+	newFlags := make(map[uuid.UUID]bool, len(staleMarks))
 	for _, mark := range staleMarks {
+		newFlags[mark.ID] = !mark.IsPR
 		if mark.IsPR {
 			formerIDs = append(formerIDs, mark.ID)
 		} else {
@@ -60,7 +65,7 @@ func RecomputePRs(tx *gorm.DB, affectedMarks []model.Mark) ([]uuid.UUID, error) 
 	if err := setPRFlags(tx, formerIDs, false); err != nil {
 		return nil, err
 	}
-	return append(formerIDs, newIDs...), setPRFlags(tx, newIDs, true)
+	return newFlags, setPRFlags(tx, newIDs, true)
 }
 
 func setPRFlags(tx *gorm.DB, markIDs database.UUIDArray, isPR bool) error {

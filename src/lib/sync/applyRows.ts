@@ -91,7 +91,7 @@ function upsertRows(
     for (const row of newRows) {
       const rowKey = getRowKey(table, row);
       const storedRow = rowsByKey.get(rowKey);
-      // A pull repeats the rows of the flush before it. Keeping them avoids a render and a write.
+      // A pull can repeat the rows of the flush before it. Keeping them avoids a render and a write.
       if (storedRow && JSON.stringify(storedRow) === JSON.stringify(row)) continue;
       rowsByKey.set(rowKey, row);
       isChanged = true;

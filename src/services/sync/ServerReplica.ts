@@ -1,6 +1,6 @@
-import type { SyncPullResponse } from '@/api/schema';
+import type { SyncPullResponse, SyncPushResponse } from '@/api/schema';
 import type { RunExclusive } from '@/lib/mutex';
-import { applyServerRows, type ServerRows } from '@/lib/sync/applyRows';
+import { applyServerRows } from '@/lib/sync/applyRows';
 import { EMPTY_TABLES, getAllRows, NO_EVENT, type SyncedTables } from '@/lib/sync/tables';
 import type { LoadedScope } from '@/lib/sync/types';
 import type { RowCacheRepository, SyncMetadata } from '@/repositories/RowCacheRepository';
@@ -27,7 +27,7 @@ interface PullProgress {
 export class ServerReplica {
   tables = EMPTY_TABLES;
   metadata: SyncMetadata = { serverOffsetMs: 0, lastSyncedAtMs: null };
-  private cursor: string | undefined;
+  cursor: string | undefined;
   private isHistoryLoaded = false;
   /** The pages of an interrupted pull, from which the next one resumes. */
   private pullProgress: PullProgress | undefined;
@@ -65,10 +65,11 @@ export class ServerReplica {
     this.options.onChange();
   }
 
-  /** Stores the rows that a flush returned. */
-  async applyRows(serverRows: ServerRows): Promise<void> {
+  /** Stores the rows that a flush returned, and its cursor if it has one. */
+  async applyRows(response: SyncPushResponse): Promise<void> {
     this.pullProgress = undefined;
-    this.tables = applyServerRows(this.tables, serverRows);
+    this.tables = applyServerRows(this.tables, response);
+    this.cursor = response.cursor ?? this.cursor;
     await this.storeRows();
   }
 

@@ -168,6 +168,18 @@ describe('a flush', () => {
     },
   );
 
+  test('stores the cursor of its response and sends no pull', async () => {
+    const { host, api } = await launchStubbedEngine();
+    api.pushChanges.mockImplementation(async (changes, cursor) => ({
+      ...buildPushResponse(changes),
+      cursor: `after ${cursor}`,
+    }));
+    await host.engine.saveRows('marks', [buildMark()]);
+    await host.syncOrThrow();
+    await (await host.launchEngine()).syncOrThrow();
+    expect(api.pullChanges.mock.calls).toEqual([['after cursor']]);
+  });
+
   test('is shared by simultaneous requests', async () => {
     const { host, api } = await launchStubbedEngine();
     await Promise.all([host.engine.sync(), host.engine.sync(), host.engine.sync()]);

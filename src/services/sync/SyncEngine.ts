@@ -137,8 +137,11 @@ export class SyncEngine {
     const sequenceLimit = this.queue.nextSequence;
     let batch = await this.queue.takeBatch(sequenceLimit);
     while (batch.length > 0) {
+      const previousCursor = this.replica.cursor;
       await this.settleBatch(batch, await this.sendBatch(batch));
       batch = await this.queue.takeBatch(sequenceLimit);
+      // The server advances the cursor in a push only when a pull would return nothing new.
+      if (batch.length === 0 && this.replica.cursor !== previousCursor) return;
     }
     await this.replica.pullRows(async (cursor) => {
       const page = await this.callServer(() => api.pullChanges(cursor));
@@ -151,8 +154,9 @@ export class SyncEngine {
   private async sendBatch(batch: PendingChange[]): Promise<SyncResult[]> {
     try {
       const response = await this.callServer(() =>
-        this.options.api.pushChanges(batch.map(toSyncChange)),
+        this.options.api.pushChanges(batch.map(toSyncChange), this.replica.cursor),
       );
+      if (response.cursor) this.replica.metadata.lastSyncedAtMs = this.options.runtime.getNowMs();
       await this.replica.applyRows(response);
       return response.results;
     } catch (error) {
