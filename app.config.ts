@@ -19,7 +19,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'app.splitline',
     supportsTablet: true,
-    infoPlist: { CFBundleAllowMixedLocalizations: true, ITSAppUsesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      ITSAppUsesNonExemptEncryption: false,
+      // "Save Image" in the share sheet needs this key.
+      NSPhotoLibraryAddUsageDescription: englishTexts.ios.NSPhotoLibraryAddUsageDescription,
+    },
   },
   android: {
     package: 'app.splitline',
@@ -27,6 +32,8 @@ const config: ExpoConfig = {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would copy children's records off the phone, out of reach of a deletion.
     allowBackup: false,
+    // Expo's template requests it for the development overlay, whose debug manifest has its own entry.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_BACKGROUND,
