@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/caarlos0/env/v11"
 	"github.com/google/uuid"
 	"github.com/urfave/cli/v3"
 	"gorm.io/gorm"
@@ -39,11 +38,11 @@ func newCreateClubCommand() *cli.Command {
 }
 
 func createClub(ctx context.Context, command *cli.Command) (err error) {
-	settings, err := env.ParseAs[config.Accounts]()
+	settings, err := config.Load[config.Accounts]()
 	if err != nil {
 		return err
 	}
-	db, err := database.Open(settings.Database.URL)
+	db, err := openMigratedDatabase(ctx, settings.Database)
 	if err != nil {
 		return err
 	}

@@ -4,20 +4,15 @@ package main
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"os"
 	"os/signal"
 	"syscall"
 
-	"github.com/caarlos0/env/v11"
 	"github.com/urfave/cli/v3"
-
-	"splitline/server/internal/config"
-	"splitline/server/internal/database"
 )
 
 func main() {
-	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
+	configureLogging()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := newRootCommand().Run(ctx, os.Args)
 	stop()
@@ -39,12 +34,4 @@ func newRootCommand() *cli.Command {
 			newSetRenderSlotsCommand(),
 		},
 	}
-}
-
-func runMigrations(ctx context.Context, _ *cli.Command) error {
-	settings, err := env.ParseAs[config.Database]()
-	if err != nil {
-		return err
-	}
-	return database.Migrate(ctx, settings.URL)
 }

@@ -3,9 +3,10 @@ package main
 import (
 	"context"
 	"errors"
+	"fmt"
+	"os/exec"
 	"time"
 
-	"github.com/caarlos0/env/v11"
 	"github.com/urfave/cli/v3"
 	"golang.org/x/crypto/bcrypt"
 
@@ -21,9 +22,14 @@ import (
 // withDependencies returns an action that builds the production dependencies and passes them to run.
 func withDependencies(run func(context.Context, config.Service, app.Dependencies) error) cli.ActionFunc {
 	return func(ctx context.Context, _ *cli.Command) (err error) {
-		settings, err := env.ParseAs[config.Service]()
+		settings, err := config.Load[config.Service]()
 		if err != nil {
 			return err
+		}
+		for _, program := range []string{"ffmpeg", "ffprobe"} {
+			if _, err := exec.LookPath(program); err != nil {
+				return fmt.Errorf("%s is not on PATH; install ffmpeg", program)
+			}
 		}
 		mailer, err := mail.NewSMTPMailer(settings.SMTP)
 		if err != nil {
@@ -33,7 +39,7 @@ func withDependencies(run func(context.Context, config.Service, app.Dependencies
 		if err != nil {
 			return err
 		}
-		db, err := database.Open(settings.Database.URL)
+		db, err := openMigratedDatabase(ctx, settings.Database)
 		if err != nil {
 			return err
 		}

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 
-	"github.com/caarlos0/env/v11"
 	"github.com/urfave/cli/v3"
 	"gorm.io/gorm"
 
@@ -28,11 +27,11 @@ func newSetRenderSlotsCommand() *cli.Command {
 }
 
 func setRenderSlots(ctx context.Context, command *cli.Command) (err error) {
-	settings, err := env.ParseAs[config.Database]()
+	settings, err := config.Load[config.Database]()
 	if err != nil {
 		return err
 	}
-	db, err := database.Open(settings.URL)
+	db, err := openMigratedDatabase(ctx, settings)
 	if err != nil {
 		return err
 	}

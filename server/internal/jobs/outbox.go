@@ -7,6 +7,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"runtime/debug"
 	"time"
 
 	"github.com/google/uuid"
@@ -85,8 +86,14 @@ func (k Kind[Payload]) Register(handlers Handlers, handle func(ctx context.Conte
 	}
 }
 
-// Run calls the function that is registered for job.Kind.
-func (h Handlers) Run(ctx context.Context, job Job) error {
+// Run calls the function that is registered for job.Kind. It returns a panic as an error, because
+// asynq would recover it without a log record or a failure count.
+func (h Handlers) Run(ctx context.Context, job Job) (err error) {
+	defer func() {
+		if value := recover(); value != nil {
+			err = fmt.Errorf("handler panicked: %v\n%s", value, debug.Stack())
+		}
+	}()
 	handle, ok := h[job.Kind]
 	if !ok {
 		return fmt.Errorf("no handler is registered for job kind %q", job.Kind)

@@ -6,19 +6,11 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"runtime"
 	"time"
 
 	"github.com/hibiken/asynq"
 	"gorm.io/gorm"
 )
-
-var concurrencyByQueue = map[Queue]int{
-	QueuePush:   4,
-	QueueMail:   4,
-	QueueMedia:  max(2, runtime.GOMAXPROCS(0)/2),
-	QueueRender: max(2, runtime.GOMAXPROCS(0)),
-}
 
 // Worker relays outbox rows to asynq and runs their handlers. Any number can run at once.
 type Worker struct {
@@ -32,11 +24,14 @@ type Worker struct {
 	queuePrefix string
 }
 
-// Run processes jobs until ctx is cancelled, then waits briefly for the running ones.
+// Run processes jobs until ctx is cancelled, then gives the running ones drainTimeout to finish.
 func (w Worker) Run(ctx context.Context) (err error) {
 	redisOptions, err := asynq.ParseRedisURI(w.RedisURL)
 	if err != nil {
 		return errors.New("REDIS_URL is not a valid redis:// or rediss:// URL")
+	}
+	if w.LeaseDuration <= 0 {
+		return fmt.Errorf("JOB_LEASE_DURATION is %s, expected a positive duration", w.LeaseDuration)
 	}
 	if err := w.DB.WithContext(ctx).Raw("SELECT current_database() || ':'").Scan(&w.queuePrefix).Error; err != nil {
 		return fmt.Errorf("get database name: %w", err)
@@ -44,19 +39,12 @@ func (w Worker) Run(ctx context.Context) (err error) {
 	client := asynq.NewClient(redisOptions)
 	defer func() { err = errors.Join(err, client.Close()) }()
 
-	for queue, concurrency := range concurrencyByQueue {
-		pool := asynq.NewServer(redisOptions, asynq.Config{
-			Concurrency:       concurrency,
-			Queues:            map[string]int{w.queuePrefix + string(queue): 1},
-			TaskCheckInterval: pollInterval,
-			// The relay and processTask log Redis and handler errors through slog.
-			LogLevel: asynq.FatalLevel,
-		})
-		if err := pool.Start(asynq.HandlerFunc(w.processTask)); err != nil {
-			return fmt.Errorf("start %s pool: %w", queue, err)
-		}
-		defer pool.Shutdown()
+	stopPools, err := w.startPools(redisOptions)
+	if err != nil {
+		return err
 	}
+	defer stopPools()
+	slog.InfoContext(ctx, "worker started")
 	w.runRelay(ctx, client)
 	return nil
 }

@@ -136,3 +136,8 @@ func TestFullRenderPoolDoesNotDelayMail(t *testing.T) {
 	fixture.waitForOutboxSize(renderCount)
 	require.EqualValues(t, 1, fixture.runCount.Load())
 }
+
+func TestRunReturnsHandlerPanicAsError(t *testing.T) {
+	handlers := jobs.Handlers{mailJob.Name: func(context.Context, jobs.Job) error { panic("index out of range") }}
+	require.ErrorContains(t, handlers.Run(t.Context(), jobs.Job{Kind: mailJob.Name}), "index out of range")
+}
