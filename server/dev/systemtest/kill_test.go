@@ -11,7 +11,7 @@ import (
 
 const (
 	outageDuration           = 3 * time.Second
-	messageCountAfterRestart = 10
+	messageCountAfterRestart = 30
 )
 
 func TestKillUnderLoadLosesNoAcknowledgedWork(t *testing.T) {

@@ -62,32 +62,36 @@ func TestServerShutdownFinishesOpenRequest(t *testing.T) {
 	server.requireCleanExit()
 }
 
+func (d *deployment) listTemporaryFiles() []os.DirEntry {
+	entries, err := os.ReadDir(d.settings["TMPDIR"])
+	require.NoError(d.t, err)
+	return entries
+}
+
+// restartWorkerWithSlowFFmpeg makes each transcode outlast a shutdown, as that of a long video does.
+// The next start of the worker uses the real ffmpeg again.
+func (d *deployment) restartWorkerWithSlowFFmpeg() {
+	programDirectory, searchPath := d.t.TempDir(), d.settings["PATH"]
+	require.NoError(d.t, os.WriteFile(filepath.Join(programDirectory, "ffmpeg"), []byte("#!/bin/sh\nexec sleep 120\n"), 0o700))
+	d.worker.kill()
+	d.settings["PATH"] = programDirectory + ":" + searchPath
+	d.worker.start()
+	d.settings["PATH"] = searchPath
+}
+
 func TestWorkerShutdownReleasesUnfinishedJob(t *testing.T) {
 	t.Parallel()
 	d := startDeployment(t)
 	club := d.createClub()
-	restartWorker := func(searchPath string) {
-		d.settings["PATH"] = searchPath
-		d.worker.start()
-	}
-	listTemporaryFiles := func() []os.DirEntry {
-		entries, err := os.ReadDir(d.settings["TMPDIR"])
-		require.NoError(t, err)
-		return entries
-	}
-	// This ffmpeg outlasts the shutdown timeout, as the transcode of a long video does.
-	slowProgramDirectory := t.TempDir()
-	require.NoError(t, os.WriteFile(filepath.Join(slowProgramDirectory, "ffmpeg"), []byte("#!/bin/sh\nexec sleep 120\n"), 0o700))
-	d.worker.kill()
-	restartWorker(slowProgramDirectory + ":" + os.Getenv("PATH"))
+	d.restartWorkerWithSlowFFmpeg()
 	clipA, clipB := club.uploadClips()
 	job := filmtest.QueueRender(club.Club, clipA, clipB)
-	waitUntil(t, "a transcode is running", func() bool { return len(listTemporaryFiles()) > 0 })
+	waitUntil(t, "a transcode is running", func() bool { return len(d.listTemporaryFiles()) > 0 })
 
 	d.worker.sendSignal(syscall.SIGTERM)
 	d.worker.requireCleanExit()
 
-	require.Empty(t, listTemporaryFiles())
-	restartWorker(os.Getenv("PATH"))
+	require.Empty(t, d.listTemporaryFiles())
+	d.worker.start()
 	club.requirePlayable(club.Coach, club.waitForComposite(job.ID))
 }

@@ -18,8 +18,9 @@ import (
 )
 
 const (
-	markSenderCount = 3
-	maxRequestCount = 5000
+	markSenderCount    = 3
+	maxRequestCount    = 5000
+	warmUpMessageCount = 30
 	// A club renders one job at a time, so each further job lengthens the test.
 	maxRenderCount = 3
 )
@@ -87,6 +88,7 @@ func startLoad(club *testClub) *load {
 	startSender(&l.messages, "/messages", maxRequestCount, 100*time.Millisecond, func(id uuid.UUID) any {
 		return api.MessageInput{ID: id, Body: messageBody}
 	})
+	waitUntil(club.t, "the load has warmed up", func() bool { return len(l.messages.listIDs()) >= warmUpMessageCount })
 	startSender(&l.renders, "/render-jobs", maxRenderCount, 2*time.Second, func(id uuid.UUID) any {
 		return api.RenderJobInput{ID: &id, ClipA: clipA.ID, ClipB: clipB.ID}
 	})
