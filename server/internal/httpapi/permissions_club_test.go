@@ -36,7 +36,6 @@ func init() {
 	season := api.SeasonInput{Name: "Indoor", StartsOn: nextYear, EndsOn: nextYear}
 	visibility := api.VisibilityInput{Resource: api.VisibilityResourceClips, Role: api.RoleAthlete}
 	slotEdits := api.SignupSlotEdits{SavedSlots: []api.SignupSlotInput{}, RemovedSlotIds: []uuid.UUID{uuid.New()}}
-	ownClubOnly := expectedStatuses{admin: 200, coach: 200, athlete: 200, guardian: 200, otherClubAdmin: 403}
 
 	maps.Copy(permissionCases, map[string]permissionCase{
 		"GET /members": {useFixedRequest("/members", nil), expectForAllMembers(200)},
@@ -59,12 +58,10 @@ func init() {
 		"GET /visibility":   {useFixedRequest("/visibility", nil), expectForAllMembers(200)},
 		"PATCH /visibility": {useFixedRequest("/visibility", visibility), expectForStaff(200, 200)},
 
-		"GET /signup-slots":               {useFixedRequest("/signup-slots", nil), expectForAllMembers(200)},
-		"GET /events/{id}/signup-slots":   {useSignupSheetPath(nil), ownClubOnly},
-		"PATCH /events/{id}/signup-slots": {useSignupSheetPath(slotEdits), expectForStaff(200, 403)},
-		"PUT /signup-slots/{id}/claims/{userId}": {
-			prepareAthleteClaim, expectedStatuses{admin: 403, coach: 403, athlete: 200, guardian: 200, otherClubAdmin: 403},
-		},
-		"DELETE /signup-slots/{id}/claims/{userId}": {prepareAthleteClaim, ownClubOnly},
+		"GET /signup-slots":                         {useFixedRequest("/signup-slots", nil), expectForAllMembers(200)},
+		"GET /events/{id}/signup-slots":             {useSignupSheetPath(nil), expectForClub(200)},
+		"PATCH /events/{id}/signup-slots":           {useSignupSheetPath(slotEdits), expectForStaff(200, 403)},
+		"PUT /signup-slots/{id}/claims/{userId}":    {prepareAthleteClaim, expectForFamily(200)},
+		"DELETE /signup-slots/{id}/claims/{userId}": {prepareAthleteClaim, expectForFamilyAndStaff(200)},
 	})
 }

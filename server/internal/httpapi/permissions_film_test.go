@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"maps"
+	"testing"
 
 	"github.com/google/uuid"
 
@@ -40,16 +41,14 @@ func init() {
 		"POST /clips": {func(club *apitest.Club) (string, any) {
 			return "/clips", api.ClipInput{ID: uuid.New(), StorageKey: mediatest.InsertVideo(club, club.Coach).StorageKey, Title: "Takeoff"}
 		}, expectedStatuses{admin: 403, coach: 201, athlete: 403, guardian: 403, otherClubAdmin: 403}},
-		"GET /clips/{id}":    {useSharedClip("", nil), expectedStatuses{admin: 200, coach: 200, athlete: 200, guardian: 200, otherClubAdmin: 403}},
+		"GET /clips/{id}":    {useSharedClip("", nil), expectForFamilyAndStaff(200)},
 		"PUT /clips/{id}":    {useSharedClip("", api.ClipDetails{Title: "Takeoff"}), expectForStaff(200, 403)},
 		"DELETE /clips/{id}": {useSharedClip("", nil), expectForStaff(204, 403)},
 
-		"PUT /clips/{id}/shares/{athleteId}":    {useClipShare(""), expectForStaff(200, 403)},
-		"DELETE /clips/{id}/shares/{athleteId}": {useClipShare(""), expectForStaff(200, 403)},
-		"PUT /clips/{id}/shares/{athleteId}/read": {
-			useClipShare("/read"), expectedStatuses{admin: 403, coach: 403, athlete: 204, guardian: 204, otherClubAdmin: 403},
-		},
-		"GET /shared-clips": {useFixedRequest("/shared-clips", nil), expectForAllMembers(200)},
+		"PUT /clips/{id}/shares/{athleteId}":      {useClipShare(""), expectForStaff(200, 403)},
+		"DELETE /clips/{id}/shares/{athleteId}":   {useClipShare(""), expectForStaff(200, 403)},
+		"PUT /clips/{id}/shares/{athleteId}/read": {useClipShare("/read"), expectForFamily(204)},
+		"GET /shared-clips":                       {useFixedRequest("/shared-clips", nil), expectForAllMembers(200)},
 
 		"POST /clips/{id}/annotations":                  {useSharedClip("/annotations", filmtest.NewLine()), expectForStaff(204, 403)},
 		"DELETE /clips/{id}/annotations/{annotationId}": {useSharedClip("/annotations/"+uuid.NewString(), nil), expectForStaff(204, 403)},
@@ -64,4 +63,12 @@ func init() {
 		"DELETE /render-jobs/{id}":     {useQueuedRenderJob(""), expectForStaff(204, 403)},
 		"POST /render-jobs/{id}/retry": {useQueuedRenderJob("/retry"), expectForStaff(200, 403)},
 	})
+}
+
+func TestAdminCreatesClipFromOwnUpload(t *testing.T) {
+	t.Parallel()
+	club := apitest.NewClub(t)
+	upload := mediatest.InsertVideo(club, club.Admin)
+
+	club.Admin.Post("/clips", api.ClipInput{ID: uuid.New(), StorageKey: upload.StorageKey, Title: "Takeoff"}).RequireSuccess()
 }

@@ -7,6 +7,6 @@ func init() {
 		func(club *apitest.Club) (string, any) {
 			return "/leaderboards/miles?seasonId=" + club.Admin.PullChanges("").Rows.Seasons[0].ID.String(), nil
 		},
-		expectedStatuses{admin: 200, coach: 200, athlete: 200, guardian: 200, otherClubAdmin: 403},
+		expectForClub(200),
 	}
 }

@@ -2,8 +2,10 @@ package httpapi_test
 
 import (
 	"maps"
+	"testing"
 
 	"splitline/server/dev/apitest"
+	"splitline/server/dev/filmtest"
 	"splitline/server/dev/mediatest"
 )
 
@@ -13,7 +15,17 @@ func init() {
 	maps.Copy(permissionCases, map[string]permissionCase{
 		"POST /media/upload": {useFixedRequest("/media/upload", mediatest.NewForm([]byte(onePixelGIF))), expectForStaff(201, 201)},
 		"GET /media/{key}": {func(club *apitest.Club) (string, any) {
-			return "/media/" + mediatest.InsertVideo(club, club.Coach).StorageKey.String(), nil
-		}, expectedStatuses{admin: 403, coach: 200, athlete: 403, guardian: 403, otherClubAdmin: 403}},
+			clip := filmtest.ShareClip(club, filmtest.AddClip(club, nil).ID, club.Athlete)
+			return "/media/" + clip.Media.StorageKey.String(), nil
+		}, expectForFamilyAndStaff(200)},
 	})
+}
+
+func TestUnattachedUploadIsReadableByItsUploaderOnly(t *testing.T) {
+	t.Parallel()
+	club := apitest.NewClub(t)
+	path := "/media/" + mediatest.InsertVideo(club, club.Coach).StorageKey.String()
+
+	club.Coach.Get(path).RequireSuccess()
+	club.Admin.Get(path).RequireError(403, "access_denied")
 }

@@ -22,8 +22,6 @@ func useDirectPoll(pathTemplate string, body any) func(*apitest.Club) (string, a
 }
 
 func init() {
-	familyAndStaff := expectedStatuses{admin: 200, coach: 200, athlete: 200, guardian: 200, otherClubAdmin: 403}
-	familyOnly := expectedStatuses{admin: 403, coach: 403, athlete: 204, guardian: 204, otherClubAdmin: 403}
 	maps.Copy(permissionCases, map[string]permissionCase{
 		"GET /messages": {useFixedRequest("/messages", nil), expectForStaff(200, 200)},
 		"POST /messages": {func(club *apitest.Club) (string, any) {
@@ -33,9 +31,9 @@ func init() {
 		"POST /messages/{id}/reminders":                {useDirectPoll("/messages/{message}/reminders", nil), expectForStaff(202, 403)},
 		"POST /polls/{id}/close":                       {useDirectPoll("/polls/{poll}/close", nil), expectForStaff(204, 403)},
 		"GET /lockers":                                 {useFixedRequest("/lockers", nil), expectForAllMembers(200)},
-		"GET /lockers/{athleteId}/messages":            {useDirectPoll("/lockers/{athlete}/messages", nil), familyAndStaff},
-		"GET /lockers/{athleteId}/messages/{id}":       {useDirectPoll("/lockers/{athlete}/messages/{message}", nil), familyAndStaff},
-		"PUT /messages/{id}/read-receipts/{athleteId}": {useDirectPoll("/messages/{message}/read-receipts/{athlete}", nil), familyOnly},
-		"PUT /polls/{id}/votes/{athleteId}":            {useDirectPoll("/polls/{poll}/votes/{athlete}", api.VoteInput{}), familyOnly},
+		"GET /lockers/{athleteId}/messages":            {useDirectPoll("/lockers/{athlete}/messages", nil), expectForFamilyAndStaff(200)},
+		"GET /lockers/{athleteId}/messages/{id}":       {useDirectPoll("/lockers/{athlete}/messages/{message}", nil), expectForFamilyAndStaff(200)},
+		"PUT /messages/{id}/read-receipts/{athleteId}": {useDirectPoll("/messages/{message}/read-receipts/{athlete}", nil), expectForFamily(204)},
+		"PUT /polls/{id}/votes/{athleteId}":            {useDirectPoll("/polls/{poll}/votes/{athlete}", api.VoteInput{}), expectForFamily(204)},
 	})
 }

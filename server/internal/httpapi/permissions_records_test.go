@@ -21,7 +21,7 @@ func addRecordCases(path string, addRow func(*apitest.Club) uuid.UUID, newInput 
 	maps.Copy(permissionCases, map[string]permissionCase{
 		"GET " + path:           {useFixedRequest(path, nil), expectForAllMembers(200)},
 		"POST " + path:          {func(club *apitest.Club) (string, any) { return path, newInput(club) }, expectForStaff(201, 403)},
-		"GET " + path + "/{id}": {prepareRow, expectedStatuses{admin: 200, coach: 200, athlete: 200, guardian: 200, otherClubAdmin: 403}},
+		"GET " + path + "/{id}": {prepareRow, expectForFamilyAndStaff(200)},
 		"PUT " + path + "/{id}": {func(club *apitest.Club) (string, any) {
 			return path + "/" + addRow(club).String(), newInput(club)
 		}, expectForStaff(200, 403)},
@@ -51,13 +51,16 @@ func init() {
 		"POST /sync":        {useFixedRequest("/sync", []api.SyncChange{}), expectForAllMembers(200)},
 		"GET /sync/changes": {useFixedRequest("/sync/changes", nil), expectForAllMembers(200)},
 		"POST /events":      {useFixedRequest("/events", eventInput), expectForStaff(201, 201)},
-		"GET /disciplines":  {useFixedRequest("/disciplines", nil), expectForAllMembers(200)},
+		"GET /events/{id}": {func(club *apitest.Club) (string, any) {
+			return "/events/" + addRecordEvent(club).ID.String(), nil
+		}, expectForClub(200)},
+		"GET /disciplines": {useFixedRequest("/disciplines", nil), expectForAllMembers(200)},
 		"POST /disciplines": {func(*apitest.Club) (string, any) {
 			return "/disciplines", api.DisciplineInput{Name: uuid.NewString(), Unit: api.MarkUnitSeconds}
 		}, expectForStaff(201, 201)},
 		"GET /attendance": {func(club *apitest.Club) (string, any) {
 			return "/attendance?eventId=" + addRecordEvent(club).ID.String(), nil
-		}, expectedStatuses{admin: 200, coach: 200, athlete: 200, guardian: 200, otherClubAdmin: 403}},
+		}, expectForClub(200)},
 		"POST /attendance": {func(club *apitest.Club) (string, any) {
 			return "/attendance", api.AttendanceInput{EventID: addRecordEvent(club).ID, AthleteID: club.Athlete.ID, Status: api.AttendanceStatusLate}
 		}, expectForStaff(201, 403)},

@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"cmp"
 	"net/http"
 	"strings"
 	"testing"
@@ -17,6 +18,8 @@ func TestMain(m *testing.M) { dbtest.Main(m) }
 // expectedStatuses holds the status that each caller gets from one operation.
 type expectedStatuses struct {
 	admin, coach, athlete, guardian, otherClubAdmin int
+	// otherGuardian belongs to the club and is not linked to its Athlete. It is 403 when it is omitted.
+	otherGuardian int
 	// anonymous is 401 when it is omitted.
 	anonymous int
 }
@@ -36,8 +39,24 @@ func useFixedRequest(path string, body any) func(*apitest.Club) (string, any) {
 	return func(*apitest.Club) (string, any) { return path, body }
 }
 
+func expectForFamily(status int) expectedStatuses {
+	return expectedStatuses{admin: 403, coach: 403, athlete: status, guardian: status, otherClubAdmin: 403}
+}
+
+func expectForFamilyAndStaff(status int) expectedStatuses {
+	return expectedStatuses{admin: status, coach: status, athlete: status, guardian: status, otherClubAdmin: 403}
+}
+
+func expectForClub(status int) expectedStatuses {
+	expected := expectForFamilyAndStaff(status)
+	expected.otherGuardian = status
+	return expected
+}
+
 func expectForAllMembers(status int) expectedStatuses {
-	return expectedStatuses{admin: status, coach: status, athlete: status, guardian: status, otherClubAdmin: status}
+	expected := expectForClub(status)
+	expected.otherClubAdmin = status
+	return expected
 }
 
 func expectForEveryone(status int) expectedStatuses {
@@ -73,16 +92,16 @@ func TestPermissionsOfEveryOperation(t *testing.T) {
 
 func checkPermissions(t *testing.T, method string, row permissionCase) {
 	club := apitest.NewClub(t)
-	if row.expected.anonymous == 0 {
-		row.expected.anonymous = http.StatusUnauthorized
-	}
+	otherGuardian := club.AddMember(api.RoleGuardian, "Anika Nair")
+	club.LinkGuardian(otherGuardian, club.AddMember(api.RoleAthlete, "Priya Nair"))
 	callers := []struct {
 		name           string
 		client         *apitest.Client
 		expectedStatus int
 	}{
-		{"no token", club.Server.NewClient(""), row.expected.anonymous},
+		{"no token", club.Server.NewClient(""), cmp.Or(row.expected.anonymous, http.StatusUnauthorized)},
 		{"another club's admin", club.Server.NewClub().Admin.Client, row.expected.otherClubAdmin},
+		{"another athlete's guardian", otherGuardian.Client, cmp.Or(row.expected.otherGuardian, http.StatusForbidden)},
 		{"athlete", club.Athlete.Client, row.expected.athlete},
 		{"guardian", club.Guardian.Client, row.expected.guardian},
 		{"coach", club.Coach.Client, row.expected.coach},

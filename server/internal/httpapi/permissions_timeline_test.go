@@ -23,9 +23,6 @@ func useAthleteReplyRequest(pathSuffix string) func(*apitest.Club) (string, any)
 }
 
 func init() {
-	expectForClub := func(status int) expectedStatuses {
-		return expectedStatuses{admin: status, coach: status, athlete: status, guardian: status, otherClubAdmin: 403}
-	}
 	maps.Copy(permissionCases, map[string]permissionCase{
 		"GET /posts":                           {useFixedRequest("/posts", nil), expectForAllMembers(200)},
 		"POST /posts":                          {useFixedRequest("/posts", api.PostInput{Body: "Bus at 7"}), expectForStaff(201, 201)},
