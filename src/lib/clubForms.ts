@@ -2,11 +2,12 @@ import { object, string } from 'yup';
 
 import type { Season, SeasonInput } from '@/api/schema';
 
-import { addDays, addMonths, isKnownTimeZone } from './dates';
+import { addDays, addMonths } from './dates';
+import { resolveTimeZone } from './timeZones';
 
 export const clubSchema = object({
   name: string().trim().required('required').max(200, 'too_long'),
-  timeZone: string().required().test('isKnown', 'invalid_time_zone', isKnownTimeZone),
+  timeZone: string().required().test('isKnown', 'invalid_time_zone', (timeZone) => resolveTimeZone(timeZone) !== undefined),
 });
 
 export const seasonSchema = object({

@@ -63,3 +63,29 @@ test('counts whole days across a daylight-saving change', () => {
 test('numbers Sunday as weekday 0', () => {
   expect(getWeekday('2027-05-16')).toBe(0);
 });
+
+describe('on a device that lacks the club’s time zone', () => {
+  const MISSING_ZONES = ['America/Ciudad_Juarez', 'America/Future_City'];
+
+  beforeEach(() => {
+    const { DateTimeFormat } = Intl;
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+      if (MISSING_ZONES.includes(options?.timeZone ?? '')) throw new RangeError('Invalid timeZone');
+      return new DateTimeFormat(locale, { timeZone: 'Asia/Tokyo', ...options });
+    });
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('reads a time in an equivalent zone', () => {
+    expect(getTimeOfDay('2027-05-11T22:30:00Z', 'America/Ciudad_Juarez')).toBe('16:30');
+  });
+
+  test('reads a time in the device’s zone if there is no equivalent', () => {
+    expect(getTimeOfDay('2027-05-11T07:30:00Z', 'America/Future_City')).toBe('16:30');
+  });
+
+  test('resolves a wall-clock time in the device’s zone if there is no equivalent', () => {
+    expect(getZonedInstant('2027-05-11', '16:30', 'America/Future_City')).toBe('2027-05-11T07:30:00.000Z');
+  });
+});

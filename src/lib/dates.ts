@@ -5,6 +5,8 @@ import utc from 'dayjs/plugin/utc';
 
 import type { Locale } from '@/api/schema';
 
+import { resolveTimeZone } from './timeZones';
+
 dayjs.extend(utc);
 dayjs.extend(timezone);
 
@@ -25,6 +27,10 @@ const PATTERNS = {
 
 export type DateStyle = keyof typeof PATTERNS;
 
+function convertToZone(instant: Instant, timeZone: string): Dayjs {
+  return dayjs(instant).tz(resolveTimeZone(timeZone));
+}
+
 function formatDayjs(value: Dayjs, style: DateStyle, locale: Locale): string {
   // dayjs ends a short Spanish weekday with a period.
   return value.locale(locale).format(PATTERNS[style][locale]).replace('.', '');
@@ -36,7 +42,7 @@ export function formatInstant(
   locale: Locale,
   timeZone: string,
 ): string {
-  return formatDayjs(dayjs(instant).tz(timeZone), style, locale);
+  return formatDayjs(convertToZone(instant, timeZone), style, locale);
 }
 
 /** Formats "4:30–6:00 PM" or "16:30–18:00". A meridiem that both times share is written once. */
@@ -70,17 +76,17 @@ export function formatTimeOfDay(time: string, locale: Locale): string {
 
 /** Returns the YYYY-MM-DD of `instant` in `timeZone`. Each call uses Intl, so avoid one per row. */
 export function getCalendarDate(instant: Instant, timeZone: string): string {
-  return dayjs(instant).tz(timeZone).format('YYYY-MM-DD');
+  return convertToZone(instant, timeZone).format('YYYY-MM-DD');
 }
 
 /** Returns the HH:mm of `instant` in `timeZone`. */
 export function getTimeOfDay(instant: Instant, timeZone: string): string {
-  return dayjs(instant).tz(timeZone).format('HH:mm');
+  return convertToZone(instant, timeZone).format('HH:mm');
 }
 
 /** Returns the ISO 8601 timestamp at which clocks in `timeZone` show `date` and `time`. */
 export function getZonedInstant(date: string, time: string, timeZone: string): string {
-  return dayjs.tz(`${date} ${time}`, timeZone).toISOString();
+  return dayjs.tz(`${date} ${time}`, resolveTimeZone(timeZone)).toISOString();
 }
 
 export function addDays(date: string, dayCount: number): string {
@@ -100,14 +106,4 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(date: string): number {
   return dayjs.utc(date).day();
-}
-
-/** False for a name that this device's time zone database lacks. */
-export function isKnownTimeZone(timeZone: string): boolean {
-  try {
-    return dayjs().tz(timeZone).isValid();
-  } catch (error) {
-    if (error instanceof Error && error.name === 'RangeError') return false;
-    throw error;
-  }
 }
