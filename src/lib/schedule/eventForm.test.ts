@@ -1,5 +1,6 @@
 import {
   changeKind,
+  changeStartDate,
   createEventFormValues,
   type EventFormValues,
   eventSchema,
@@ -38,4 +39,12 @@ test('accepts an earlier end time on a later day', () => {
 
 test('keeps a chosen time when the kind changes', () => {
   expect(changeKind({ ...MEET, startTime: '07:00' }, 'practice').startTime).toBe('07:00');
+});
+
+test.each([
+  ['follows the date while it is not shown', false, '2027-07-03', '2027-08-28'],
+  ['stays once it is shown', true, '2027-07-03', '2027-07-10'],
+  ['follows a date that passes it', true, '2027-09-04', '2027-10-30'],
+])('the end of a repeat %s', (_, isRepeating, startDate, expected) => {
+  expect(changeStartDate({ ...MEET, isRepeating }, startDate).repeatUntil).toBe(expected);
 });

@@ -116,12 +116,17 @@ export function changeKind(values: EventFormValues, kind: EventKind): EventFormV
   return { ...values, kind, ...(hasDefaultTimes && DEFAULT_TIMES[kind]) };
 }
 
-/** Moves the event to `startDate` and keeps its number of days. */
+/**
+ * Moves the event to `startDate` and keeps its number of days. `repeatUntil` returns to its default
+ * unless its field is shown and is still later than `startDate`.
+ */
 export function changeStartDate(values: EventFormValues, startDate: string): EventFormValues {
+  const keepsRepeatEnd = values.isRepeating && values.repeatUntil > startDate;
   return {
     ...values,
     startDate,
     endDate: addDays(startDate, countDaysBetween(values.startDate, values.endDate)),
+    repeatUntil: keepsRepeatEnd ? values.repeatUntil : addDays(startDate, DEFAULT_REPEAT_DAY_COUNT),
   };
 }
 

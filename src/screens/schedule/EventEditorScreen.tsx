@@ -27,6 +27,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactE
   const { values } = form;
   const { kind } = values;
   const hasEndDateField = kind === 'meet' || values.endDate !== values.startDate;
+  const dateStyle = hasEndDateField ? 'dayAndYear' : 'fullDate';
   const hasFieldErrors = form.submitCount > 0 && !form.isValid;
 
   return (
@@ -64,6 +65,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactE
       <View style={styles.row}>
         <DateTimeField
           mode="date"
+          dateStyle={dateStyle}
           label={t('schedule.editor.startDate')}
           value={values.startDate}
           onChange={(startDate) => void form.setValues(changeStartDate(values, startDate))}
@@ -74,6 +76,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactE
             form={form}
             name="endDate"
             mode="date"
+            dateStyle={dateStyle}
             label={t('schedule.editor.endDate')}
             style={styles.column}
           />

@@ -17,10 +17,11 @@ import {
   listWeekDates,
 } from '@/lib/schedule/calendar';
 import { createStyleHook } from '@/theme/createStyleHook';
-import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
+import { MIN_TOUCH_SIZE, PHONE_GUTTER, RADII } from '@/theme/layout';
 
 import { capitalizeText } from './capitalizeText';
 import { KindMarker } from './KindMarker';
+import { useIsNarrowWindow, WEEK_ROW_PADDING } from './useIsNarrowWindow';
 
 export interface MonthCalendarProps {
   events: DatedEvent[];
@@ -39,6 +40,7 @@ export function MonthCalendar({
   const { t } = useTranslation();
   const styles = useStyles();
   const locale = useLocale();
+  const isNarrowWindow = useIsNarrowWindow();
   const monthStart = getMonthStart(selectedDate);
 
   function shiftMonth(monthCount: number): void {
@@ -90,7 +92,7 @@ export function MonthCalendar({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrowWindow && styles.fullWidthCard]}>
       <View style={styles.row}>
         <Text role="heading" variant="heading" aria-live="polite" style={styles.monthName}>
           {capitalizeText(formatCalendarDate(monthStart, 'monthAndYear', locale))}
@@ -136,7 +138,8 @@ export function MonthCalendar({
 }
 
 const useStyles = createStyleHook(({ colors, hues }) => ({
-  card: { padding: 4, paddingBottom: 6 },
+  card: { paddingHorizontal: WEEK_ROW_PADDING, paddingTop: 4, paddingBottom: 6 },
+  fullWidthCard: { marginHorizontal: -PHONE_GUTTER, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   monthName: { flex: 1, paddingLeft: 14 },
   weekday: { flex: 1, paddingBottom: 4 },

@@ -17,11 +17,13 @@ import { createStyleHook } from '@/theme/createStyleHook';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 
 import { capitalizeText } from './capitalizeText';
+import { useIsNarrowWindow, WEEK_ROW_PADDING } from './useIsNarrowWindow';
 
 export function RepeatFields({ form }: { form: Form<EventFormValues> }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const locale = useLocale();
+  const isNarrowWindow = useIsNarrowWindow();
   const { isRepeating, startDate, extraWeekdays } = form.values;
 
   function toggleWeekday(weekday: number): void {
@@ -43,7 +45,7 @@ export function RepeatFields({ form }: { form: Form<EventFormValues> }): ReactEl
         disabled={date === startDate}
         haptic="selection"
         onPress={() => toggleWeekday(weekday)}
-        style={styles.weekdayTarget}
+        style={[styles.weekdayTarget, isNarrowWindow && styles.wideWeekdayTarget]}
       >
         <View style={[styles.weekday, isChecked && styles.checkedWeekday]}>
           <Text variant="label" color={isChecked ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.3}>
@@ -69,7 +71,7 @@ export function RepeatFields({ form }: { form: Form<EventFormValues> }): ReactEl
       />
       {isRepeating && (
         <View style={styles.fields}>
-          <View style={styles.weekdays}>{listWeekDates(startDate).map(renderWeekday)}</View>
+          <View style={[styles.weekdays, isNarrowWindow && styles.wrappedWeekdays]}>{listWeekDates(startDate).map(renderWeekday)}</View>
           <FormDateTimeField
             form={form}
             name="repeatUntil"
@@ -84,22 +86,18 @@ export function RepeatFields({ form }: { form: Form<EventFormValues> }): ReactEl
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  fields: { padding: 4, paddingTop: 8 },
+  fields: { paddingHorizontal: WEEK_ROW_PADDING, paddingTop: 8 },
   weekdays: { flexDirection: 'row' },
-  weekdayTarget: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  wrappedWeekdays: { flexWrap: 'wrap', paddingHorizontal: 5 },
+  weekdayTarget: { flexGrow: 1, flexBasis: 0, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  wideWeekdayTarget: { flexGrow: 0, flexBasis: '25%' },
   weekday: {
-    width: 42,
-    height: 42,
+    minHeight: 42,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceRaised,
   },
   checkedWeekday: { backgroundColor: colors.accent },
-  endField: { margin: 6 },
+  endField: { margin: 8, marginBottom: 10 },
 }));
