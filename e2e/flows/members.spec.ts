@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { createClub } from '../support/club';
 import { openMember, submitForm } from '../support/clubScreens';
 import type { Device } from '../support/Device';
@@ -26,6 +28,29 @@ test('invalid input is shown at its field, and what was typed stays', async ({ s
   await submitForm(coach);
   await expect(coach.getButton(/^Ada Abara/)).toBeVisible();
   await expect(coach.getText('Nia Abara')).toBeVisible();
+});
+
+test('a shown activation code is copied and shared with the club code', async ({ signIn }) => {
+  const club = await createClub('demo');
+  const coach = await signIn(club, 'coach');
+  const { page, context } = coach;
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await coach.openFromMore('Members');
+  await openMember(coach, 'Elena Muñoz');
+  await coach.getButton('Show code').click();
+  const code = await page.getByTestId('activation-code').innerText();
+
+  await coach.getButton('Copy').click();
+  await expect(coach.getButton('Copied')).toBeVisible();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    coach.getButton('Share').click(),
+  ]);
+
+  const sharedText = await readFile(await download.path(), 'utf8');
+  expect(sharedText).toContain(`Club code: ${club.clubCode}`);
+  expect(sharedText).toContain(`Activation code: ${code}`);
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(sharedText);
 });
 
 test('an archived member is signed out, and signs in again once restored', async ({ signIn }) => {

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { readData } from '@/api/client';
+import type { SignupSlotEdits } from '@/api/schema';
+import { MAX_SLOT_COUNT } from '@/lib/schedule/slotEdits';
 
 import { createClub, openApiSession } from '../support/club';
 import {
@@ -9,6 +12,7 @@ import {
   pickSheetOption,
   submitForm,
 } from '../support/clubScreens';
+import { getOfflineBanner } from '../support/practice';
 import { expect, test } from '../support/test';
 
 test('a weekly 4:30 PM practice keeps its time across daylight saving and on a phone in another zone', async ({
@@ -95,6 +99,10 @@ test('a meet and its slot, added offline before a restart, are claimed by a guar
 
   await coach.relaunchApp();
   await openScheduleList(coach);
+  await expect(getOfflineBanner(coach)).toContainText('2 changes waiting');
+  await getOfflineBanner(coach).click();
+  await expect(coach.getText('Sign-up sheet · 1 slot')).toBeVisible();
+  await coach.goBack();
   await coach.getButton('Twilight Relays').click();
   await expect(coach.getText('Slots saved on this phone')).toBeVisible();
   await coach.goOnline();
@@ -109,6 +117,44 @@ test('a meet and its slot, added offline before a restart, are claimed by a guar
   await expect(guardian.page.getByRole('dialog')).toContainText('Theo Okafor');
   await guardian.getButton('Release: Anchor leg').click();
   await expect(guardian.getButton('Claim: Anchor leg')).toBeVisible();
+});
+
+test('a refused slot edit is counted on More, and is sent by Retry in Sync status', async ({
+  signIn,
+}) => {
+  const club = await createClub('empty');
+  const { api } = await openApiSession(club, 'admin');
+  const startsAt = new Date(Date.now() + 2 * 86_400_000).toISOString();
+  const meet = await readData(
+    api.POST('/events', {
+      body: { kind: 'meet', title: 'Twilight Relays', location: '', startsAt, endsAt: startsAt },
+    }),
+  );
+  const editSlots = (body: SignupSlotEdits) =>
+    readData(api.PATCH('/events/{id}/signup-slots', { params: { path: { id: meet.id } }, body }));
+  const slots = Array.from({ length: MAX_SLOT_COUNT }, () => ({
+    id: randomUUID(),
+    label: 'Timer',
+  }));
+  const device = await signIn(club, 'admin');
+  await openScheduleList(device);
+  await device.getButton('Twilight Relays').click();
+  await device.getButton('Edit', { exact: true }).click();
+  await device.getButton('Add a slot').click();
+  await device.getField('Slot 1').fill('Tent');
+
+  await editSlots({ savedSlots: slots, removedSlotIds: [] });
+  await submitForm(device);
+  await expect(device.getText('Your slot changes weren’t accepted')).toBeVisible();
+  await device.goBack();
+  await device.openTab('More');
+  await expect(device.getButton(/^Sync status/)).toContainText('1 failed');
+
+  await editSlots({ savedSlots: [], removedSlotIds: slots.map(({ id }) => id) });
+  await device.getButton(/^Sync status/).click();
+  await device.getButton('Retry', { exact: true }).click();
+  await expect(device.getText('Everything is synced')).toBeVisible();
+  expect((await readData(api.GET('/signup-slots'))).items).toMatchObject([{ label: 'Tent' }]);
 });
 
 test('an athlete shares the season as an .ics file with no signal', async ({ signIn }) => {

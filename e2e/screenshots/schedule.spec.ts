@@ -1,6 +1,6 @@
 import { captureScreen, LOCALES } from '../support/captureScreen';
 import { createClub } from '../support/club';
-import { openScheduleList } from '../support/clubScreens';
+import { openScheduleList, submitForm } from '../support/clubScreens';
 import { expect, test } from '../support/test';
 
 for (const locale of LOCALES) {
@@ -29,6 +29,12 @@ for (const locale of LOCALES) {
     await device.goOffline();
     await device.getButton(t('common.edit'), { exact: true }).click();
     await captureScreen(device, 'schedule-editor-meet');
+    await device.getField(t('schedule.slots.label', { number: 1 })).fill('Tent and chairs');
+    await submitForm(device);
+    await expect(device.getText(t('schedule.signup.unsentTitle'))).toBeVisible();
+    await device.goBack();
+    await device.openFromMore(t('more.syncStatus'));
+    await captureScreen(device, 'schedule-unsent-slots');
   });
 
   test(`an empty schedule in ${locale}`, async ({ signIn }) => {

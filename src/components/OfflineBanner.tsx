@@ -8,6 +8,7 @@ import { useIsTablet } from '@/hooks/useIsTablet';
 import { useSessionRenewal } from '@/hooks/useSessionRenewal';
 import { selectPendingCount, useConnectionState, useFailedCount } from '@/hooks/useSyncStatus';
 import { joinDetails } from '@/lib/markFormat';
+import { useSlotEditCount } from '@/stores/slotEditStore';
 import { PHONE_GUTTER, RADII, TABLET_GUTTER } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeContext';
 
@@ -30,7 +31,7 @@ export function OfflineBanner(): ReactElement | null {
   const renewSession = useSessionRenewal();
   const isTablet = useIsTablet();
   const connection = useConnectionState();
-  const pendingCount = useDeferredSyncState(selectPendingCount);
+  const pendingCount = useDeferredSyncState(selectPendingCount) + useSlotEditCount('waiting');
   const failedCount = useFailedCount();
   if (connection === 'online' && failedCount === 0) return null;
 

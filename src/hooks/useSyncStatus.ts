@@ -4,6 +4,7 @@ import { useSyncExternalStore } from 'react';
 import { memoizeByIdentity } from '@/lib/memoize';
 import type { LoadedScope, PendingChange, SyncState } from '@/lib/sync/types';
 import { useAuthStore } from '@/stores/authStore';
+import { useSlotEditCount } from '@/stores/slotEditStore';
 import { useSyncStore } from '@/stores/syncStore';
 
 export type RequiredScope = Exclude<LoadedScope, 'none'>;
@@ -23,12 +24,13 @@ export function selectPendingCount(state: SyncState): number {
   return collectRowIds(state.pendingChanges).size;
 }
 
+/** Includes the sign-up sheets with unsent edits, as useFailedCount does. */
 export function usePendingCount(): number {
-  return useSyncStore(selectPendingCount);
+  return useSyncStore(selectPendingCount) + useSlotEditCount('waiting');
 }
 
 export function useFailedCount(): number {
-  return useSyncStore((state) => state.failedChanges.length);
+  return useSyncStore((state) => state.failedChanges.length) + useSlotEditCount('failed');
 }
 
 /** `failed` means that the phone lacks the rows of `scope` and the last pull failed. */

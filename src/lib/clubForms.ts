@@ -7,7 +7,9 @@ import { resolveTimeZone } from './timeZones';
 
 export const clubSchema = object({
   name: string().trim().required('required').max(200, 'too_long'),
-  timeZone: string().required().test('isKnown', 'invalid_time_zone', (timeZone) => resolveTimeZone(timeZone) !== undefined),
+  timeZone: string()
+    .required()
+    .test('isKnown', 'invalid_time_zone', (timeZone) => resolveTimeZone(timeZone) !== undefined),
 });
 
 export const seasonSchema = object({

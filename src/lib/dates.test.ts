@@ -86,6 +86,8 @@ describe('on a device that lacks the club’s time zone', () => {
   });
 
   test('resolves a wall-clock time in the device’s zone if there is no equivalent', () => {
-    expect(getZonedInstant('2027-05-11', '16:30', 'America/Future_City')).toBe('2027-05-11T07:30:00.000Z');
+    expect(getZonedInstant('2027-05-11', '16:30', 'America/Future_City')).toBe(
+      '2027-05-11T07:30:00.000Z',
+    );
   });
 });

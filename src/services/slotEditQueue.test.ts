@@ -6,7 +6,7 @@ import { useSyncStore } from '@/stores/syncStore';
 import { buildEvent, buildSession } from '@test/builders';
 import { installMemoryServices } from '@test/memoryServices';
 
-import { enqueueSlotEdits, startSlotEditQueue } from './slotEditQueue';
+import { enqueueSlotEdits, retrySlotEdits, startSlotEditQueue } from './slotEditQueue';
 
 jest.mock('@/api/signups');
 
@@ -79,4 +79,15 @@ test('keeps refused edits with their reason and does not send them again', async
 
   expect(useSlotEditStore.getState().queue).toMatchObject([{ failureCode: 'too_many_slots' }]);
   expect(sendMock).toHaveBeenCalledTimes(1);
+});
+
+test('sends refused edits again on a retry', async () => {
+  sendMock.mockRejectedValueOnce(new ApiError(403, { code: 'access_denied' }));
+  await addSlot('Tent');
+
+  await retrySlotEdits([event.id]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(sendMock).toHaveBeenNthCalledWith(2, event.id, buildEdits('Tent'));
+  expect(useSlotEditStore.getState().queue).toEqual([]);
 });

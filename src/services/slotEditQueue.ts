@@ -139,3 +139,9 @@ export async function discardSlotEdits(eventId: string): Promise<void> {
     entries.filter((entry) => entry.eventId !== eventId),
   );
 }
+
+/** Sends the refused edits of `eventIds` again. */
+export async function retrySlotEdits(eventIds: string[]): Promise<void> {
+  if (eventIds.length > 0)
+    await enqueueSlotEdits(eventIds.map((eventId) => ({ eventId, edits: NO_SLOT_EDITS })));
+}

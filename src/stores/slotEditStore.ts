@@ -5,9 +5,17 @@ import type { SignupSlotEdits } from '@/api/schema';
 export interface QueuedSlotEdits {
   eventId: string;
   edits: SignupSlotEdits;
-  /** The code of the server's refusal. Refused edits are sent again only after a further edit. */
+  /** The code of the server's refusal. Refused edits are sent again only after a retry or an edit. */
   failureCode?: string;
 }
 
 /** The active session's unsent edits to sign-up sheets, with at most one entry per event. */
 export const useSlotEditStore = create<{ queue: QueuedSlotEdits[] }>(() => ({ queue: [] }));
+
+/** Counts the sheets whose edits wait to be sent, or whose edits the server has refused. */
+export function useSlotEditCount(status: 'waiting' | 'failed'): number {
+  return useSlotEditStore(
+    ({ queue }) =>
+      queue.filter((entry) => (entry.failureCode ? 'failed' : 'waiting') === status).length,
+  );
+}

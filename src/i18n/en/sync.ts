@@ -39,6 +39,8 @@ export const sync = {
   },
   lapCount_one: '{{count}} time',
   lapCount_other: '{{count}} times',
+  slotEdits_one: 'Sign-up sheet · {{count}} slot',
+  slotEdits_other: 'Sign-up sheet · {{count}} slots',
   notAllowed: 'You no longer have access to this. Ask a club admin, then retry.',
   othersStillSync: 'Your other changes will still sync.',
   retryAll: 'Retry all',

@@ -41,6 +41,8 @@ export const sync: typeof en.sync = {
   },
   lapCount_one: '{{count}} tiempo',
   lapCount_other: '{{count}} tiempos',
+  slotEdits_one: 'Lista de turnos · {{count}} turno',
+  slotEdits_other: 'Lista de turnos · {{count}} turnos',
   notAllowed: 'Ya no tienes acceso a esto. Consulta a un administrador del club y reintenta.',
   othersStillSync: 'Tus demás cambios sí se sincronizan.',
   retryAll: 'Reintentar todo',

@@ -139,7 +139,12 @@ export function MonthCalendar({
 
 const useStyles = createStyleHook(({ colors, hues }) => ({
   card: { paddingHorizontal: WEEK_ROW_PADDING, paddingTop: 4, paddingBottom: 6 },
-  fullWidthCard: { marginHorizontal: -PHONE_GUTTER, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
+  fullWidthCard: {
+    marginHorizontal: -PHONE_GUTTER,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
   row: { flexDirection: 'row', alignItems: 'center' },
   monthName: { flex: 1, paddingLeft: 14 },
   weekday: { flex: 1, paddingBottom: 4 },

@@ -71,7 +71,9 @@ export function RepeatFields({ form }: { form: Form<EventFormValues> }): ReactEl
       />
       {isRepeating && (
         <View style={styles.fields}>
-          <View style={[styles.weekdays, isNarrowWindow && styles.wrappedWeekdays]}>{listWeekDates(startDate).map(renderWeekday)}</View>
+          <View style={[styles.weekdays, isNarrowWindow && styles.wrappedWeekdays]}>
+            {listWeekDates(startDate).map(renderWeekday)}
+          </View>
           <FormDateTimeField
             form={form}
             name="repeatUntil"

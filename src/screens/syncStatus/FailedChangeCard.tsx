@@ -9,12 +9,12 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { translateErrorCode } from '@/i18n/translateErrorCode';
-import type { PendingChange } from '@/lib/sync/types';
 
+import { isRowChange, type UnsentChange } from './unsentChanges';
 import { useChangeDescription } from './useChangeDescription';
 
 interface FailedChangeCardProps {
-  change: PendingChange;
+  change: UnsentChange;
   onRetry: () => void;
   onDiscard: () => void;
 }
@@ -38,7 +38,9 @@ export function FailedChangeCard({
         leading={<IconTile icon="alert" hue="danger" size={40} />}
       />
       <View style={styles.details}>
-        {change.table === 'notes' && <Text selectable>{change.payload.body}</Text>}
+        {isRowChange(change) && change.table === 'notes' && (
+          <Text selectable>{change.payload.body}</Text>
+        )}
         <Text
           variant="bodySmall"
           color="textSecondary"

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import type { PendingChange } from '@/lib/sync/types';
 
+import type { UnsentChange } from './unsentChanges';
 import { useChangeDescription } from './useChangeDescription';
 
-export function PendingChangeRow({ change }: { change: PendingChange }): ReactElement {
+export function PendingChangeRow({ change }: { change: UnsentChange }): ReactElement {
   const { title, caption, tile } = useChangeDescription(change);
   return (
     <ListRow

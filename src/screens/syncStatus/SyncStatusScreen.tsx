@@ -10,9 +10,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextButton } from '@/components/ui/TextButton';
 import { useSessionRenewal } from '@/hooks/useSessionRenewal';
 import { useConnectionState } from '@/hooks/useSyncStatus';
-import { getLastChangesByRow } from '@/lib/sync/changes';
-import type { PendingChange } from '@/lib/sync/types';
-import { discardFailedChanges, retryFailedChanges, syncNow } from '@/services/syncedData';
+import { syncNow } from '@/services/syncedData';
 import { useSyncStore } from '@/stores/syncStore';
 import { showErrorToast } from '@/stores/toastStore';
 
@@ -20,10 +18,13 @@ import { FailedChangeCard } from './FailedChangeCard';
 import { LastSyncCaption } from './LastSyncCaption';
 import { PendingChangeRow } from './PendingChangeRow';
 import { SyncSummaryCard } from './SyncSummaryCard';
-
-function retryChanges(changes: readonly PendingChange[]): void {
-  retryFailedChanges(changes.map((change) => change.clientId)).catch(showErrorToast);
-}
+import {
+  discardChange,
+  getChangeId,
+  retryChanges,
+  type UnsentChange,
+  useUnsentChanges,
+} from './unsentChanges';
 
 async function syncAndReportFailure(): Promise<void> {
   if (!(await syncNow())) showErrorToast(useSyncStore.getState().syncError);
@@ -31,24 +32,23 @@ async function syncAndReportFailure(): Promise<void> {
 
 export function SyncStatusScreen(): ReactElement {
   const { t } = useTranslation();
-  const pendingChanges = useSyncStore((state) => state.pendingChanges);
-  const failedChanges = useSyncStore((state) => state.failedChanges);
-  const [discardedId, setDiscardedId] = useState<string | null>(null);
+  const { failed, waiting } = useUnsentChanges();
+  const [discardedChange, setDiscardedChange] = useState<UnsentChange | null>(null);
   const sections = [
-    { key: 'failed' as const, data: failedChanges },
-    { key: 'waiting' as const, data: [...getLastChangesByRow(pendingChanges).values()] },
+    { key: 'failed' as const, data: failed },
+    { key: 'waiting' as const, data: waiting },
   ].filter(({ data }) => data.length > 0);
 
   function confirmDiscard(): void {
-    if (discardedId) discardFailedChanges([discardedId]).catch(showErrorToast);
-    setDiscardedId(null);
+    if (discardedChange) discardChange(discardedChange).catch(showErrorToast);
+    setDiscardedChange(null);
   }
 
   return (
     <ScreenLayout title={t('more.syncStatus')} isScrollable={false} footer={<SyncAction />}>
       <SectionList
         sections={sections}
-        keyExtractor={(change) => change.clientId}
+        keyExtractor={getChangeId}
         stickySectionHeadersEnabled={false}
         showsVerticalScrollIndicator={false}
         ListHeaderComponent={SyncSummaryCard}
@@ -60,7 +60,10 @@ export function SyncStatusScreen(): ReactElement {
               trailing={
                 key === 'failed' &&
                 data.length > 1 && (
-                  <TextButton label={t('sync.retryAll')} onPress={() => retryChanges(data)} />
+                  <TextButton
+                    label={t('sync.retryAll')}
+                    onPress={() => retryChanges(data).catch(showErrorToast)}
+                  />
                 )
               }
             />
@@ -70,8 +73,8 @@ export function SyncStatusScreen(): ReactElement {
           section.key === 'failed' ? (
             <FailedChangeCard
               change={item}
-              onRetry={() => retryChanges([item])}
-              onDiscard={() => setDiscardedId(item.clientId)}
+              onRetry={() => retryChanges([item]).catch(showErrorToast)}
+              onDiscard={() => setDiscardedChange(item)}
             />
           ) : (
             <ListCardCell isFirst={index === 0} isLast={index === section.data.length - 1}>
@@ -81,8 +84,8 @@ export function SyncStatusScreen(): ReactElement {
         }
       />
       <ConfirmSheet
-        isOpen={discardedId !== null}
-        onClose={() => setDiscardedId(null)}
+        isOpen={discardedChange !== null}
+        onClose={() => setDiscardedChange(null)}
         title={t('sync.discardTitle')}
         message={t('sync.discardMessage')}
         action={{

@@ -12,6 +12,8 @@ import type { PendingChange } from '@/lib/sync/types';
 import type { Hue } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
 
+import { isRowChange, type UnsentChange } from './unsentChanges';
+
 const TABLE_TILES: Record<WritableTable, { icon: IconName; hue: Hue }> = {
   events: { icon: 'calendar', hue: 'throws' },
   attendance: { icon: 'checkAll', hue: 'distance' },
@@ -26,7 +28,7 @@ interface ChangeDescription {
   tile: { icon: IconName; hue: Hue };
 }
 
-export function useChangeDescription(change: PendingChange): ChangeDescription {
+export function useChangeDescription(change: UnsentChange): ChangeDescription {
   const { t } = useTranslation();
   const locale = useLocale();
   const { formatInstant, formatRelativeDay } = useDateFormatter();
@@ -35,8 +37,7 @@ export function useChangeDescription(change: PendingChange): ChangeDescription {
   const events = useEventsById();
   const disciplines = useDisciplinesById();
 
-  function listTitleParts(): (string | undefined)[] {
-    const { table, payload } = change;
+  function listTitleParts({ table, payload }: PendingChange): (string | undefined)[] {
     switch (table) {
       case 'events':
         return [formatEventTitle(payload), formatInstant(payload.startsAt, 'day')];
@@ -60,11 +61,23 @@ export function useChangeDescription(change: PendingChange): ChangeDescription {
     }
   }
 
+  if (!isRowChange(change)) {
+    const event = events.get(change.eventId);
+    const { savedSlots, removedSlotIds } = change.edits;
+    return {
+      title: event
+        ? joinDetails(formatEventTitle(event), formatInstant(event.startsAt, 'day'))
+        : t('sync.edits.events'),
+      caption: t('sync.slotEdits', { count: savedSlots.length + removedSlotIds.length }),
+      tile: { icon: 'list', hue: 'throws' },
+    };
+  }
+
   const kind = t(`sync.${change.op === 'delete' ? 'deletions' : 'edits'}.${change.table}`);
   const day = formatRelativeDay(change.changedAt);
   const time = formatInstant(change.changedAt, 'time');
   return {
-    title: joinDetails(...listTitleParts()) || kind,
+    title: joinDetails(...listTitleParts(change)) || kind,
     caption: `${kind} · ${day === t('common.today') ? time : `${day}, ${time}`}`,
     tile: TABLE_TILES[change.table],
   };
