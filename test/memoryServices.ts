@@ -51,6 +51,7 @@ export function installMemoryServices(overrides: Partial<PlatformServices> = {})
     keyValueStore: createMemoryKeyValueStore(),
     tokenStore: createMemoryTokenStore(),
     mediaFiles: createMemoryMediaFiles(),
+    fileSharer: { clearSharedFiles: async () => {} },
     pushGateway: createFakePushGateway(createMemoryKeyValueStore()),
     DateTimePicker: () => null,
     ...overrides,

@@ -14,4 +14,6 @@ export const downloadFileSharer: FileSharer = {
   // A page cannot print to a file, so this downloads the document that a phone would print.
   sharePdf: async ({ fileName, html }) => downloadText(`${fileName}.html`, 'text/html', html),
   shareMessage: async (message) => downloadText('message.txt', 'text/plain', message),
+  // A download leaves no copy in the app.
+  clearSharedFiles: async () => undefined,
 };

@@ -17,6 +17,13 @@ for (const locale of LOCALES) {
     await captureScreen(device, 'child-data-records');
     await device.goBack();
 
+    await device.getButton(t('childData.kinds.clips')).click();
+    await device.getButton('Practice stride').click();
+    await expect(device.page.locator('video')).toHaveJSProperty('readyState', 4);
+    await captureScreen(device, 'child-data-clip');
+    await device.goBack();
+    await device.goBack();
+
     await confirmationField.fill('Maya Okafor');
     await captureScreen(device, 'child-data-confirmed');
 

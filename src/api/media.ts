@@ -13,9 +13,13 @@ export function getMediaSource(
   token: string,
   storageKey: string,
   variant: MediaVariant,
+  reviewedChildId?: string,
 ): MediaSource {
   const uri = `${getPlatformServices().apiUrl}/media/${storageKey}?variant=${variant}`;
-  return { uri, headers: getHeaders(token) };
+  return {
+    uri: reviewedChildId ? `${uri}&childId=${reviewedChildId}` : uri,
+    headers: getHeaders(token),
+  };
 }
 
 /** Bypasses the generated client, whose fetch would hold the whole file in memory. */

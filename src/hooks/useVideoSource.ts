@@ -4,6 +4,7 @@ import { getMediaSource } from '@/api/media';
 import type { MediaSource } from '@/platform/mediaTypes';
 import { getPlatformServices } from '@/platform/platformServices';
 
+import { useReviewedChildId } from './useReviewedChildId';
 import { useSession } from './useSession';
 
 interface VideoSourceState {
@@ -16,14 +17,15 @@ interface VideoSourceState {
 /** Returns the playback rendition of `storageKey`. Pass null for a video that is not ready. */
 export function useVideoSource(storageKey: string | null): VideoSourceState {
   const { token } = useSession();
+  const childId = useReviewedChildId();
   const query = useQuery({
-    queryKey: ['videoSource', storageKey],
+    queryKey: ['videoSource', storageKey, childId],
     queryFn:
       storageKey === null
         ? skipToken
         : () =>
             getPlatformServices().mediaFiles.resolveVideoSource(
-              getMediaSource(token, storageKey, 'full'),
+              getMediaSource(token, storageKey, 'full', childId),
             ),
     staleTime: Infinity,
     // The source holds the session token, which is stored only in the keychain.

@@ -2,7 +2,13 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-import type { ChildRecordKind, DeletionReceipt, EventKind, PasswordResetInput } from '@/api/schema';
+import type {
+  ChildRecordKind,
+  Clip,
+  DeletionReceipt,
+  EventKind,
+  PasswordResetInput,
+} from '@/api/schema';
 
 export type TabParamList = {
   Practice: undefined;
@@ -52,6 +58,7 @@ export type RootStackParamList = {
   ResultsImport: { eventId?: string } | undefined;
   DataExport: undefined;
   ChildData: undefined;
+  ChildClip: { athleteId: string; clip: Clip };
   ChildRecords: { athleteId: string; kind: ChildRecordKind };
   DeletionReceipt: { receipt: DeletionReceipt };
 

@@ -8,15 +8,19 @@ import type { FileSharer } from './types';
 // In points. Only iOS reads these; Android takes its margins from the document's @page rule.
 const PDF_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 
+function emptyExportDirectory(): Directory {
+  const directory = new Directory(Paths.cache, 'exports');
+  if (directory.exists) directory.delete();
+  directory.create();
+  return directory;
+}
+
 /**
  * Returns a path in an emptied directory. The previous export is deleted only now, because on
  * Android the receiving app reads it after shareAsync has resolved.
  */
 function prepareExportFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'exports');
-  if (directory.exists) directory.delete();
-  directory.create();
-  return new File(directory, fileName.replace(/[\\/:*?"<>|#%]/g, '-'));
+  return new File(emptyExportDirectory(), fileName.replace(/[\\/:*?"<>|#%]/g, '-'));
 }
 
 export const deviceFileSharer: FileSharer = {
@@ -27,7 +31,7 @@ export const deviceFileSharer: FileSharer = {
   },
   async shareFile({ fileName, mimeType, uri }) {
     const file = prepareExportFile(fileName);
-    await new File(uri).copy(file);
+    await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType });
   },
   async sharePdf({ fileName, html }) {
@@ -38,5 +42,8 @@ export const deviceFileSharer: FileSharer = {
   },
   async shareMessage(message) {
     await Share.share({ message });
+  },
+  async clearSharedFiles() {
+    emptyExportDirectory();
   },
 };

@@ -47,11 +47,14 @@ export interface BackgroundScheduler {
 export interface FileSharer {
   /** Writes `text` as UTF-8 and opens the share sheet. */
   shareText(file: { fileName: string; mimeType: string; text: string }): Promise<void>;
+  /** Takes ownership of the temporary file at `uri`. */
   shareFile(file: { fileName: string; mimeType: string; uri: string }): Promise<void>;
   /** Prints the HTML document `html` to US Letter pages with half-inch margins. */
   sharePdf(file: { fileName: string; html: string }): Promise<void>;
   /** Opens the share sheet with plain text instead of a file. */
   shareMessage(message: string): Promise<void>;
+  /** Erases the app's copy of the last shared file. */
+  clearSharedFiles(): Promise<void>;
 }
 
 /** A modal picker that is open while it is mounted. */

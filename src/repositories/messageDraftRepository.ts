@@ -20,3 +20,17 @@ export function writeDraft(key: string, draft: MessageDraft): Promise<void> {
 export function removeDraft(key: string): Promise<void> {
   return getPlatformServices().keyValueStore.removeItems([key]);
 }
+
+/** Removes the drafts of `owner` that were opened for, or are addressed to, one of `athleteIds`. */
+export async function removeAthleteDrafts(
+  owner: StorageOwner,
+  athleteIds: string[],
+): Promise<void> {
+  const keyPrefix = getDraftKey(owner, '');
+  const storageKeys = await getPlatformServices().keyValueStore.listKeys();
+  for (const key of storageKeys.filter((storageKey) => storageKey.startsWith(keyPrefix))) {
+    const draft = await readDraft(key);
+    const isAddressed = draft?.audience === 'direct' && athleteIds.includes(draft.recipientId);
+    if (isAddressed || athleteIds.includes(key.slice(keyPrefix.length))) await removeDraft(key);
+  }
+}

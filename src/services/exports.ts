@@ -26,7 +26,7 @@ function buildFileName(parts: string[], extension: string): string {
   return `${baseName.trim()}.${extension}`;
 }
 
-function shareCsv(nameParts: string[], text: string): Promise<void> {
+export function shareCsv(nameParts: string[], text: string): Promise<void> {
   const fileName = buildFileName(nameParts, 'csv');
   return getPlatformServices().fileSharer.shareText({ fileName, mimeType: 'text/csv', text });
 }

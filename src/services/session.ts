@@ -70,10 +70,12 @@ async function updateSessions(update: (current: SessionSet) => SessionSet): Prom
     await writeSessions(next, previous);
     await applySessions(next);
     if (endedSessions.length > 0) {
-      const { mediaFiles } = getPlatformServices();
-      Promise.all([mediaFiles.clearDownloadCache(), mediaFiles.clearPickerCache()]).catch(
-        showErrorToast,
-      );
+      const { mediaFiles, fileSharer } = getPlatformServices();
+      Promise.all([
+        mediaFiles.clearDownloadCache(),
+        mediaFiles.clearPickerCache(),
+        fileSharer.clearSharedFiles(),
+      ]).catch(showErrorToast);
     }
   });
   void syncSessions();

@@ -71,8 +71,7 @@ components:
         wind: { type: number, format: double }
         isHandTimed: { type: boolean }
         isImperial: { type: boolean }
-        sharedClipId:
-          { type: string, format: uuid, description: Set for a clip in the child's Locker. }
+        clipId: { type: string, format: uuid }
     ChildRecordGroup:
       type: object
       required: [kind, records]
@@ -81,11 +80,15 @@ components:
         records: { type: array, items: { $ref: '#/components/schemas/ChildRecord' } }
     ChildData:
       type: object
-      required: [profile, guardianNames, groups]
+      required: [profile, guardianNames, groups, clips]
       properties:
         profile: { $ref: '#/components/schemas/Member' }
         guardianNames: { type: array, items: { type: string } }
         groups: { type: array, items: { $ref: '#/components/schemas/ChildRecordGroup' } }
+        clips:
+          type: array
+          description: The clips of the records, except unshared composites that show another athlete.
+          items: { $ref: '#/components/schemas/Clip' }
     DeletionInput:
       type: object
       required: [confirmationName]

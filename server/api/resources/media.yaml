@@ -34,6 +34,10 @@ paths:
       parameters:
         - { name: key, in: path, required: true, schema: { type: string, format: uuid } }
         - { name: variant, in: query, schema: { $ref: '#/components/schemas/MediaVariant' } }
+        - name: childId
+          in: query
+          description: Reads the file of one of `clips` in this linked child's ChildData, regardless of the visibility matrix.
+          schema: { type: string, format: uuid }
         - { name: Range, in: header, schema: { type: string, maxLength: 200 } }
       responses:
         '200':

@@ -107,10 +107,14 @@ func getAthlete(tx *gorm.DB, athleteID uuid.UUID) (model.User, error) {
 }
 
 func selectClips(tx *gorm.DB, viewer access.Viewer) *gorm.DB {
+	return preloadClipAssociations(tx.Scopes(access.FilterClips(viewer)))
+}
+
+func preloadClipAssociations(clips *gorm.DB) *gorm.DB {
 	orderBy := func(columns string) func(*gorm.DB) *gorm.DB {
 		return func(query *gorm.DB) *gorm.DB { return query.Order(columns) }
 	}
-	return tx.Scopes(access.FilterClips(viewer)).Preload("Media").
+	return clips.Preload("Media").
 		Preload("Annotations", orderBy("created_at")).Preload("Shares", orderBy("created_at")).Preload("Sources", orderBy("source_index"))
 }
 

@@ -1,7 +1,6 @@
 package film
 
 import (
-	"database/sql"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -12,11 +11,6 @@ import (
 	"splitline/server/internal/push"
 	"splitline/server/internal/realtime"
 )
-
-// subjectAthleteSQL is the athlete to whom a row of clips belongs: the tagged one, or else the
-// only one with whom it is shared.
-const subjectAthleteSQL = `coalesce(clips.athlete_id,
-	(SELECT (array_agg(s.athlete_id))[1] FROM clip_shares s WHERE s.clip_id = clips.id HAVING count(*) = 1))`
 
 // DeleteClip deletes clipID on behalf of viewer.
 func DeleteClip(tx *gorm.DB, viewer access.Viewer, clipID uuid.UUID) error {
@@ -57,20 +51,4 @@ func DeleteClips(tx *gorm.DB, clipIDs []uuid.UUID) error {
 		return err
 	}
 	return StartQueuedJobs(tx)
-}
-
-// ListAthleteClipIDs returns the clips that are the data of athleteID: those tagged with the
-// athlete, those without a tag and shared with the athlete alone, and the composites of either.
-func ListAthleteClipIDs(tx *gorm.DB, athleteID uuid.UUID) ([]uuid.UUID, error) {
-	var clipIDs []uuid.UUID
-	err := tx.Raw(`
-		WITH own_clips AS (SELECT id FROM clips WHERE `+subjectAthleteSQL+` = @athlete)
-		SELECT id FROM own_clips
-		UNION
-		SELECT composite_id FROM composite_sources WHERE athlete_id = @athlete OR source_clip_id IN (SELECT id FROM own_clips)`,
-		sql.Named("athlete", athleteID)).Scan(&clipIDs).Error
-	if err != nil {
-		return nil, fmt.Errorf("list clips of athlete %s: %w", athleteID, err)
-	}
-	return clipIDs, nil
 }

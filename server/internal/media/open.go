@@ -23,11 +23,11 @@ type Content struct {
 	ContentType string
 }
 
-// Open returns a variant of mediaID if viewer may read it. S3 serves one range per request, so
+// Open returns a variant of mediaID if the GORM scope filter keeps it. S3 serves one range per request, so
 // any other rangeHeader is ignored, as RFC 9110 allows.
-func (s Service) Open(ctx context.Context, viewer access.Viewer, mediaID uuid.UUID, variant api.MediaVariant, rangeHeader string) (Content, error) {
-	file, err := database.RunInClubTx(ctx, s.DB, viewer.ClubID, func(tx *gorm.DB) (model.MediaFile, error) {
-		return access.GetByID[model.MediaFile](tx.Scopes(access.FilterMedia(viewer)), mediaID)
+func (s Service) Open(ctx context.Context, clubID, mediaID uuid.UUID, filter func(*gorm.DB) *gorm.DB, variant api.MediaVariant, rangeHeader string) (Content, error) {
+	file, err := database.RunInClubTx(ctx, s.DB, clubID, func(tx *gorm.DB) (model.MediaFile, error) {
+		return access.GetByID[model.MediaFile](tx.Scopes(filter), mediaID)
 	})
 	switch {
 	case err != nil:
@@ -44,6 +44,6 @@ func (s Service) Open(ctx context.Context, viewer access.Viewer, mediaID uuid.UU
 	if file.Kind == api.MediaKindVideo && variant == api.MediaVariantFull {
 		content.ContentType = "video/mp4"
 	}
-	content.Object, err = s.Objects.Get(ctx, formatObjectKey(viewer.ClubID, mediaID, string(variant)), singleRangePattern.FindString(rangeHeader))
+	content.Object, err = s.Objects.Get(ctx, formatObjectKey(clubID, mediaID, string(variant)), singleRangePattern.FindString(rangeHeader))
 	return content, err
 }

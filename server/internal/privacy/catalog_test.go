@@ -29,7 +29,7 @@ var (
 	// These uuid columns have no foreign key, and name something other than a user.
 	otherIDColumns = []string{
 		"composite_sources.source_clip_id", "events.series_id", "pending_event_changes.batch_id",
-		"pending_results.batch_id", "queued_pushes.item_id", "tombstones.row_id",
+		"pending_results.batch_id", "pending_results.mark_ids", "queued_pushes.item_id", "tombstones.row_id",
 	}
 
 	// These keep the id of the erased row: the receipt for good, a job until it runs and finds no account.

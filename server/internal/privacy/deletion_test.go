@@ -78,6 +78,18 @@ func TestDeletionLeavesTheSiblingUntouched(t *testing.T) {
 	}
 }
 
+func TestGuardiansPhoneDropsASessionInWhichOnlyTheChildHadALap(t *testing.T) {
+	club := apitest.NewClub(t)
+	club.AddStopwatchSession(club.AddEvent(api.EventKindPractice, time.Now()), club.Athlete)
+	earlierPull := club.Guardian.PullChanges("")
+	require.Len(t, earlierPull.Rows.StopwatchSessions, 1)
+
+	deleteChild(club)
+	pull := club.Guardian.PullChanges(earlierPull.Cursor)
+	require.True(t, pull.Reset)
+	require.Empty(t, pull.Rows.StopwatchSessions)
+}
+
 func TestSecondPassRemovesARowThatCommittedAfterTheDeletion(t *testing.T) {
 	family := newFamily(t)
 	deleteChild(family.Club)

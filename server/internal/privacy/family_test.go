@@ -58,3 +58,7 @@ func requestDeletion(club *apitest.Club, confirmationName string) apitest.Respon
 func deleteChild(club *apitest.Club) api.DeletionReceipt {
 	return apitest.Decode[api.DeletionReceipt](requestDeletion(club, club.Athlete.Name))
 }
+
+func showEverythingOnlyToAdmins(club *apitest.Club) {
+	club.Write(func(tx *gorm.DB) error { return tx.Exec(`UPDATE visibility_rules SET roles = '["admin"]'`).Error })
+}

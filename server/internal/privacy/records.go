@@ -2,6 +2,7 @@ package privacy
 
 import (
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -9,6 +10,7 @@ import (
 	"splitline/server/api"
 	"splitline/server/internal/access"
 	"splitline/server/internal/film"
+	"splitline/server/internal/model"
 )
 
 // recordQueries select the fields of api.ChildRecord for @child, whose own clips are @clips.
@@ -23,8 +25,7 @@ var recordQueries = []struct {
 		SELECT e.starts_at AS occurred_at, e.title, a.status AS detail
 		FROM attendance a JOIN events e ON e.id = a.event_id WHERE a.athlete_id = @child`},
 	{api.ChildRecordKindClips, `
-		SELECT c.created_at AS occurred_at, c.title, s.clip_id AS shared_clip_id
-		FROM clips c LEFT JOIN clip_shares s ON s.clip_id = c.id AND s.athlete_id = @child WHERE c.id IN @clips`},
+		SELECT c.created_at AS occurred_at, c.title, c.id AS clip_id FROM clips c WHERE c.id IN @clips`},
 	{api.ChildRecordKindVotes, `
 		SELECT v.voted_at AS occurred_at, m.body AS title, p.options ->> v.option_index AS detail
 		FROM votes v JOIN polls p ON p.id = v.poll_id JOIN messages m ON m.id = p.message_id WHERE v.athlete_id = @child`},
@@ -39,7 +40,7 @@ var recordQueries = []struct {
 		SELECT m.created_at AS occurred_at, m.body AS title, u.name AS detail
 		FROM messages m JOIN users u ON u.id = m.author_id WHERE m.recipient_id = @child`},
 	{api.ChildRecordKindClipShares, `
-		SELECT s.created_at AS occurred_at, c.title, c.id AS shared_clip_id
+		SELECT s.created_at AS occurred_at, c.title, c.id AS clip_id
 		FROM clip_shares s JOIN clips c ON c.id = s.clip_id WHERE s.athlete_id = @child AND (c.id IN @clips) IS NOT TRUE`},
 	{api.ChildRecordKindReactions, `
 		SELECT p.created_at AS occurred_at, p.body AS title, r.emoji AS detail
@@ -73,8 +74,25 @@ func GetChildData(tx *gorm.DB, viewer access.Viewer, childID uuid.UUID) (api.Chi
 	if err != nil {
 		return data, fmt.Errorf("list guardians of child %s: %w", childID, err)
 	}
+	clips, err := film.ListReviewableClips(tx, childID)
+	if err != nil {
+		return data, err
+	}
+	data.Clips = model.ConvertRows(clips, viewer.RedactClip)
 	data.Groups, err = listRecordGroups(tx, childID)
 	return data, err
+}
+
+// FilterChildMedia is a GORM scope for media_files. It keeps the files of the clips that
+// GetChildData returns for viewer and childID.
+func FilterChildMedia(viewer access.Viewer, childID uuid.UUID) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		if !slices.Contains(viewer.ChildIDs, childID) {
+			return query.Where("false")
+		}
+		clips := film.SelectReviewableClips(query.Session(&gorm.Session{NewDB: true}), childID)
+		return query.Where("media_files.id IN (?)", clips.Select("media_id"))
+	}
 }
 
 func listRecordGroups(tx *gorm.DB, childID uuid.UUID) ([]api.ChildRecordGroup, error) {

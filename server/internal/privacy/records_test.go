@@ -4,7 +4,6 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 )
 
 func TestChildDataListsRecordsOfEveryKind(t *testing.T) {
@@ -19,6 +18,6 @@ func TestChildDataListsRecordsOfEveryKind(t *testing.T) {
 func TestChildDataIgnoresTheVisibilityMatrix(t *testing.T) {
 	family := newFamily(t)
 	expected := getChildData(family.Club, family.Athlete.ID)
-	family.Write(func(tx *gorm.DB) error { return tx.Exec(`UPDATE visibility_rules SET roles = '["admin"]'`).Error })
+	showEverythingOnlyToAdmins(family.Club)
 	require.Equal(t, expected, getChildData(family.Club, family.Athlete.ID))
 }

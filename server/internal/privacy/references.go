@@ -9,6 +9,7 @@ import (
 
 	"splitline/server/internal/auth"
 	"splitline/server/internal/film"
+	"splitline/server/internal/push"
 )
 
 // deletionStep removes every reference to a child from its columns.
@@ -59,6 +60,12 @@ func deleteClips(tx *gorm.DB, childID uuid.UUID) error {
 	clipIDs, err := film.ListAthleteClipIDs(tx, childID)
 	if err != nil || len(clipIDs) == 0 {
 		return err
+	}
+	// A push for another athlete with whom a clip is shared holds the clip's title.
+	for _, clipID := range clipIDs {
+		if err := push.CancelForItem(tx, clipID); err != nil {
+			return err
+		}
 	}
 	return film.DeleteClips(tx, clipIDs)
 }

@@ -46,11 +46,9 @@ export function RecordCard({ series }: { series: MarkSeries }): ReactElement | n
           />
         )}
         <Text variant="caption" color="textSecondary" align="center">
-          {joinDetails(
-            labels.formatEventTitle(event),
-            formatInstant(event.startsAt, 'dayAndYear'),
-            labels.formatWindReading(mark),
-          )}
+          {labels.formatEventTitle(event)}
+          {'\n'}
+          {joinDetails(formatInstant(event.startsAt, 'dayAndYear'), labels.formatWindReading(mark))}
         </Text>
       </HeroCard>
       <View style={styles.footer}>

@@ -5,6 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { getMediaSource } from '@/api/media';
 import type { MediaVariant } from '@/api/schema';
 import { Icon } from '@/components/ui/Icon';
+import { useReviewedChildId } from '@/hooks/useReviewedChildId';
 import { useSession } from '@/hooks/useSession';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import { computeRetryDelayMs } from '@/lib/backoff';
@@ -29,15 +30,16 @@ export function MediaImage({
   style,
 }: MediaImageProps): ReactElement {
   const { token, club } = useSession();
+  const childId = useReviewedChildId();
   const isOnline = useIsOnline();
   const [attemptCount, setAttemptCount] = useState(1);
   const [hasFailed, setHasFailed] = useState(false);
   const source = useMemo(
     () => ({
-      ...getMediaSource(token, storageKey, variant),
+      ...getMediaSource(token, storageKey, variant, childId),
       cacheKey: `${club.id}/${storageKey}/${variant}`,
     }),
-    [token, club.id, storageKey, variant],
+    [token, club.id, storageKey, variant, childId],
   );
 
   useEffect(() => {

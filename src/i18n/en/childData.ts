@@ -39,6 +39,7 @@ export const childData = {
   device: 'Signed-in phone',
   receivesPushes: 'Gets notifications',
   mediaPost: 'Photo or video post',
+  showsAnotherAthlete: 'Also shows another athlete, so it plays only if a coach shares it',
   sentBy: 'From {{name}}',
   deletion: {
     title: 'This can’t be undone',
@@ -50,7 +51,7 @@ export const childData = {
     siblings_other: 'Your other children’s data isn’t affected.',
     confirm: 'Type {{name}} to confirm',
     submit: 'Delete {{name}}’s data',
-    disabledReason: 'Type the name above to turn this on.',
+    disabledReason: 'To delete, first type {{name}}’s full name.',
   },
   receipt: {
     title: 'Deletion receipt',

@@ -57,7 +57,8 @@ export const film = {
   details: {
     title: 'Title',
     noAthlete: 'No athlete',
-    tagHint: 'Athletes see a clip only when you share it.',
+    tagHint:
+      'Athletes see a clip only when you share it. Guardians can review their child’s clips under Child data.',
   },
   menu: {
     watch: 'Watch',
@@ -77,7 +78,7 @@ export const film = {
     submit_other: 'Share with {{count}} athletes',
     saved_one: 'The clip is in 1 Locker',
     saved_other: 'The clip is in {{count}} Lockers',
-    staffOnly: 'Only club staff can watch this clip',
+    notShared: 'Not shared with any athlete',
     sharedWith: 'Shared with {{names}}',
     watched: '{{name}} (opened)',
   },

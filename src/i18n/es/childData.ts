@@ -41,6 +41,8 @@ export const childData: typeof en.childData = {
   device: 'Teléfono con sesión',
   receivesPushes: 'Recibe notificaciones',
   mediaPost: 'Publicación con foto o video',
+  showsAnotherAthlete:
+    'También muestra a otro atleta; solo se reproduce si un entrenador lo comparte',
   sentBy: 'De {{name}}',
   deletion: {
     title: 'No se puede deshacer',
@@ -52,7 +54,7 @@ export const childData: typeof en.childData = {
     siblings_other: 'Los datos de tus otros hijos no cambian.',
     confirm: 'Escribe {{name}} para confirmar',
     submit: 'Eliminar datos de {{name}}',
-    disabledReason: 'Escribe el nombre arriba para activarlo.',
+    disabledReason: 'Para eliminar, escribe el nombre completo de {{name}}.',
   },
   receipt: {
     title: 'Comprobante',

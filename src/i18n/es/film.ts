@@ -59,7 +59,8 @@ export const film: typeof en.film = {
   details: {
     title: 'Título',
     noAthlete: 'Sin atleta',
-    tagHint: 'Los atletas solo ven un clip cuando lo compartes.',
+    tagHint:
+      'Los atletas solo ven un clip cuando lo compartes. Los tutores pueden revisar los de sus hijos en Datos del menor.',
   },
   menu: {
     watch: 'Ver',
@@ -79,7 +80,7 @@ export const film: typeof en.film = {
     submit_other: 'Compartir con {{count}} atletas',
     saved_one: 'El clip está en 1 casillero',
     saved_other: 'El clip está en {{count}} casilleros',
-    staffOnly: 'Solo el personal del club puede ver este clip',
+    notShared: 'No se comparte con ningún atleta',
     sharedWith: 'Compartido con {{names}}',
     watched: '{{name}} (ya lo abrió)',
   },

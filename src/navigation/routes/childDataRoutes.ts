@@ -1,3 +1,4 @@
+import { ChildClipScreen } from '@/screens/childData/ChildClipScreen';
 import { ChildDataScreen } from '@/screens/childData/ChildDataScreen';
 import { ChildRecordsScreen } from '@/screens/childData/ChildRecordsScreen';
 import { DeletionReceiptScreen } from '@/screens/childData/DeletionReceiptScreen';
@@ -8,6 +9,7 @@ export const childDataRoutes: AreaRoutes = {
   stack: {
     ChildData: ChildDataScreen,
     ChildRecords: ChildRecordsScreen,
+    ChildClip: ChildClipScreen,
     DeletionReceipt: DeletionReceiptScreen,
   },
 };

@@ -66,6 +66,7 @@ function SelectedChildData({
   const deletion = useChildDeletion(child);
   const exportData = useChildDataExport();
   const { data } = query;
+  const firstName = getFirstName(child.name);
   return (
     <ScreenLayout
       title={t('childData.title')}
@@ -81,13 +82,13 @@ function SelectedChildData({
             <InlineError message={deletion.error} />
             {!deletion.isConfirmed && (
               <Text variant="caption" color="textSecondary" align="center">
-                {t('childData.deletion.disabledReason')}
+                {t('childData.deletion.disabledReason', { name: firstName })}
               </Text>
             )}
             <PrimaryButton
               hue="danger"
               icon="delete"
-              label={t('childData.deletion.submit', { name: getFirstName(child.name) })}
+              label={t('childData.deletion.submit', { name: firstName })}
               isDisabled={!deletion.isConfirmed}
               isSubmitting={deletion.isDeleting}
               onPress={deletion.deleteData}

@@ -13,7 +13,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useViewer } from '@/hooks/useViewer';
 import { joinDetails } from '@/lib/markFormat';
 import { getFirstName } from '@/lib/names';
 import type { ScreenProps } from '@/navigation/types';
@@ -28,26 +27,26 @@ export function ChildRecordsScreen({
 }: ScreenProps<'ChildRecords'>): ReactElement {
   const { t } = useTranslation();
   const { athleteId, kind } = route.params;
-  const { canSee } = useViewer();
   const { formatInstant } = useDateFormatter();
   const { formatRecord } = useRecordFormatter();
   const query = useQuery({ ...getChildDataQuery(athleteId), refetchOnMount: false });
   const records = query.data?.groups.find((group) => group.kind === kind)?.records ?? [];
 
   function renderRecord(childRecord: ChildRecord, index: number): ReactElement {
-    const { occurredAt, sharedClipId: clipId } = childRecord;
+    const { occurredAt, clipId } = childRecord;
+    const clip = query.data?.clips.find(({ id }) => id === clipId);
     const { record, context } = formatRecord(kind, childRecord);
     return (
       <ListCardCell isFirst={index === 0} isLast={index === records.length - 1}>
         <ListRow
           title={record}
-          subtitle={joinDetails(occurredAt && formatInstant(occurredAt, 'dayAndYear'), context)}
+          subtitle={joinDetails(
+            occurredAt && formatInstant(occurredAt, 'dayAndYear'),
+            context,
+            clipId && !clip ? t('childData.showsAnotherAthlete') : undefined,
+          )}
           leading={<IconTile {...KIND_ICONS[kind]} size={32} />}
-          onPress={
-            clipId && canSee('clips')
-              ? () => navigation.navigate('ClipPlayer', { clipId, athleteId })
-              : undefined
-          }
+          onPress={clip && (() => navigation.navigate('ChildClip', { athleteId, clip }))}
         />
       </ListCardCell>
     );

@@ -48,9 +48,7 @@ export function DeletionReceiptScreen({ route }: ScreenProps<'DeletionReceipt'>)
       '',
       ...notes,
     ].join('\n');
-    getPlatformServices()
-      .fileSharer.shareText({ fileName: `${number}.txt`, mimeType: 'text/plain', text })
-      .catch(showErrorToast);
+    getPlatformServices().fileSharer.shareMessage(text).catch(showErrorToast);
   }
 
   return (

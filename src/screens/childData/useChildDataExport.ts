@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ChildData } from '@/api/schema';
+import { useExport } from '@/hooks/useExport';
 import { useViewer } from '@/hooks/useViewer';
 import { getCalendarDate, getTimeOfDay } from '@/lib/dates';
 import { formatCsv } from '@/lib/export/csv';
-import { getPlatformServices } from '@/platform/platformServices';
-import { showErrorToast } from '@/stores/toastStore';
+import { shareCsv } from '@/services/exports';
 
 import { useRecordFormatter } from './useRecordFormatter';
 
@@ -16,8 +16,9 @@ export function useChildDataExport(): (data: ChildData) => void {
   const { t } = useTranslation();
   const { timeZone } = useViewer().club;
   const { formatRecord, formatProfile } = useRecordFormatter();
+  const { runExport } = useExport();
 
-  return (data) => {
+  function formatChildDataCsv(data: ChildData): string {
     const profileRows = formatProfile(data).map(({ record, context }) => [
       t('childData.profile.title'),
       undefined,
@@ -34,13 +35,15 @@ export function useChildDataExport(): (data: ChildData) => void {
         return [t(`childData.kinds.${kind}`), date, record, context];
       }),
     );
-    const text = formatCsv([
+    return formatCsv([
       COLUMNS.map((column) => t(`childData.columns.${column}`)),
       ...profileRows,
       ...recordRows,
     ]);
-    getPlatformServices()
-      .fileSharer.shareText({ fileName: `${data.profile.name}.csv`, mimeType: 'text/csv', text })
-      .catch(showErrorToast);
-  };
+  }
+
+  return (data) =>
+    void runExport(() =>
+      shareCsv([data.profile.name, t('childData.title')], formatChildDataCsv(data)),
+    );
 }

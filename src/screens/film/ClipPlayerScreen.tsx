@@ -52,15 +52,15 @@ export function ClipPlayerScreen({ route }: ScreenProps<'ClipPlayer'>): ReactEle
   );
 }
 
-function ClipPlayer({ clip }: { clip: LibraryClip }): ReactElement {
+export function ClipPlayer({ clip }: { clip: LibraryClip }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isStaff } = useViewer();
+  const { isStaff, canSee } = useViewer();
   const formatTitle = useClipTitleFormatter();
   const formatClipDate = useClipDateFormatter();
   const [isSharing, setIsSharing] = useState(false);
   const [stage, setStage] = useState<Size>();
-  const canShare = isStaff && !clip.upload;
+  const canShare = isStaff && canSee('clips') && !clip.upload;
 
   function renderVideo(pane: Size): ReactElement {
     const paneProps = { trackIndex: 0, alignment: DEFAULT_ALIGNMENT, pane };
@@ -120,7 +120,7 @@ function ShareSummary({ clip }: { clip: LibraryClip }): ReactElement {
     <Text variant="caption" color="textSecondary" align="center" numberOfLines={3}>
       {names.length > 0
         ? t('film.share.sharedWith', { names: names.join(', ') })
-        : t('film.share.staffOnly')}
+        : t('film.share.notShared')}
     </Text>
   );
 }

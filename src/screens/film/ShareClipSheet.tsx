@@ -43,7 +43,7 @@ export function ShareClipSheet({ clip, isOpen, onClose }: ShareClipSheetProps): 
     const count = selectedIds.length;
     closeSheet();
     showToast({
-      message: count > 0 ? t('film.share.saved', { count }) : t('film.share.staffOnly'),
+      message: count > 0 ? t('film.share.saved', { count }) : t('film.share.notShared'),
     });
   }
 

@@ -1,6 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { deletionReceiptsQuery } from '@/api/childData';
 import { ListCard } from '@/components/ui/ListCard';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { Section } from '@/components/ui/Section';
@@ -17,18 +19,24 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const { user, club, isAdmin, isStaff, children, canSee } = useViewer();
   const memberCount = useMembers().filter((member) => !member.isArchived).length;
+  const hasChildren = children.length > 0;
+  // A receipt stays reachable after the deletion of a staff member's only child.
+  const { data: receipts = [] } = useQuery({
+    ...deletionReceiptsQuery,
+    enabled: isStaff && !hasChildren,
+  });
   return (
     <ScreenLayout title={t('common.tabs.More')} overline={club.name}>
       <ProfileCard />
       <ClubShortcuts />
-      {(children.length > 0 || user.role === 'guardian') && (
+      {(hasChildren || receipts.length > 0 || user.role === 'guardian') && (
         <Section
           title={t('more.sections.family')}
           caption={children.map(({ name }) => getFirstName(name)).join(', ')}
         >
           <ListCard>
-            {isStaff && <MenuRow entryKey="childLocker" />}
-            {isStaff && (canSee('marks') || canSee('attendance')) && (
+            {isStaff && hasChildren && <MenuRow entryKey="childLocker" />}
+            {isStaff && hasChildren && (canSee('marks') || canSee('attendance')) && (
               <MenuRow entryKey="childProgress" />
             )}
             <MenuRow entryKey="childData" />

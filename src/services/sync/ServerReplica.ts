@@ -91,7 +91,7 @@ export class ServerReplica {
     }
 
     const isFirstPull = this.loadedScope === 'none';
-    if (!isFirstPull && (progress.isReset || progress.deletedMemberIds.length > 0))
+    if ((progress.isReset && !isFirstPull) || progress.deletedMemberIds.length > 0)
       await this.options.eraseRevokedData(progress.deletedMemberIds);
     if (progress.isReset)
       await this.options.runStorageTask(() => this.options.cache.removeCursor());

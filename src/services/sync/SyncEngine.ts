@@ -30,7 +30,7 @@ export interface SyncEngineOptions {
   runtime: SyncRuntime;
   onStateChange?: (state: SyncState) => void;
   /** Called when a pull takes away data that other caches may hold too. */
-  onDataRevoked?: () => Promise<void>;
+  onDataRevoked?: (deletedMemberIds: string[]) => Promise<void>;
 }
 
 /** Keeps one user's copy of one club in step with the server. */
@@ -204,7 +204,7 @@ export class SyncEngine {
       ({ payload }) => 'athleteId' in payload && deletedMemberIds.includes(payload.athleteId),
     );
     await this.queue.removeChanges(revokedChanges.map((change) => change.clientId));
-    await this.options.onDataRevoked?.();
+    await this.options.onDataRevoked?.(deletedMemberIds);
   }
 
   private publishState(): void {

@@ -6,6 +6,7 @@ import { createId } from '@/platform/createId';
 import { getPlatformServices } from '@/platform/platformServices';
 import { useSyncStore } from '@/stores/syncStore';
 
+import { eraseLocalChildData } from '../childErasure';
 import { clearQueryCache } from '../queryPersistence';
 import { SyncEngine } from './SyncEngine';
 import type { SyncRuntime } from './SyncScheduler';
@@ -43,7 +44,10 @@ export async function updateEngines(
       onStateChange(state) {
         if (session === activeSession) useSyncStore.setState(state);
       },
-      onDataRevoked: () => clearQueryCache(session),
+      async onDataRevoked(deletedMemberIds) {
+        await clearQueryCache(session);
+        await eraseLocalChildData(session, deletedMemberIds, session === activeSession);
+      },
     });
     engines.set(session, engine);
   }
