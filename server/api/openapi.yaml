@@ -924,6 +924,13 @@ paths:
           in: query
           schema:
             $ref: "#/components/schemas/MediaVariant"
+        - name: childId
+          in: query
+          description: Reads the file of one of `clips` in this linked child's ChildData,
+            regardless of the visibility matrix.
+          schema:
+            type: string
+            format: uuid
         - name: Range
           in: header
           schema:
@@ -2077,10 +2084,9 @@ components:
           type: boolean
         isImperial:
           type: boolean
-        sharedClipId:
+        clipId:
           type: string
           format: uuid
-          description: Set for a clip in the child's Locker.
     ChildRecordGroup:
       type: object
       required:
@@ -2099,6 +2105,7 @@ components:
         - profile
         - guardianNames
         - groups
+        - clips
       properties:
         profile:
           $ref: "#/components/schemas/Member"
@@ -2110,6 +2117,12 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/ChildRecordGroup"
+        clips:
+          type: array
+          description: The clips of the records, except unshared composites that show
+            another athlete.
+          items:
+            $ref: "#/components/schemas/Clip"
     DeletionInput:
       type: object
       required:

@@ -1,7 +1,6 @@
 package tabular
 
 import (
-	"archive/zip"
 	"bytes"
 	"fmt"
 	"iter"
@@ -27,7 +26,7 @@ type workbook struct {
 }
 
 func listSheetSources(content []byte) ([]rowSource, error) {
-	if err := checkInflatedSize(content); err != nil {
+	if err := checkArchiveLimits(content); err != nil {
 		return nil, err
 	}
 	// With equal limits excelize creates no temporary files, so nothing needs to be closed.
@@ -55,22 +54,6 @@ func listSheetSources(content []byte) ([]rowSource, error) {
 		return nil, errDamagedWorkbook
 	}
 	return sources, nil
-}
-
-// checkInflatedSize trusts the declared sizes, because archive/zip fails an entry that exceeds its own.
-func checkInflatedSize(content []byte) error {
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
-	if err != nil {
-		return errDamagedWorkbook
-	}
-	remainingBytes := uint64(maxInflatedBytes)
-	for _, entry := range archive.File {
-		if entry.UncompressedSize64 > remainingBytes {
-			return errWorkbookTooLarge
-		}
-		remainingBytes -= entry.UncompressedSize64
-	}
-	return nil
 }
 
 func (w *workbook) iterateRows(sheetName string) iter.Seq2[Row, error] {

@@ -10,6 +10,8 @@ import (
 
 	"github.com/stretchr/testify/require"
 	"github.com/xuri/excelize/v2"
+
+	"splitline/server/internal/tabular"
 )
 
 const secondsPerDay = 24 * 60 * 60
@@ -99,4 +101,34 @@ func TestCellInADistantColumnIsRefused(t *testing.T) {
 	require.NoError(t, file.SetCellValue("Sheet1", "XFD2", "x"))
 
 	requireErrorCode(t, encodeWorkbook(t, file), "too_many_columns")
+}
+
+// openSheets opens an archive that holds only worksheets, so that excelize cannot read their rows.
+func openSheets(t *testing.T, sheetContents ...string) error {
+	var buffer bytes.Buffer
+	archive := zip.NewWriter(&buffer)
+	for index, sheetContent := range sheetContents {
+		writer, err := archive.Create(fmt.Sprintf("xl/worksheets/sheet%d.xml", index+1))
+		require.NoError(t, err)
+		_, err = fmt.Fprintf(writer, "<worksheet><sheetData>%s</sheetData></worksheet>", sheetContent)
+		require.NoError(t, err)
+	}
+	require.NoError(t, archive.Close())
+	_, err := tabular.Open(buffer.Bytes())
+	return err
+}
+
+const rowWithValue = "<row><c><v>1</v></c></row>"
+
+func TestLongWorkbookIsRefusedBeforeItIsParsed(t *testing.T) {
+	require.Equal(t, tabular.ErrTooManyRows, openSheets(t, strings.Repeat(rowWithValue, 2*tabular.MaxRowCount), ""))
+}
+
+func TestRowsWithoutValuesDoNotCountTowardTheLimit(t *testing.T) {
+	emptyRows := strings.Repeat(`<row><c s="1"/><c t="str"><f>A1</f><v></v></c></row>`, 2*tabular.MaxRowCount)
+	require.NotEqual(t, tabular.ErrTooManyRows, openSheets(t, rowWithValue+emptyRows))
+}
+
+func TestLongSheetBesideAShortOneIsNotRefusedBeforeParsing(t *testing.T) {
+	require.NotEqual(t, tabular.ErrTooManyRows, openSheets(t, strings.Repeat(rowWithValue, 2*tabular.MaxRowCount), rowWithValue))
 }
