@@ -13,12 +13,13 @@ export function buildPullResponse(overrides: Partial<SyncPullResponse> = {}): Sy
   };
 }
 
-/** Gives every change `result`. Accepted inserts and updates are returned as the stored rows. */
+/** Gives every change `result`. Accepted changes are returned as stored rows and tombstones. */
 export function buildPushResponse(
   changes: SyncChange[],
   result: Omit<SyncResult, 'clientId'> = { status: 200 },
 ): SyncPushResponse {
-  const savedChanges = changes.filter((change) => result.status === 200 && change.op !== 'delete');
+  const acceptedChanges = result.status === 200 ? changes : [];
+  const savedChanges = acceptedChanges.filter((change) => change.op !== 'delete');
   return {
     results: changes.map(({ clientId }) => ({ clientId, ...result })),
     rows: Object.fromEntries(
@@ -27,7 +28,9 @@ export function buildPushResponse(
         group.map((change) => change.payload),
       ]),
     ),
-    tombstones: [],
+    tombstones: acceptedChanges.flatMap(({ table, op, payload, changedAt }) =>
+      op === 'delete' && table !== 'events' ? [{ table, id: String(payload.id), changedAt }] : [],
+    ),
     serverTime: new Date().toISOString(),
   };
 }

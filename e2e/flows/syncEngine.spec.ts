@@ -99,6 +99,22 @@ test('an edit beats the row that its author saw after the clock was set back', a
   expect((await admin.syncOrThrow()).listStatuses(eventId)).toEqual(['late']);
 });
 
+test('a status beats the clear that its author saw, after a restart with the clock behind', async () => {
+  const { coach, admin, eventId } = await setUpPhones();
+  await coach.recordStatus(eventId, 0, 'absent');
+  await coach.syncOrThrow();
+  coach.clockSkewMs = 50_000;
+  await coach.engine.deleteRows('attendance', coach.engine.state.tables.attendance.get(eventId)!);
+  await coach.syncOrThrow();
+  await admin.syncOrThrow();
+
+  admin.clockSkewMs = -DAY_MS;
+  await admin.launchEngine();
+  await admin.recordStatus(eventId, 0, 'late');
+
+  expect((await admin.syncOrThrow()).listStatuses(eventId)).toEqual(['late']);
+});
+
 test('the later of two offline edits wins on a phone whose clock is a day behind', async () => {
   const { coach, admin, eventId } = await setUpPhones();
   await coach.syncOrThrow();

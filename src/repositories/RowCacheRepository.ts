@@ -1,4 +1,5 @@
 import { groupBy } from '@/lib/groupBy';
+import { INITIAL_SERVER_CLOCK, type ServerClock } from '@/lib/sync/serverClock';
 import {
   getRowKey,
   NO_EVENT,
@@ -16,8 +17,7 @@ const MAX_CHUNK_LENGTH = 600_000;
 // Bounds the JSON work between two storage calls, during which no tap is handled.
 const PARTITIONS_PER_CALL = 16;
 
-export interface SyncMetadata {
-  serverOffsetMs: number;
+export interface SyncMetadata extends ServerClock {
   lastSyncedAtMs: number | null;
 }
 
@@ -49,7 +49,9 @@ export class RowCacheRepository {
       this.getPartition(table, partitionKey).chunkKeys.push(key);
     }
     const text = await this.storage.getItem(this.getKey('syncMetadata'));
-    return text ? (JSON.parse(text) as SyncMetadata) : { serverOffsetMs: 0, lastSyncedAtMs: null };
+    return text
+      ? (JSON.parse(text) as SyncMetadata)
+      : { ...INITIAL_SERVER_CLOCK, lastSyncedAtMs: null };
   }
 
   /** Returns `tables` plus the unread partitions whose key `isIncluded` accepts. */
@@ -100,8 +102,9 @@ export class RowCacheRepository {
         return currentRows ? currentRows !== rows : chunkKeys.length > 0;
       },
     );
-    for (const slice of splitIntoSlices(outdated)) await this.writePartitions(slice, tables);
+    // The time of a tombstone must be stored before its row disappears.
     await this.storage.setItem(this.getKey('syncMetadata'), JSON.stringify(metadata));
+    for (const slice of splitIntoSlices(outdated)) await this.writePartitions(slice, tables);
     if (cursor && !this.isEvicted) await this.storage.setItem(this.getKey('cursor'), cursor);
   }
 

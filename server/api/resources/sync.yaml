@@ -108,12 +108,16 @@ components:
     Tombstone:
       type: object
       description: A deleted row. Clients apply the tombstones of a response before its rows.
-      required: [table, id]
+      required: [table, id, changedAt]
       properties:
         table:
           type: string
           enum: [seasons, members, guardianLinks, attendance, marks, notes, stopwatchSessions]
         id: { type: string, format: uuid }
+        changedAt:
+          type: string
+          format: date-time
+          description: A change that restores the row must be later than this.
     SyncBatch:
       type: array
       maxItems: 1000

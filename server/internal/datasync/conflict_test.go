@@ -113,7 +113,7 @@ func TestEditOfADeletedMarkReturnsItsTombstone(t *testing.T) {
 
 	response := pushAccepted(t, f.Coach, apitest.NewChange("marks", "update", mark, getTime(2)))
 
-	require.Equal(t, []api.Tombstone{{Table: "marks", ID: *mark.ID}}, response.Tombstones)
+	require.Equal(t, []api.Tombstone{{Table: "marks", ID: *mark.ID, ChangedAt: getTime(3)}}, response.Tombstones)
 }
 
 func TestClockThatRunsAheadCannotDefeatLaterEdits(t *testing.T) {

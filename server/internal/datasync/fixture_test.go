@@ -84,6 +84,13 @@ func requireRejected(t *testing.T, result api.SyncResult, expectedStatus int, ex
 	require.Equal(t, &expectedCode, result.Code)
 }
 
+func requireSingleTombstone(t *testing.T, page api.SyncPullResponse, expectedTable api.TombstoneTable, expectedID uuid.UUID) {
+	t.Helper()
+	require.Len(t, page.Tombstones, 1)
+	require.Equal(t, expectedTable, page.Tombstones[0].Table)
+	require.Equal(t, expectedID, page.Tombstones[0].ID)
+}
+
 func listValues(marks []api.Mark) []float64 {
 	return model.ConvertRows(marks, func(mark api.Mark) float64 { return mark.Value })
 }

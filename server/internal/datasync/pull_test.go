@@ -51,7 +51,7 @@ func TestPullReturnsATombstoneAndThePromotedPR(t *testing.T) {
 
 	page := f.Guardian.PullChanges(cursor)
 
-	require.Equal(t, []api.Tombstone{{Table: "marks", ID: bestMark.ID}}, page.Tombstones)
+	requireSingleTombstone(t, page, "marks", bestMark.ID)
 	require.Equal(t, []float64{12.9}, listPRValues(page.Rows.Marks))
 }
 
@@ -62,7 +62,7 @@ func TestPullReportsAnErasedAthleteAsATombstone(t *testing.T) {
 
 	page := f.Coach.PullChanges(cursor)
 
-	require.Equal(t, []api.Tombstone{{Table: "members", ID: f.Athlete.ID}}, page.Tombstones)
+	requireSingleTombstone(t, page, "members", f.Athlete.ID)
 	require.Empty(t, page.Rows.Members)
 }
 

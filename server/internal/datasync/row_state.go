@@ -21,7 +21,9 @@ type tombstone struct {
 	model.Version
 }
 
-func (t tombstone) toAPI() api.Tombstone { return api.Tombstone{Table: t.Table, ID: t.RowID} }
+func (t tombstone) toAPI() api.Tombstone {
+	return api.Tombstone{Table: t.Table, ID: t.RowID, ChangedAt: model.NormalizeTime(t.ChangedAt)}
+}
 
 // rowState is one row while a batch is applied: as it is stored, and after the edits so far.
 type rowState[Row record] struct {

@@ -75,7 +75,7 @@ func readMembers(p *page, query *gorm.DB) error {
 		if user.ErasedAt == nil {
 			p.Rows.Members = append(p.Rows.Members, p.viewer.RedactMember(user))
 		} else {
-			p.Tombstones = append(p.Tombstones, api.Tombstone{Table: api.TombstoneTableMembers, ID: user.ID})
+			p.Tombstones = append(p.Tombstones, api.Tombstone{Table: api.TombstoneTableMembers, ID: user.ID, ChangedAt: model.NormalizeTime(*user.ErasedAt)})
 		}
 	}
 	return err

@@ -93,7 +93,7 @@ func TestMarkMovedToATeammateLeavesTheFormerFamily(t *testing.T) {
 	f.Coach.Put("/marks/"+mark.ID.String(), f.NewMarkInput(teammate, f.event, "100m", 12.5)).RequireSuccess()
 
 	page := f.Guardian.PullChanges(guardianCursor)
-	require.Equal(t, []api.Tombstone{{Table: "marks", ID: mark.ID}}, page.Tombstones)
+	requireSingleTombstone(t, page, "marks", mark.ID)
 	require.Empty(t, page.Rows.Marks)
 	require.Len(t, teammate.PullChanges(teammateCursor).Rows.Marks, 1)
 }
@@ -107,6 +107,6 @@ func TestReassignedLapLeavesTheFormerFamily(t *testing.T) {
 	f.Coach.Put("/stopwatch-sessions/"+session.ID.String(), reassigned).RequireSuccess()
 
 	page := f.Guardian.PullChanges(cursor)
-	require.Equal(t, []api.Tombstone{{Table: "stopwatchSessions", ID: session.ID}}, page.Tombstones)
+	requireSingleTombstone(t, page, "stopwatchSessions", session.ID)
 	require.Empty(t, page.Rows.StopwatchSessions)
 }

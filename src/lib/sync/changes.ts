@@ -15,8 +15,6 @@ export interface RowEdits {
 export interface EditContext {
   pulledTables: SyncedTables;
   pendingChanges: PendingChange[];
-  /** The deletes that the server has acknowledged since launch. An undo must follow them. */
-  acknowledgedDeletes: PendingChange[];
   serverNowMs: number;
   firstSequence: number;
   createId: () => string;
@@ -45,10 +43,7 @@ export function createChanges(
   { table, rows, isDelete }: RowEdits,
   context: EditContext,
 ): PendingChange[] {
-  const lastChanges = getLastChangesByRow([
-    ...context.acknowledgedDeletes,
-    ...context.pendingChanges,
-  ]);
+  const lastChanges = getLastChangesByRow(context.pendingChanges);
   return rows.map((row, index) => {
     const rowKey = getChangeRowKey({ table, payload: row });
     const lastChange = lastChanges.get(rowKey);

@@ -1,6 +1,7 @@
 import type { SyncPullResponse, SyncPushResponse } from '@/api/schema';
 import type { RunExclusive } from '@/lib/mutex';
 import { applyServerRows } from '@/lib/sync/applyRows';
+import { INITIAL_SERVER_CLOCK } from '@/lib/sync/serverClock';
 import { EMPTY_TABLES, getAllRows, NO_EVENT, type SyncedTables } from '@/lib/sync/tables';
 import type { LoadedScope } from '@/lib/sync/types';
 import type { RowCacheRepository, SyncMetadata } from '@/repositories/RowCacheRepository';
@@ -26,7 +27,7 @@ interface PullProgress {
 /** The phone's copy of the server's rows. */
 export class ServerReplica {
   tables = EMPTY_TABLES;
-  metadata: SyncMetadata = { serverOffsetMs: 0, lastSyncedAtMs: null };
+  metadata: SyncMetadata = { ...INITIAL_SERVER_CLOCK, lastSyncedAtMs: null };
   cursor: string | undefined;
   private isHistoryLoaded = false;
   /** The pages of an interrupted pull, from which the next one resumes. */

@@ -127,7 +127,9 @@ test("a member's tombstone drops that member's failed changes and clears the oth
     buildPushResponse(changes, { status: 403, code: 'access_denied' }),
   );
   api.pullChanges.mockResolvedValueOnce(
-    buildPullResponse({ tombstones: [{ table: 'members', id: member.id }] }),
+    buildPullResponse({
+      tombstones: [{ table: 'members', id: member.id, changedAt: new Date().toISOString() }],
+    }),
   );
   await host.syncOrThrow();
   expect([...host.storage.entries.values()].join()).not.toContain(member.id);

@@ -56,16 +56,17 @@ describe('a write', () => {
     ]);
   });
 
-  test('that undoes an acknowledged delete is later than it, after the clock was set back', async () => {
+  test('that undoes an acknowledged delete is later than it, after a restart with the clock set back', async () => {
     const { host, api } = await launchStubbedEngine();
     const mark = buildMark();
     await host.engine.deleteRows('marks', [mark]);
     await host.syncOrThrow();
     host.clockSkewMs = -60_000;
+    await host.launchEngine();
     await host.engine.saveRows('marks', [mark]);
     const deletedAt = api.pushChanges.mock.calls[0]![0][0]!.changedAt;
-    expect(Date.parse(host.engine.state.pendingChanges[0]!.changedAt)).toBe(
-      Date.parse(deletedAt) + 1,
+    expect(Date.parse(host.engine.state.pendingChanges[0]!.changedAt)).toBeGreaterThan(
+      Date.parse(deletedAt),
     );
   });
 

@@ -5,6 +5,7 @@ import { isRetryableStatus } from '@/lib/backoff';
 import { createMutex, type RunExclusive } from '@/lib/mutex';
 import { createChanges, type RowEdits, toSyncChange } from '@/lib/sync/changes';
 import { type Overlay, overlayChanges } from '@/lib/sync/overlay';
+import { estimateServerNowMs, type TimedResponse, updateServerClock } from '@/lib/sync/serverClock';
 import {
   INITIAL_SYNC_STATE,
   type PendingChange,
@@ -19,9 +20,6 @@ import type { StorageOwner } from '@/repositories/sessionStorageKeys';
 import { ChangeQueue } from './ChangeQueue';
 import { ServerReplica } from './ServerReplica';
 import { type SyncRuntime, SyncScheduler } from './SyncScheduler';
-
-// A slower round trip, such as one during which the app was suspended, says little about the offset.
-const MAX_CLOCK_SAMPLE_DURATION_MS = 10_000;
 
 export interface SyncEngineOptions {
   owner: StorageOwner;
@@ -41,7 +39,6 @@ export class SyncEngine {
   private readonly replica: ServerReplica;
   private readonly scheduler: SyncScheduler;
   private readonly runExclusive = createMutex();
-  private readonly acknowledgedDeletes: PendingChange[] = [];
   private overlay: Overlay | undefined;
   private isStopped = false;
 
@@ -113,8 +110,7 @@ export class SyncEngine {
     const changes = createChanges(edits, {
       pulledTables: this.replica.tables,
       pendingChanges: this.queue.pendingChanges,
-      acknowledgedDeletes: this.acknowledgedDeletes,
-      serverNowMs: runtime.getNowMs() + this.replica.metadata.serverOffsetMs,
+      serverNowMs: estimateServerNowMs(this.replica.metadata, runtime.getNowMs()),
       firstSequence: this.queue.nextSequence,
       createId: runtime.createId,
     });
@@ -175,27 +171,25 @@ export class SyncEngine {
       if (result.status < 400 || result.code === 'athlete_deleted') finishedChanges.push(change);
       else failureCodes.set(change.clientId, result.code ?? 'unknown');
     }
-    this.acknowledgedDeletes.push(...finishedChanges.filter((change) => change.op === 'delete'));
     await this.queue.removeChanges(finishedChanges.map((change) => change.clientId));
     await this.queue.setFailureCodes(failureCodes);
     const unsettledCount = batch.length - finishedChanges.length - failureCodes.size;
     if (unsettledCount > 0) throw new Error(`${unsettledCount} changes got no final result`);
   }
 
-  /** Sends a request, and takes the server's clock offset from its response. */
-  private async callServer<Body extends { serverTime: string }>(
+  /** Sends a request, and updates the server's clock from its response. */
+  private async callServer<Body extends TimedResponse>(
     sendRequest: () => Promise<Body>,
   ): Promise<Body> {
     if (this.isStopped) throw new Error('The sync engine is stopped');
     const { getNowMs } = this.options.runtime;
     const startMs = getNowMs();
     const body = await sendRequest();
-    const durationMs = getNowMs() - startMs;
-    const offsetMs = Math.round(Date.parse(body.serverTime) - (startMs + durationMs / 2));
     // A captive portal can answer 200 with JSON of its own.
-    if (Number.isNaN(offsetMs)) throw new CodedError('network', 'The response has no serverTime');
-    if (durationMs >= 0 && durationMs <= MAX_CLOCK_SAMPLE_DURATION_MS)
-      this.replica.metadata.serverOffsetMs = offsetMs;
+    if (Number.isNaN(Date.parse(body.serverTime)))
+      throw new CodedError('network', 'The response has no serverTime');
+    const { metadata } = this.replica;
+    Object.assign(metadata, updateServerClock(metadata, body, startMs, getNowMs()));
     return body;
   }
 
