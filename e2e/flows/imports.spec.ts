@@ -62,6 +62,27 @@ test('corrections, a skip and parents’ emails decide what a roster import stor
   ]);
 });
 
+test('closing a roster correction asks before it drops typed text', async ({ signIn }) => {
+  const device = await signIn(await createClub('empty'), 'admin');
+  await device.openFromMore('Import roster');
+  await pickDocuments(device, 'Choose a file', {
+    'roster.csv': readRosterFixture('roster-minimal.csv'),
+  });
+  await getImportRows(device, 'Imani Okonwell').click();
+  await device.getField('Name').fill('Imani Okonwell-Reyes');
+  const sheets = device.page.getByRole('dialog');
+
+  await device.getButton('Close').click();
+  await device.getButton('Keep editing').click();
+  await expect(sheets).toHaveCount(1);
+  await expect(device.getField('Name')).toHaveValue('Imani Okonwell-Reyes');
+
+  await device.getButton('Close').click();
+  await device.getButton('Discard', { exact: true }).click();
+  await expect(sheets).toHaveCount(0);
+  await expect(getImportRows(device, 'Okonwell-Reyes')).toBeHidden();
+});
+
 test('an unreadable file names the cause, and a file without roles asks for one', async ({
   signIn,
 }) => {

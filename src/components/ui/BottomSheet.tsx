@@ -4,9 +4,16 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type ComponentProps,
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
@@ -30,10 +37,12 @@ export interface BottomSheetProps {
   subtitle?: string;
   /** Gives the sheet a fixed height, for children that contain a BottomSheetFlatList. */
   hasList?: boolean;
+  /** If false, a swipe and a tap on the backdrop do nothing, so `onClose` may keep the sheet open. */
+  isDismissible?: boolean;
   children: ReactNode;
 }
 
-function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
+function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactElement {
   return (
     <BottomSheetBackdrop
       {...props}
@@ -45,6 +54,19 @@ function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <Backdrop {...props} pressBehavior="none" />;
+}
+
+/** VoiceOver skips the siblings of a modal view, which here are the navigator and earlier sheets. */
+function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, useStyles().container]}>
+      {children}
+    </View>
+  );
+}
+
 /** `children` render in a portal, outside the route's context, and unmount once the sheet has closed. */
 export function BottomSheet({
   isOpen,
@@ -52,6 +74,7 @@ export function BottomSheet({
   title,
   subtitle,
   hasList = false,
+  isDismissible = true,
   children,
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -119,7 +142,9 @@ export function BottomSheet({
       keyboardBehavior={hasList ? 'fillParent' : 'interactive'}
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION}
-      backdropComponent={renderBackdrop}
+      enablePanDownToClose={isDismissible}
+      backdropComponent={isDismissible ? Backdrop : InertBackdrop}
+      containerComponent={ModalContainer}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -135,6 +160,7 @@ export function BottomSheet({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  container: { pointerEvents: 'box-none' },
   background: {
     borderRadius: 0,
     borderTopLeftRadius: RADII.hero,

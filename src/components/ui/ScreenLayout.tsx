@@ -65,7 +65,9 @@ export function ScreenLayout({
   const toast = (
     <View style={styles.toastLayer}>
       <View style={[column, styles.toastAnchor]}>
-        <FocusedToast />
+        <KeyboardStickyView enabled={isScrollable} offset={{ opened: insets.bottom }}>
+          <FocusedToast />
+        </KeyboardStickyView>
       </View>
     </View>
   );
@@ -117,9 +119,8 @@ export function ScreenLayout({
   );
 }
 
-function FocusedToast(): ReactElement {
-  const styles = useStyles();
-  return <View style={styles.toastAnchor}>{useIsFocused() && <Toast />}</View>;
+function FocusedToast(): ReactElement | null {
+  return useIsFocused() ? <Toast /> : null;
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
@@ -139,5 +140,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     left: 0,
     pointerEvents: 'box-none',
   },
-  toastAnchor: { flex: 1, pointerEvents: 'box-none' },
+  toastAnchor: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 }));

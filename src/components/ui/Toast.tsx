@@ -11,7 +11,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
-/** Shows the message of the last showToast call at the bottom of its parent. */
+/** Shows the message of the last showToast call. */
 export function Toast(): ReactElement | null {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
@@ -46,10 +46,7 @@ export function Toast(): ReactElement | null {
 
 const useStyles = createStyleHook(({ colors }) => ({
   toast: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 4,
+    marginBottom: 4,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

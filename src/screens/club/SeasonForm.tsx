@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Season, SeasonInput } from '@/api/schema';
 import { FormDateTimeField } from '@/components/ui/FormDateTimeField';
+import { useSheetDiscardGuard } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { InlineError } from '@/components/ui/InlineError';
 import { PrimaryButton } from '@/components/ui/PrimaryButton';
@@ -37,6 +38,7 @@ export function SeasonForm({ season, onSaved }: SeasonFormProps): ReactElement {
       onSaved();
     },
   });
+  useSheetDiscardGuard(form.dirty);
   const { startsOn } = form.values;
   const shortensLatestSeason =
     !season && latestSeason && startsOn > latestSeason.startsOn && startsOn <= latestSeason.endsOn;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Season } from '@/api/schema';
 import { Badge } from '@/components/ui/Badge';
-import { BottomSheet } from '@/components/ui/BottomSheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -54,7 +54,7 @@ export function SeasonsSection(): ReactElement {
           onPress={() => openSheet(undefined)}
         />
       </ListCard>
-      <BottomSheet
+      <FormSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         title={t(editedSeason ? 'club.seasons.editTitle' : 'club.seasons.newTitle')}
@@ -65,7 +65,7 @@ export function SeasonsSection(): ReactElement {
           season={editedSeason}
           onSaved={() => setIsSheetOpen(false)}
         />
-      </BottomSheet>
+      </FormSheet>
     </Section>
   );
 }

@@ -2,9 +2,9 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ResultMeet, ResultMeetChoice } from '@/api/schema';
-import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { FormDateTimeField } from '@/components/ui/FormDateTimeField';
+import { FormSheet, useSheetDiscardGuard } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconTile } from '@/components/ui/IconTile';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -70,7 +70,7 @@ export function MeetSheet({ meet, isOpen, onClose, onSelect }: MeetSheetProps): 
         emptyMessage={t('resultsImport.meet.empty')}
         footer={<Button label={t('resultsImport.meet.add')} icon="add" onPress={openNewMeetForm} />}
       />
-      <BottomSheet
+      <FormSheet
         isOpen={isAdding}
         onClose={() => setIsAdding(false)}
         title={t('resultsImport.meet.add')}
@@ -80,7 +80,7 @@ export function MeetSheet({ meet, isOpen, onClose, onSelect }: MeetSheetProps): 
           initialValues={{ title: meet.state === 'existing' ? '' : meet.title, date }}
           onSubmit={selectNewMeet}
         />
-      </BottomSheet>
+      </FormSheet>
     </>
   );
 }
@@ -96,6 +96,7 @@ function NewMeetForm(props: {
 }): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ ...props, validationSchema: newMeetSchema });
+  useSheetDiscardGuard(form.dirty);
   return (
     <>
       <FormTextField

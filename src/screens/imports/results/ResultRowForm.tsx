@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ResultRow } from '@/api/schema';
 import { AthleteSheet } from '@/components/AthleteSheet';
 import { DisciplineSheet } from '@/components/DisciplineSheet';
+import { useSheetDiscardGuard } from '@/components/ui/FormSheet';
 import { FormTextField, getFieldError } from '@/components/ui/FormTextField';
 import { SelectField } from '@/components/ui/SelectField';
 import { useDisciplinesById } from '@/hooks/useClubData';
@@ -42,6 +43,7 @@ export function ResultRowForm({ row, onSave }: ResultRowFormProps): ReactElement
     validationSchema: resultRowSchema,
     onSubmit: (values) => onSave(getResultRowChange(row, values)),
   });
+  useSheetDiscardGuard(form.dirty);
   const discipline = useDisciplinesById().get(form.values.disciplineId);
   return (
     <>

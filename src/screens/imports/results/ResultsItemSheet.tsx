@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MarkImportChoices } from '@/api/schema';
-import { BottomSheet } from '@/components/ui/BottomSheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { PrimaryButton } from '@/components/ui/PrimaryButton';
 import { useLocale } from '@/hooks/useLocale';
@@ -44,7 +44,7 @@ export function ResultsItemSheet({
   switch (item.kind) {
     case 'row':
       return (
-        <BottomSheet
+        <FormSheet
           {...sheetProps}
           title={t('rosterImport.file.rowNumber', { rowNumber: item.row.rowNumber })}
           subtitle={documents[item.row.fileIndex]?.name}
@@ -53,7 +53,7 @@ export function ResultsItemSheet({
             row={item.row}
             onSave={(change) => submitChange(correctResultRow(choices, item.row, change))}
           />
-        </BottomSheet>
+        </FormSheet>
       );
     case 'question':
       return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RosterImportChoices } from '@/api/imports';
 import type { RosterCorrection, RosterImportResult, RosterPreview, RosterRow } from '@/api/schema';
-import { BottomSheet } from '@/components/ui/BottomSheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { ListCard } from '@/components/ui/ListCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import {
@@ -50,7 +50,7 @@ export function RosterPreviewList({ draft, preview }: RosterPreviewListProps): R
         renderItem={(row) => <RosterPreviewRow row={row} onPress={editor.open} />}
       />
       {editor.subject && (
-        <BottomSheet
+        <FormSheet
           isOpen={editor.isOpen}
           onClose={editor.close}
           title={t('rosterImport.file.rowNumber', { rowNumber: editor.subject.rowNumber })}
@@ -63,7 +63,7 @@ export function RosterPreviewList({ draft, preview }: RosterPreviewListProps): R
             hasGuardianFields={preview.columns.some((column) => column.startsWith('guardian'))}
             onSave={saveCorrection}
           />
-        </BottomSheet>
+        </FormSheet>
       )}
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RosterCorrection, RosterRow } from '@/api/schema';
+import { useSheetDiscardGuard } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { InlineError } from '@/components/ui/InlineError';
 import { ListCard } from '@/components/ui/ListCard';
@@ -37,6 +38,7 @@ export function RosterRowForm({
     onSubmit: ({ role, ...values }) =>
       onSave({ ...values, rowNumber, role: role || undefined, isSkipped: false }),
   });
+  useSheetDiscardGuard(form.dirty);
   const { role, email, isParentEmail } = form.values;
   const canBeParentEmail = role === 'athlete' && email !== '';
   return (
