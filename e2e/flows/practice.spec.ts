@@ -9,6 +9,7 @@ import {
   getStatusCell,
   waitForStoredPull,
 } from '../support/practice';
+import { openStopwatch, pressMainButton } from '../support/stopwatch';
 import { SimulatedPhone } from '../support/sync/SimulatedPhone';
 import { expect, test } from '../support/test';
 
@@ -125,6 +126,27 @@ test('a rejected change waits in Sync status until it is discarded or retried', 
 
   await expect(coach.getText('Everything is synced')).toBeVisible();
   expect(await listNewStatuses()).toEqual(['absent']);
+});
+
+test('a coach who loses marks and attendance is offered neither, and keeps the notes', async ({
+  signIn,
+}) => {
+  const club = await createClub('demo');
+  const { api } = await openApiSession(club, 'admin');
+  const coach = await signIn(club, 'coach');
+  await waitForStoredPull(coach);
+  await openStopwatch(coach);
+  await pressMainButton(coach, 'start');
+
+  for (const resource of ['attendance', 'marks'] as const)
+    await readData(
+      api.PATCH('/visibility', { body: { resource, role: 'coach', isVisible: false } }),
+    );
+
+  await expect(coach.getText(coach.t('marks.hiddenTitle'))).toBeVisible();
+  await coach.goBack();
+  await expect(coach.page.getByRole('button')).toHaveText([/Today/, /Notes/]);
+  await expect(coach.page.getByRole('radio')).toHaveCount(0);
 });
 
 test('a meet opened from the picker has a roll call without Late', async ({ signIn }) => {

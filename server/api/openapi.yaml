@@ -4492,6 +4492,7 @@ components:
       required:
         - table
         - id
+        - changedAt
       properties:
         table:
           type: string
@@ -4506,6 +4507,10 @@ components:
         id:
           type: string
           format: uuid
+        changedAt:
+          type: string
+          format: date-time
+          description: A change that restores the row must be later than this.
     SyncBatch:
       type: array
       maxItems: 1000

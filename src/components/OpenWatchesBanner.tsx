@@ -11,11 +11,11 @@ import { WatchChips } from './WatchChips';
 /** Keeps every watch that has been started and not saved one tap away. */
 export function OpenWatchesBanner(): ReactElement | null {
   const navigation = useNavigation();
-  const { isStaff } = useViewer();
+  const { isStaff, canSee } = useViewer();
   const hasStartedWatch = useStopwatchStore((state) =>
     state.watches.some((watch) => watch.reps.length > 0),
   );
-  if (!isStaff || !hasStartedWatch) return null;
+  if (!isStaff || !canSee('marks') || !hasStartedWatch) return null;
 
   function openWatch(watchId: string): void {
     selectWatch(watchId);

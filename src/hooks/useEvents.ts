@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -9,18 +9,26 @@ import { getAllRows, getRowsById, type SyncedTables } from '@/lib/sync/tables';
 import { useSyncStore } from '@/stores/syncStore';
 
 const sortEvents = memoizeByIdentity(sortEventsByStart);
-
-const selectListedEvents = memoizeByIdentity(
-  ({ events, attendance, marks, notes, stopwatchSessions }: SyncedTables) =>
-    sortEvents(getAllRows(events)).filter(
-      ({ id, isHidden }) =>
-        !isHidden || [attendance, marks, notes, stopwatchSessions].some((table) => table.has(id)),
-    ),
+const filterHiddenEvents = memoizeByIdentity((events: Event[]) =>
+  events.filter((event) => event.isHidden),
 );
+
+/** Runs after every write, such as a roll-call tap, so it visits the hidden events only. */
+function selectOmittedEvents(tables: SyncedTables): Event[] {
+  const recordTables = [tables.attendance, tables.marks, tables.notes, tables.stopwatchSessions];
+  return filterHiddenEvents(getAllRows(tables.events)).filter(
+    ({ id }) => !recordTables.some((table) => table.has(id)),
+  );
+}
 
 /** Returns the events, the earliest first, except hidden ones that have no records. */
 export function useEvents(): Event[] {
-  return useSyncStore(useShallow(({ tables }) => selectListedEvents(tables)));
+  const events = useSyncStore(({ tables }) => sortEvents(getAllRows(tables.events)));
+  const omittedEvents = useSyncStore(useShallow(({ tables }) => selectOmittedEvents(tables)));
+  return useMemo(
+    () => events.filter((event) => !event.isHidden || !omittedEvents.includes(event)),
+    [events, omittedEvents],
+  );
 }
 
 /** Includes hidden events. */

@@ -1,4 +1,5 @@
-import { useCallback, useMemo, useState } from 'react';
+import { focusManager } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import type { Event } from '@/api/schema';
 import { createUnscheduledPractice, filterHeldEvents, findCurrentPractice } from '@/lib/events';
@@ -11,7 +12,7 @@ import { useViewer } from './useViewer';
 interface TodaysPractice {
   /** Today's practices that are not cancelled, the earliest first. */
   practices: Event[];
-  /** The one that had not ended when the caller mounted, or else the last. */
+  /** The nearest one when the app last came to the foreground, so it never changes during use. */
   practice: Event | undefined;
   /** Resolves to the id of `practice`, after starting an unscheduled one if there is none. */
   ensurePractice: () => Promise<string>;
@@ -21,12 +22,13 @@ export function useTodaysPractice(): TodaysPractice {
   const { club } = useViewer();
   const events = useEvents();
   const today = useToday();
-  const [mountedAtMs] = useState(Date.now);
+  const [openedAtMs, setOpenedAtMs] = useState(Date.now);
+  useEffect(() => focusManager.subscribe(() => setOpenedAtMs(Date.now())), []);
   const practices = useMemo(
     () => filterHeldEvents(events, 'practice', today, club.timeZone),
     [events, today, club.timeZone],
   );
-  const practice = findCurrentPractice(practices, mountedAtMs);
+  const practice = findCurrentPractice(practices, openedAtMs);
   const practiceId = practice?.id;
 
   const ensurePractice = useCallback(async () => {

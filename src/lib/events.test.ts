@@ -35,12 +35,14 @@ test("a date's practices exclude meets, cancelled practices and other dates", ()
 
 test.each([
   ['09:00', 0],
+  ['10:20', 0],
   ['15:00', 1],
   ['23:00', 1],
 ])('the current practice at %s has index %i', (time, expectedIndex) => {
-  const practices = ['10:00', '20:00'].map((end) =>
-    buildEvent({ endsAt: `2026-05-12T${end}:00Z` }),
-  );
+  const practices = [
+    buildEvent({ startsAt: '2026-05-12T08:00:00Z', endsAt: '2026-05-12T10:00:00Z' }),
+    buildEvent({ startsAt: '2026-05-12T18:00:00Z', endsAt: '2026-05-12T20:00:00Z' }),
+  ];
   expect(findCurrentPractice(practices, Date.parse(`2026-05-12T${time}:00Z`))).toBe(
     practices[expectedIndex],
   );

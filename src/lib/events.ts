@@ -30,9 +30,11 @@ export function filterHeldEvents(
   });
 }
 
-/** Returns the first of the sorted `practices` that has not ended, or else the last. */
+/** Returns the first of the sorted `practices` that is under way, or else the one nearest in time. */
 export function findCurrentPractice(practices: Event[], nowMs: number): Event | undefined {
-  return practices.find((practice) => Date.parse(practice.endsAt) > nowMs) ?? practices.at(-1);
+  const getDistanceMs = ({ startsAt, endsAt }: Event): number =>
+    Math.max(Date.parse(startsAt) - nowMs, nowMs - Date.parse(endsAt), 0);
+  return [...practices].sort((a, b) => getDistanceMs(a) - getDistanceMs(b))[0];
 }
 
 /** The id depends only on the club and the date, so offline coaches create the same event. */

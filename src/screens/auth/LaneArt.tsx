@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import type { Hue } from '@/theme/colors';
@@ -7,6 +7,9 @@ import { PHONE_GUTTER } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeContext';
 
 const WIDTH = 184;
+const HEIGHT = 220;
+// In a shorter window, the full-size lanes would run through the tagline.
+const FULL_SIZE_MIN_WINDOW_HEIGHT = 800;
 const BEND_X = 170;
 const BEND_Y = 50;
 const LANE_LINE_RADII = [48, 72, 96, 120, 144, 168];
@@ -21,9 +24,15 @@ const RUNNERS: { hue: Hue; radius: number; angleDegrees: number }[] = [
 /** The bend of a track with five runners, in the top right corner of its parent. */
 export function LaneArt(): ReactElement {
   const { colors, hues } = useTheme();
+  const scale = useWindowDimensions().height < FULL_SIZE_MIN_WINDOW_HEIGHT ? 0.7 : 1;
   return (
     <View aria-hidden style={styles.corner}>
-      <Svg width={WIDTH} height={220} fill="none">
+      <Svg
+        width={WIDTH * scale}
+        height={HEIGHT * scale}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        fill="none"
+      >
         {LANE_LINE_RADII.map((radius) => (
           <Path
             key={radius}

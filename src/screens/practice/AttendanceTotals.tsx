@@ -14,18 +14,23 @@ import { useRollCallCounts } from './useRollCallCounts';
 // The layout must not depend on the counts: a wrap after a tap would move the rows under the thumb.
 const MIN_INLINE_WIDTHS: Record<Locale, number> = { en: 360, es: 410 };
 
-export function AttendanceTotals({ event }: { event: Event }): ReactElement {
+interface AttendanceTotalsProps {
+  event: Event;
+  isCompact: boolean;
+}
+
+export function AttendanceTotals({ event, isCompact }: AttendanceTotalsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const isInline = width / fontScale >= MIN_INLINE_WIDTHS[useLocale()];
   const counts = useRollCallCounts(event.id);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCompact && styles.compactRow]}>
       {([...STATUSES_BY_EVENT_KIND[event.kind], 'unmarked'] as const).map((status) => (
         <View key={status} accessible style={isInline ? styles.inline : styles.stacked}>
           <Text
-            variant="numeral"
+            variant={isCompact ? 'numeralS' : 'numeral'}
             color={status === 'unmarked' ? 'text' : STATUS_APPEARANCE[status].color}
           >
             {counts[status]}
@@ -54,7 +59,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  compactRow: { paddingTop: 4 },
   inline: { flexDirection: 'row', alignItems: 'baseline', gap: 4, flexShrink: 1 },
-  stacked: { flexShrink: 1 },
+  stacked: { flex: 1, alignItems: 'center' },
   label: { flexShrink: 1 },
 }));

@@ -17,13 +17,16 @@ import { joinDetails } from '@/lib/markFormat';
 
 import { AttendanceRing } from './AttendanceRing';
 import { AttendanceTotals } from './AttendanceTotals';
+import { NotesButton } from './NotesButton';
 
 interface EventHeroProps {
   event: Event;
+  /** Uses smaller type, and shows the notes button in place of the ring. */
+  isCompact: boolean;
   onOpenPicker?: () => void;
 }
 
-export function EventHero({ event, onOpenPicker }: EventHeroProps): ReactElement {
+export function EventHero({ event, isCompact, onOpenPicker }: EventHeroProps): ReactElement {
   const { t } = useTranslation();
   const { club, canSee } = useViewer();
   const { formatInstant, formatTimeRange } = useDateFormatter();
@@ -42,7 +45,7 @@ export function EventHero({ event, onOpenPicker }: EventHeroProps): ReactElement
         </Text>
         {onOpenPicker && <Icon name="chevronDown" size={15} color={hue} />}
       </View>
-      <Text variant="title" numberOfLines={3}>
+      <Text variant={isCompact ? 'heading' : 'title'} numberOfLines={3}>
         {formatEventTitle(event)}
       </Text>
       <Text variant="bodySmall" color="textSecondary">
@@ -52,7 +55,7 @@ export function EventHero({ event, onOpenPicker }: EventHeroProps): ReactElement
   );
 
   return (
-    <HeroCard hue={hue} contentStyle={styles.content}>
+    <HeroCard hue={hue} contentStyle={isCompact ? styles.compactContent : styles.content}>
       <View style={styles.top}>
         {onOpenPicker ? (
           <Touchable
@@ -66,15 +69,17 @@ export function EventHero({ event, onOpenPicker }: EventHeroProps): ReactElement
         ) : (
           <View style={styles.description}>{description}</View>
         )}
-        {hasRollCall && <AttendanceRing eventId={event.id} />}
+        {isCompact && <NotesButton eventId={event.id} />}
+        {!isCompact && hasRollCall && <AttendanceRing eventId={event.id} />}
       </View>
-      {hasRollCall && <AttendanceTotals event={event} />}
+      {hasRollCall && <AttendanceTotals event={event} isCompact={isCompact} />}
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: 10 },
+  compactContent: { gap: 6, paddingVertical: 8 },
   top: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   description: { flex: 1, gap: 3 },
   dateLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Event } from '@/api/schema';
 import { StopwatchSessionList } from '@/components/StopwatchSessionList';
@@ -12,6 +12,9 @@ import { EventHero } from './EventHero';
 import { NotesPreview } from './NotesPreview';
 import { RollCallList } from './RollCallList';
 
+// Below this window height, the full summary would leave room for fewer than three athletes.
+const FULL_SUMMARY_MIN_HEIGHT = 760;
+
 interface EventRecordsProps {
   event: Event;
   onOpenPicker?: () => void;
@@ -21,11 +24,12 @@ interface EventRecordsProps {
 export function EventRecords({ event, onOpenPicker }: EventRecordsProps): ReactElement {
   const { canSee } = useViewer();
   const isTablet = useIsTablet();
+  const isCompact = useWindowDimensions().height < FULL_SUMMARY_MIN_HEIGHT && !isTablet;
   const summary = (
     <View style={styles.summary}>
-      <EventHero event={event} onOpenPicker={onOpenPicker} />
-      <NotesPreview eventId={event.id} />
-      <StopwatchSessionList eventId={event.id} />
+      <EventHero event={event} isCompact={isCompact} onOpenPicker={onOpenPicker} />
+      {!isCompact && <NotesPreview eventId={event.id} />}
+      {canSee('marks') && <StopwatchSessionList eventId={event.id} />}
     </View>
   );
   if (!canSee('attendance')) return <ScrollView>{summary}</ScrollView>;

@@ -48,11 +48,7 @@ export const RollCallRow = memo(function RollCallRow({
         {width / fontScale >= MIN_WIDTH_WITH_AVATAR && (
           <Avatar name={athlete.name} hue={athlete.group} />
         )}
-        <View
-          accessible
-
-          style={styles.texts}
-        >
+        <View accessible style={styles.texts}>
           <View style={styles.nameLine}>
             <Text variant="bodySemibold" style={styles.shrinkable}>
               {athlete.name}

@@ -3,10 +3,12 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { MarksHiddenState } from '@/components/marks/MarksHiddenState';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { InlineError } from '@/components/ui/InlineError';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { useViewer } from '@/hooks/useViewer';
 import { assignLeg, getWatchStatus, type Watch } from '@/lib/stopwatch/watch';
 import type { ScreenProps } from '@/navigation/types';
 import { updateWatch, useStopwatchStore } from '@/stores/stopwatchStore';
@@ -26,6 +28,7 @@ const COMPACT_WINDOW_HEIGHT = 740;
 
 export function StopwatchScreen({ route }: ScreenProps<'Stopwatch'>): ReactElement {
   const { t } = useTranslation();
+  const { canSee } = useViewer();
   const isLoaded = useStopwatchStore((state) => state.isLoaded);
   const watch = useStopwatchStore(
     ({ watches, selectedWatchId }) =>
@@ -36,6 +39,12 @@ export function StopwatchScreen({ route }: ScreenProps<'Stopwatch'>): ReactEleme
     if (isLoaded && !watch) openNewWatch('reps');
   }, [isLoaded, watch]);
 
+  if (!canSee('marks'))
+    return (
+      <ScreenLayout title={t('stopwatch.title')}>
+        <MarksHiddenState />
+      </ScreenLayout>
+    );
   if (watch) return <WatchView watch={watch} openedEventId={route.params?.eventId} />;
   return (
     <ScreenLayout title={t('stopwatch.title')}>
