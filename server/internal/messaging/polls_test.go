@@ -5,8 +5,10 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"splitline/server/api"
 	"splitline/server/dev/apitest"
 	"splitline/server/internal/realtime"
 )
@@ -50,6 +52,21 @@ func TestGuardianOfTwoVotesTwice(t *testing.T) {
 
 	require.Equal(t, []int{1, 1}, getDetail(club, message).Message.Poll.VoteCounts)
 	require.Equal(t, new(1), getLocker(sibling).Items[0].Recipient.OptionIndex)
+}
+
+func TestEachListedPollHasItsOwnVoteCounts(t *testing.T) {
+	t.Parallel()
+	club := apitest.NewClub(t)
+	first, second, unanswered := sendMessage(club, newClubPoll(nil)), sendMessage(club, newClubPoll(nil)), sendMessage(club, newClubPoll(nil))
+	castVote(club.Athlete, club.Athlete, first, 0).RequireSuccess()
+	castVote(club.Athlete, club.Athlete, second, 1).RequireSuccess()
+
+	actual := map[uuid.UUID][]int{}
+	for _, message := range apitest.Decode[api.MessagePage](club.Coach.Get("/messages")).Items {
+		actual[message.ID] = message.Poll.VoteCounts
+	}
+
+	require.Equal(t, map[uuid.UUID][]int{first.ID: {1, 0}, second.ID: {0, 1}, unanswered.ID: {0, 0}}, actual)
 }
 
 func TestVoteForUnknownOptionIsRefused(t *testing.T) {

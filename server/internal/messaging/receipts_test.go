@@ -54,19 +54,35 @@ func TestNewAthleteGetsOpenPollsButNoOldMessages(t *testing.T) {
 	require.Equal(t, openPoll.ID, items[0].Message.ID)
 }
 
-func TestArchivedAthleteLeavesTheCountsOfClubMessages(t *testing.T) {
+func TestFormerAthleteLeavesTheCountsOfClubMessages(t *testing.T) {
+	t.Parallel()
+	for column, value := range map[string]any{"archived_at": time.Now(), "role": "coach"} {
+		t.Run(column, func(t *testing.T) {
+			t.Parallel()
+			club := apitest.NewClub(t)
+			sibling := addSibling(club)
+			message := sendMessage(club, newClubPoll(nil))
+			castVote(sibling, sibling, message, 0).RequireSuccess()
+
+			club.Write(func(tx *gorm.DB) error { return tx.Model(&sibling.User).Update(column, value).Error })
+
+			summary := getDetail(club, message).Message
+			require.Equal(t, 1, summary.RecipientCount)
+			require.Zero(t, summary.ReadCount)
+			require.Equal(t, []int{0, 0}, summary.Poll.VoteCounts)
+		})
+	}
+}
+
+func TestArchivedAthleteKeepsTheReceiptOfADirectMessage(t *testing.T) {
 	t.Parallel()
 	club := apitest.NewClub(t)
-	sibling := addSibling(club)
-	message := sendMessage(club, newClubPoll(nil))
-	castVote(sibling, sibling, message, 0).RequireSuccess()
+	message := sendMessage(club, newDirectMessage(club.Athlete, "Good start."))
+	markRead(club.Athlete, club.Athlete, message).RequireSuccess()
 
-	club.Write(func(tx *gorm.DB) error { return tx.Model(&sibling.User).Update("archived_at", time.Now()).Error })
+	club.Write(func(tx *gorm.DB) error { return tx.Model(&club.Athlete.User).Update("archived_at", time.Now()).Error })
 
-	summary := getDetail(club, message).Message
-	require.Equal(t, 1, summary.RecipientCount)
-	require.Zero(t, summary.ReadCount)
-	require.Equal(t, []int{0, 0}, summary.Poll.VoteCounts)
+	require.Equal(t, 1, getDetail(club, message).Message.ReadCount)
 }
 
 func TestReminderGoesOnlyToTheFamiliesOfUnreadAthletes(t *testing.T) {

@@ -1,7 +1,6 @@
 package messaging
 
 import (
-	"database/sql"
 	"fmt"
 	"time"
 
@@ -24,34 +23,30 @@ const recipientStatesQuery = `
 		WHERE poll_id = (SELECT id FROM polls WHERE message_id = mr.message_id) AND athlete_id = mr.athlete_id LIMIT 1) v ON true
 	WHERE mr.message_id IN ?`
 
-// recipientGroupsQuery merges the three tables by grouping, which reads each in one index range
-// where recipientStatesQuery would look up every athlete of every message. OFFSET 0 keeps the
-// planner from starting at the club's votes.
-const recipientGroupsQuery = `
-	WITH facts (message_id, athlete_id, is_recipient, read_at, option_index) AS (
-		SELECT message_id, athlete_id, true, NULL::timestamptz, NULL::integer
-		FROM list_message_recipients() WHERE message_id IN @ids
-		UNION ALL
-		SELECT message_id, athlete_id, false, read_at, NULL FROM read_receipts WHERE message_id IN @ids
-		UNION ALL
-		SELECT p.message_id, v.athlete_id, false, NULL, v.option_index
-		FROM polls p, LATERAL (SELECT * FROM votes WHERE poll_id = p.id OFFSET 0) v WHERE p.message_id IN @ids
-	), states AS (
-		SELECT message_id, max(read_at) AS read_at, max(option_index) AS option_index
-		FROM facts GROUP BY athlete_id, message_id HAVING bool_or(is_recipient)
-	)
-	SELECT message_id, option_index, count(*) AS recipient_count, count(read_at) AS read_count,
-		max(max(read_at)) OVER (PARTITION BY message_id) AS last_read_at
-	FROM states GROUP BY message_id, option_index`
+// isCountedCondition keeps the receipts and votes of current recipients. Only a recipient can make
+// one, so dropping the former athletes of a club message replaces a join per athlete.
+const isCountedCondition = `(m.recipient_id IS NOT NULL
+	OR athlete_id NOT IN (SELECT id FROM users WHERE archived_at IS NOT NULL OR role <> 'athlete'))`
 
-// recipientGroup counts the recipients of one message who chose one option, or none.
-type recipientGroup struct {
-	MessageID      uuid.UUID
-	OptionIndex    *int
-	RecipientCount int
-	ReadCount      int
-	// LastReadAt is the latest receipt of the whole message.
-	LastReadAt *time.Time
+// messageCountsQuery reads one index range per message and table, whatever the planner's statistics.
+const messageCountsQuery = `
+	SELECT m.id AS message_id, receipts.*,
+		(SELECT count(*) FROM list_message_recipients() WHERE message_id = m.id) AS recipient_count,
+		(SELECT jsonb_object_agg(option_index, vote_count) FROM (
+			SELECT option_index, count(*) AS vote_count FROM votes
+			WHERE poll_id = (SELECT id FROM polls WHERE message_id = m.id) AND ` + isCountedCondition + `
+			GROUP BY option_index) tally) AS vote_counts_by_index
+	FROM messages m, LATERAL (
+		SELECT count(*) AS read_count, max(read_at) AS last_read_at FROM read_receipts
+		WHERE message_id = m.id AND ` + isCountedCondition + `) receipts
+	WHERE m.id IN ?`
+
+type messageCounts struct {
+	MessageID         uuid.UUID
+	RecipientCount    int
+	ReadCount         int
+	LastReadAt        *time.Time
+	VoteCountsByIndex map[int]int `gorm:"serializer:json"`
 }
 
 func summarizeMessage(tx *gorm.DB, message model.Message, now time.Time) (api.Message, error) {
@@ -85,17 +80,15 @@ func summarizeMessages(tx *gorm.DB, messages []model.Message, now time.Time) ([]
 		}
 	}
 
-	var groups []recipientGroup
-	if err := tx.Raw(recipientGroupsQuery, sql.Named("ids", messageIDs)).Scan(&groups).Error; err != nil {
+	var countRows []messageCounts
+	if err := tx.Raw(messageCountsQuery, messageIDs).Scan(&countRows).Error; err != nil {
 		return nil, fmt.Errorf("count receipts and votes: %w", err)
 	}
-	for _, group := range groups {
-		summary := summaryByID[group.MessageID]
-		summary.RecipientCount += group.RecipientCount
-		summary.ReadCount += group.ReadCount
-		summary.LastReadAt = group.LastReadAt
-		if group.OptionIndex != nil {
-			summary.Poll.VoteCounts[*group.OptionIndex] = group.RecipientCount
+	for _, counts := range countRows {
+		summary := summaryByID[counts.MessageID]
+		summary.RecipientCount, summary.ReadCount, summary.LastReadAt = counts.RecipientCount, counts.ReadCount, counts.LastReadAt
+		for optionIndex, voteCount := range counts.VoteCountsByIndex {
+			summary.Poll.VoteCounts[optionIndex] = voteCount
 		}
 	}
 	return summaries, nil

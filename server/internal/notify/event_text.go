@@ -17,7 +17,7 @@ var eventWordsByLocale = map[api.Locale]struct {
 	seriesFormat string
 }{
 	api.LocaleEn: {
-		map[changeKind]string{changeCancelled: "Cancelled", changeRemoved: "Off the schedule", changeRestored: "Back on", changeMoved: "Moved"},
+		map[changeKind]string{changeCancelled: "Canceled", changeRemoved: "Off the schedule", changeRestored: "Back on", changeMoved: "Moved"},
 		map[api.EventKind]string{api.EventKindPractice: "Practice", api.EventKindMeet: "Meet"},
 		"%d dates, starting %s",
 	},

@@ -31,7 +31,7 @@ func TestCancellationGoesToEveryoneButTheEditor(t *testing.T) {
 
 	saveEvent(club, club.AddEvent(api.EventKindMeet, futureStart), cancelEvent)
 
-	require.Equal(t, []push.Text{{Title: "Cancelled: Valley Open", Body: "Tue, May 11, 4:30 PM · Riverside Track"}}, deliverTexts(club, club.Admin))
+	require.Equal(t, []push.Text{{Title: "Canceled: Valley Open", Body: "Tue, May 11, 4:30 PM · Riverside Track"}}, deliverTexts(club, club.Admin))
 	require.Equal(t, []push.Text{{Title: "Se canceló: Valley Open", Body: "mar, 11 may, 16:30 · Riverside Track"}}, deliverTexts(club, club.Guardian))
 	require.Empty(t, deliverTexts(club, club.Coach))
 }
