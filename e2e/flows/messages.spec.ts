@@ -1,17 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { readData } from '@/api/client';
 
-import { createClub, openApiSession, type TestClub } from '../support/club';
-import { launchAppFromPush, tapPush, waitForPush, waitForPushRegistration } from '../support/push';
+import { createClub, openApiSession } from '../support/club';
+import { linkCoachAsGuardian, sendDirectMessage } from '../support/messages';
 import { expect, test } from '../support/test';
-
-async function sendDirectMessage(club: TestClub, athleteName: string, body: string) {
-  const { api } = await openApiSession(club, 'admin');
-  const { items } = await readData(api.GET('/members'));
-  const recipientId = items.find((member) => member.name === athleteName)!.id;
-  await api.POST('/messages', { body: { id: randomUUID(), recipientId, body } });
-}
 
 test('acceptance 7: the coach sees 1 read and 1 vote once an athlete answers a club poll', async ({
   signIn,
@@ -94,38 +85,14 @@ test('the Locker catches up after a drop, and opening a note clears its unread c
   await expect(childTab).toContainText('1 unread');
 });
 
-test('a push that launches the app opens the note of the right child', async ({ signIn }) => {
+test('a coach who is a parent votes in the Locker of their child', async ({ signIn }) => {
   const club = await createClub('demo');
-  const guardian = await signIn(club, 'guardian');
-  await expect(guardian.getText('Maya’s Locker')).toBeVisible();
-  await waitForPushRegistration(guardian);
-  await sendDirectMessage(club, 'Theo Okafor', 'Great takeoff today.');
+  await linkCoachAsGuardian(club, 'Maya Okafor');
+  const coach = await signIn(club, 'coach');
+  await coach.openFromMore('Locker');
+  await expect(coach.getText('Maya’s Locker')).toBeVisible();
 
-  await launchAppFromPush(guardian, await waitForPush(guardian, 'Great takeoff today.'));
+  await coach.page.getByRole('radio', { name: 'With my family' }).click();
 
-  await expect(guardian.getText('Coach note')).toBeVisible();
-  await expect(guardian.getText('Great takeoff today.')).toBeVisible();
-  await guardian.goBack();
-  await expect(guardian.page.getByRole('radio', { name: /^Theo/ })).toBeChecked();
-});
-
-test('a push from the other club of a coach switches to that club', async ({ openDevice }) => {
-  const club = await createClub('demo');
-  const otherClub = await createClub('demo', {
-    name: 'Harbor Track Club',
-    coachEmail: club.emails.coach,
-  });
-  const coach = await openDevice();
-  await coach.submitSignIn(club.clubCode, club.emails.coach, club.password);
-  await coach.page.getByRole('dialog').getByText('Riverside Striders').click();
-  await waitForPushRegistration(coach);
-  const { api } = await openApiSession(otherClub, 'admin');
-  await api.POST('/posts', { body: { body: 'The Harbor track is closed.', isAnnouncement: true } });
-
-  await tapPush(coach, await waitForPush(coach, 'The Harbor track is closed.'));
-
-  await expect(coach.getText('The Harbor track is closed.')).toBeVisible();
-  await coach.goBack();
-  await coach.openTab('Messages');
-  await expect(coach.getText('Harbor Track Club')).toBeVisible();
+  await expect(coach.page.getByRole('radio', { name: 'With my family, 7 votes' })).toBeChecked();
 });

@@ -1,4 +1,4 @@
-import { createClub } from '../support/club';
+import { createClub, openApiSession } from '../support/club';
 import { tapPush, waitForPush, waitForPushRegistration } from '../support/push';
 import { expect, test } from '../support/test';
 import {
@@ -12,6 +12,7 @@ import {
   startPost,
 } from '../support/timeline';
 
+const FEED_PAGE_SIZE = 20;
 const TRANSCODE_TIMEOUT_MS = 60_000;
 
 test('acceptance 12: an announcement reaches a member by push and in the open feed', async ({
@@ -123,6 +124,21 @@ test('a coach sees a reaction and a report live, and removes the reply', async (
   await expect(coach.getText('Nothing to review')).toBeVisible();
   await expect(coach.page.getByRole('dialog')).toHaveCount(0);
   await expect(guardian.page.getByTestId('reply')).toHaveCount(4);
+});
+
+test('scrolling the feed loads its second page', async ({ signIn }) => {
+  const club = await createClub();
+  const { api } = await openApiSession(club, 'admin');
+  for (let index = 0; index < FEED_PAGE_SIZE; index++)
+    await api.POST('/posts', { body: { body: `Update ${index}`, isAnnouncement: false } });
+  const athlete = await signIn(club, 'athlete');
+  await athlete.openTab('Timeline');
+  await getPost(athlete, 'Update').first().hover();
+
+  await expect(async () => {
+    await athlete.page.mouse.wheel(0, 1500);
+    expect(await getPost(athlete, RELAY_POST_TEXT).count()).toBe(1);
+  }).toPass();
 });
 
 test('the viewer opens at the swiped photo and zooms on a double tap', async ({ signIn }) => {

@@ -1,5 +1,6 @@
 import { captureScreen, LOCALES } from '../support/captureScreen';
 import { createClub } from '../support/club';
+import { linkCoachAsGuardian } from '../support/messages';
 import type {} from '../support/push';
 import { expect, test } from '../support/test';
 
@@ -71,6 +72,15 @@ for (const locale of LOCALES) {
     await device.openFromMore(device.t('more.settings') + '$');
     await expect(device.getButton(device.t('notifications.openSettings'))).toBeVisible();
     await captureScreen(device, 'notifications-denied');
+  });
+
+  test(`locker of a coach's child in ${locale}`, async ({ signIn }) => {
+    const club = await createClub('demo');
+    await linkCoachAsGuardian(club, 'Theo Okafor');
+    const device = await signIn(club, 'coach', { locale });
+    await device.openFromMore(device.t('more.childLocker.title'));
+    await expect(device.getText(QUESTION)).toBeVisible();
+    await captureScreen(device, 'locker-staff-child');
   });
 
   test(`locker in ${locale}`, async ({ signIn }) => {

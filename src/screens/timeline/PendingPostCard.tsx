@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     marginVertical: -4,
     marginRight: -12,
   },
-  status: { flex: 1 },
+  status: { flex: 1, paddingVertical: 8 },
 });
