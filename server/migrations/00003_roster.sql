@@ -40,11 +40,12 @@ CREATE TABLE users (
   erased_at timestamptz,
   created_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (club_id, id),
-  CONSTRAINT users_email_key UNIQUE (club_id, email),
   CONSTRAINT users_erased_check CHECK (
     erased_at IS NULL
     OR (archived_at IS NOT NULL AND name = '' AND email IS NULL AND password_hash IS NULL))
 );
+-- A partial index cannot be chosen for a foreign key check, which would scan the whole club in it.
+CREATE UNIQUE INDEX users_email_key ON users (club_id, email) WHERE email IS NOT NULL;
 CREATE INDEX ON users (email);
 CALL enable_club_isolation('users');
 CALL enable_change_tracking('users', 'members');

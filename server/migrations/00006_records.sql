@@ -37,7 +37,8 @@ CREATE TABLE events (
   client_id uuid NOT NULL,
   PRIMARY KEY (club_id, id)
 );
-CREATE INDEX ON events (club_id, starts_at);
+-- The predicate keeps foreign key checks on the primary key.
+CREATE INDEX ON events (club_id, starts_at) WHERE starts_at IS NOT NULL;
 CALL enable_club_isolation('events');
 CALL enable_change_tracking('events', 'events');
 
