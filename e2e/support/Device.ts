@@ -22,7 +22,7 @@ export class Device {
 
   async launchApp() {
     this.page = await this.context.newPage();
-    this.page.on('pageerror', (error) => this.uncaughtErrors.push(error.stack ?? error.message));
+    this.page.on('pageerror', (error) => this.uncaughtErrors.push(error.stack || error.message));
     await this.page.goto('/');
   }
 
