@@ -15,11 +15,12 @@ import (
 
 const topEntryCount = 20
 
+// The app shows values to one decimal, so values that are equal at that precision share a rank.
 const rankingQueryFormat = `
 	WITH season_events AS (SELECT * FROM events WHERE starts_at >= ? AND starts_at < ?),
 		scores AS (%s)
 	SELECT s.athlete_id, s.value, s.source_count, u.name, u.training_group AS "group",
-		rank() OVER (ORDER BY s.value DESC) AS rank
+		rank() OVER (ORDER BY round(s.value, 1) DESC) AS rank
 	FROM scores s JOIN users u ON u.id = s.athlete_id
 	WHERE u.role = 'athlete' AND u.archived_at IS NULL
 	ORDER BY rank, u.name, u.id`

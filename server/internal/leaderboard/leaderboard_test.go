@@ -90,6 +90,19 @@ func TestTiesShareARank(t *testing.T) {
 	require.Equal(t, []string{"1 Ava 2", "1 Maya Okafor 2", "3 Bree 1"}, formatEntries(getLeaderboard(club.Coach, "attendance").TopEntries))
 }
 
+func TestValuesThatAreEqualToOneDecimalShareARank(t *testing.T) {
+	t.Parallel()
+	club := apitest.NewClub(t)
+	firstEvent, secondEvent := addPractice(club, -9), addPractice(club, -2)
+	for name, bestSeconds := range map[string]float64{"Ava": 91.25, "Bree": 91.16, "Cora": 91.26} {
+		athlete := club.AddMember(api.RoleAthlete, name)
+		club.AddMark(athlete, firstEvent, "400m", 100)
+		club.AddMark(athlete, secondEvent, "400m", bestSeconds)
+	}
+
+	require.Equal(t, []string{"1 Ava 8.75", "1 Bree 8.84", "3 Cora 8.74"}, formatEntries(getLeaderboard(club.Coach, "improvement").TopEntries))
+}
+
 func TestFamilyGetsItsRankBelowTheTop20(t *testing.T) {
 	t.Parallel()
 	club := apitest.NewClub(t)
