@@ -9,7 +9,7 @@ import { useIsRowPending } from '@/hooks/useSyncStatus';
 import { useWatchLabels } from '@/hooks/useWatchLabels';
 import { buildRepTable } from '@/lib/stopwatch/repTable';
 import { formatLapTime } from '@/lib/stopwatch/timeFormat';
-import { sumLapsMs } from '@/lib/stopwatch/watch';
+import { RELAY_LEGS, sumLapsMs } from '@/lib/stopwatch/watch';
 
 import { Icon } from './ui/Icon';
 import { IconTile } from './ui/IconTile';
@@ -42,13 +42,20 @@ function SessionRow({ session }: { session: StopwatchSession }): ReactElement {
   const { formatWorkout } = useWatchLabels();
   const isPending = useIsRowPending(session.id);
   const isRelay = session.mode === 'relay';
-  const summary = isRelay
-    ? formatLapTime(sumLapsMs(session.laps))
-    : t('stopwatch.session.repCount', { count: buildRepTable(session.laps).repNumbers.length });
+
+  function formatSummary({ laps }: StopwatchSession): string {
+    if (!isRelay)
+      return t('stopwatch.session.repCount', { count: buildRepTable(laps).repNumbers.length });
+    // The sum of an incomplete relay would read as a fast time.
+    return laps.length === RELAY_LEGS.length
+      ? formatLapTime(sumLapsMs(laps))
+      : t('stopwatch.session.timedLegCount', { timed: laps.length, total: RELAY_LEGS.length });
+  }
+
   return (
     <ListRow
       title={formatWorkout(session)}
-      subtitle={`${formatInstant(session.startedAt, 'time')} · ${summary}`}
+      subtitle={`${formatInstant(session.startedAt, 'time')} · ${formatSummary(session)}`}
       leading={<IconTile icon={isRelay ? 'relay' : 'timer'} hue={isRelay ? 'relays' : 'sprints'} />}
       trailing={isPending && <Icon name="uploadOutline" size={16} color="textSecondary" />}
       onPress={() => navigation.navigate('StopwatchSession', { sessionId: session.id })}

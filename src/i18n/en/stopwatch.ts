@@ -84,6 +84,7 @@ export const stopwatch = {
     listTitle: 'Timed sessions',
     repCount_one: '{{count}} rep',
     repCount_other: '{{count}} reps',
+    timedLegCount: '{{timed}} of {{total}} legs',
     timedBy: 'Timed by {{name}}',
     runners: 'Runners',
     reps: 'Reps',

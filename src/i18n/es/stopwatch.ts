@@ -87,6 +87,7 @@ export const stopwatch: typeof en.stopwatch = {
     listTitle: 'Sesiones cronometradas',
     repCount_one: '{{count}} serie',
     repCount_other: '{{count}} series',
+    timedLegCount: '{{timed}} de {{total}} tramos',
     timedBy: 'Cronometró {{name}}',
     runners: 'Atletas',
     reps: 'Series',
