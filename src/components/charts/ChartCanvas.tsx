@@ -1,7 +1,14 @@
 import { DashPathEffect, Group, LinearGradient, vec } from '@shopify/react-native-skia';
 import { memo, type ReactElement, useEffect } from 'react';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
-import { Area, CartesianChart, type ChartBounds, Line, type PointsArray, Scatter } from 'victory-native';
+import {
+  Area,
+  CartesianChart,
+  type ChartBounds,
+  Line,
+  type PointsArray,
+  Scatter,
+} from 'victory-native';
 
 import type { ChartLayout } from '@/lib/chartLayout';
 import { applyOpacity, type Hue } from '@/theme/colors';
@@ -76,15 +83,21 @@ function AnimatedLine(props: SeriesProps): ReactElement {
   return <Line {...props} end={progress} strokeWidth={2.5} strokeJoin="round" />;
 }
 
-function AnimatedArea({ points, color, bounds }: SeriesProps & { bounds: ChartBounds }): ReactElement {
+function AnimatedArea({
+  points,
+  color,
+  bounds,
+}: SeriesProps & { bounds: ChartBounds }): ReactElement {
   const progress = useMountProgress();
   return (
-    <Group opacity={progress}><Area points={points} y0={bounds.bottom}>
-      <LinearGradient
-        start={vec(0, bounds.top)}
-        end={vec(0, bounds.bottom)}
-        colors={[applyOpacity(color, 0.3), applyOpacity(color, 0.02)]}
-      />
-    </Area></Group>
+    <Group opacity={progress}>
+      <Area points={points} y0={bounds.bottom}>
+        <LinearGradient
+          start={vec(0, bounds.top)}
+          end={vec(0, bounds.bottom)}
+          colors={[applyOpacity(color, 0.3), applyOpacity(color, 0.02)]}
+        />
+      </Area>
+    </Group>
   );
 }

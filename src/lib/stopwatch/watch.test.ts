@@ -3,6 +3,7 @@ import { createRandom } from '@test/createRandom';
 import { formatLapTime, formatTimer } from './timeFormat';
 import {
   assignLeg,
+  computeSplitMs,
   createWatch,
   getElapsedMs,
   getRepNumber,
@@ -112,4 +113,13 @@ describe('relay', () => {
       expect(splitSum).toBe(parseHundredths(formatTimer(getElapsedMs(watch, 0))));
     }
   });
+});
+
+test.each([
+  ['an unassigned lap', { ms: 61_000, rep: 2 }, 64_500],
+  ['a lap of the same athlete', { ms: 61_000, rep: 2, athleteId: 'maya' }, 64_500],
+  ['a lap of another athlete', { ms: 61_000, rep: 2, athleteId: 'diego' }, undefined],
+  ['a lap of the previous rep', { ms: 61_000, rep: 1 }, undefined],
+])('computeSplitMs after %s', (_, previousLap, expectedMs) => {
+  expect(computeSplitMs({ ms: 125_500, rep: 2, athleteId: 'maya' }, previousLap)).toBe(expectedMs);
 });

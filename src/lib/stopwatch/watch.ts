@@ -66,6 +66,14 @@ export function sumLapsMs(laps: readonly Lap[]): number {
   return laps.reduce((totalMs, lap) => totalMs + lap.ms, 0);
 }
 
+/** Returns undefined for the first lap of a rep, and for a lap that follows another athlete's. */
+export function computeSplitMs(lap: Lap, previousLap: Lap | undefined): number | undefined {
+  if (!previousLap || previousLap.rep !== lap.rep) return undefined;
+  if (lap.athleteId && previousLap.athleteId && lap.athleteId !== previousLap.athleteId)
+    return undefined;
+  return Math.abs(lap.ms - previousLap.ms);
+}
+
 export function listCurrentLaps(watch: Watch): Lap[] {
   const repNumber = getRepNumber(watch);
   return watch.laps.filter((lap) => (lap.rep ?? 1) === repNumber);

@@ -6,6 +6,7 @@ import type { Lap } from '@/api/schema';
 import { ListCardCell } from '@/components/ui/ListCardCell';
 import { Text } from '@/components/ui/Text';
 import { useEventMarks } from '@/hooks/useRecords';
+import { computeSplitMs } from '@/lib/stopwatch/watch';
 
 import { LapRow } from './LapRow';
 import { LapSheet } from './LapSheet';
@@ -31,14 +32,13 @@ export function LapList({ source, header }: LapListProps): ReactElement {
 
   function renderLap([lapIndex, lap]: [number, Lap]): ReactElement {
     const lapNumber = lapIndex - laps.findIndex(({ rep }) => rep === lap.rep) + 1;
-    const previousMs = lapNumber > 1 ? (laps[lapIndex - 1]?.ms ?? 0) : 0;
     return (
       <ListCardCell isFirst={lapIndex === laps.length - 1} isLast={lapIndex === 0}>
         <LapRow
           lap={lap}
           lapIndex={lapIndex}
           lapNumber={lapNumber}
-          splitMs={Math.abs(lap.ms - previousMs)}
+          splitMs={computeSplitMs(lap, laps[lapIndex - 1])}
           hasMark={hasMark(lap)}
           onOpen={openLap}
         />

@@ -16,7 +16,7 @@ interface LapRowProps {
   lapIndex: number;
   /** From 1, within the lap's rep. */
   lapNumber: number;
-  splitMs: number;
+  splitMs: number | undefined;
   hasMark: boolean;
   onOpen: (lapIndex: number) => void;
 }
@@ -42,7 +42,7 @@ export const LapRow = memo(function LapRow({
           {athlete?.name ?? t('stopwatch.laps.noAthlete')}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {lapNumber === 1
+          {splitMs === undefined
             ? t('stopwatch.rep', { number: lap.rep ?? 1 })
             : t('stopwatch.laps.split', { time: formatLapTime(splitMs) })}
         </Text>

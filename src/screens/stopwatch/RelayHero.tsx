@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { HeroCard } from '@/components/ui/HeroCard';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useWatchLabels } from '@/hooks/useWatchLabels';
 import { isWatchRunning, type Watch } from '@/lib/stopwatch/watch';
 import { useTheme } from '@/theme/ThemeContext';
@@ -10,6 +11,8 @@ import { TEXT_STYLES } from '@/theme/typography';
 
 import { TimerDigits } from './TimerDigits';
 import { WatchHeading } from './WatchHeading';
+
+const TABLET_SCALE = 1.35;
 
 // Counterclockwise from the finish line, in a 324 x 180 view box.
 const LEG_SHAPES = [
@@ -28,14 +31,15 @@ export function RelayHero({
   isCompact: boolean;
 }): ReactElement {
   const { formatWorkout } = useWatchLabels();
+  const scale = useIsTablet() ? TABLET_SCALE : 1;
   return (
     <HeroCard hue="relays" contentStyle={styles.content}>
       <WatchHeading watch={watch} overline={formatWorkout(watch)} hue="relays" />
-      <View style={!isCompact && styles.infield}>
+      <View style={!isCompact && [styles.infield, { height: 180 * scale }]}>
         {!isCompact && (
           <RelayTrack completedLegCount={watch.laps.length} isRunning={isWatchRunning(watch)} />
         )}
-        <TimerDigits watch={watch} fontSize={isCompact ? 54 : 60} />
+        <TimerDigits watch={watch} fontSize={isCompact ? 54 : 60 * scale} />
       </View>
     </HeroCard>
   );
@@ -100,5 +104,5 @@ function RelayTrack({
 
 const styles = StyleSheet.create({
   content: { gap: 4, paddingVertical: 8 },
-  infield: { height: 180, justifyContent: 'center' },
+  infield: { justifyContent: 'center' },
 });

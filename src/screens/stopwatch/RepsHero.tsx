@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HeroCard } from '@/components/ui/HeroCard';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { getRepNumber, type Watch } from '@/lib/stopwatch/watch';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { RADII } from '@/theme/layout';
@@ -13,6 +14,7 @@ import { WatchHeading } from './WatchHeading';
 export function RepsHero({ watch, isCompact }: { watch: Watch; isCompact: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fullFontSize = useIsTablet() ? 120 : 76;
   const number = getRepNumber(watch);
   const total = watch.plannedRepCount && Math.max(watch.plannedRepCount, number);
   const rep = total ? t('stopwatch.repOfTotal', { number, total }) : t('stopwatch.rep', { number });
@@ -22,7 +24,7 @@ export function RepsHero({ watch, isCompact }: { watch: Watch; isCompact: boolea
   return (
     <HeroCard hue="sprints" contentStyle={styles.content}>
       <WatchHeading watch={watch} overline={overline} hue="sprints" />
-      <TimerDigits watch={watch} fontSize={isCompact ? 54 : 76} />
+      <TimerDigits watch={watch} fontSize={isCompact ? 54 : fullFontSize} />
       {total ? (
         <View style={styles.segments}>
           {Array.from({ length: total }, (_, index) => (

@@ -11,41 +11,35 @@ import { updateWatch, useStopwatchStore } from '@/stores/stopwatchStore';
 
 import { AthleteTiles } from './AthleteTiles';
 import { LapList } from './LapList';
-import { RepsHero } from './RepsHero';
 import type { LapSource } from './useLapEditor';
 import type { WatchActions } from './useWatchActions';
 
-interface RepsTimingPanelProps {
+interface RepsTilePanelProps {
   watch: Watch;
   isCompact: boolean;
   onTime: WatchActions['recordLap'];
   onOpenSetup: () => void;
 }
 
-export function RepsTimingPanel({
+export function RepsTilePanel({
   watch,
   isCompact,
   onTime,
   onOpenSetup,
-}: RepsTimingPanelProps): ReactElement {
+}: RepsTilePanelProps): ReactElement {
   const { t } = useTranslation();
   const athletes = useMembers().filter(({ id }) => watch.athleteIds.includes(id));
+  if (athletes.length > 0)
+    return <AthleteTiles watch={watch} athletes={athletes} isCompact={isCompact} onTime={onTime} />;
   return (
-    <>
-      <RepsHero watch={watch} isCompact={isCompact} />
-      {athletes.length > 0 ? (
-        <AthleteTiles watch={watch} athletes={athletes} isCompact={isCompact} onTime={onTime} />
-      ) : (
-        <ListCard>
-          <ListRow
-            title={t('stopwatch.tiles.pick')}
-            subtitle={t('stopwatch.tiles.pickHint')}
-            leading={<IconTile icon="run" hue="sprints" />}
-            onPress={onOpenSetup}
-          />
-        </ListCard>
-      )}
-    </>
+    <ListCard>
+      <ListRow
+        title={t('stopwatch.tiles.pick')}
+        subtitle={t('stopwatch.tiles.pickHint')}
+        leading={<IconTile icon="run" hue="sprints" />}
+        onPress={onOpenSetup}
+      />
+    </ListCard>
   );
 }
 

@@ -1,24 +1,27 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { MarksHiddenState } from '@/components/marks/MarksHiddenState';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { InlineError } from '@/components/ui/InlineError';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { WatchChips } from '@/components/WatchChips';
 import { useViewer } from '@/hooks/useViewer';
 import { assignLeg, getWatchStatus, type Watch } from '@/lib/stopwatch/watch';
 import type { ScreenProps } from '@/navigation/types';
-import { updateWatch, useStopwatchStore } from '@/stores/stopwatchStore';
+import { selectWatch, updateWatch, useStopwatchStore } from '@/stores/stopwatchStore';
 import { RADII } from '@/theme/layout';
 
 import { LegList } from './LegList';
 import { RelayHero } from './RelayHero';
-import { RepsLapPanel, RepsTimingPanel } from './RepsPanels';
+import { RepsHero } from './RepsHero';
+import { RepsLapPanel, RepsTilePanel } from './RepsPanels';
 import { StoppedControls } from './StoppedControls';
 import { StopwatchHeader } from './StopwatchHeader';
+import { StopwatchLayout } from './StopwatchLayout';
 import { TimingControls } from './TimingControls';
 import { useWatchActions } from './useWatchActions';
 import { discardWatch, openNewWatch } from './watchSelection';
@@ -72,9 +75,9 @@ function WatchView({
   const { t } = useTranslation();
   const actions = useWatchActions(watch, openedEventId);
   const [openSheet, setOpenSheet] = useState<'setup' | 'discard' | null>(null);
-  const { width, height } = useWindowDimensions();
-  const isCompact = height < COMPACT_WINDOW_HEIGHT;
-  const isLandscape = width > height;
+  const hasSeveralWatches = useStopwatchStore((state) => state.watches.length > 1);
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isStopped = getWatchStatus(watch) === 'stopped';
   const isRelay = watch.mode === 'relay';
   const openSetup = (): void => setOpenSheet('setup');
   const closeSheet = (): void => setOpenSheet(null);
@@ -84,51 +87,53 @@ function WatchView({
     closeSheet();
   }
 
-  const controls =
-    getWatchStatus(watch) === 'stopped' ? (
-      <StoppedControls watch={watch} actions={actions} />
-    ) : (
-      <TimingControls watch={watch} actions={actions} isCompact={isCompact} />
-    );
+  const Hero = isRelay ? RelayHero : RepsHero;
+  const laps = isRelay ? (
+    <ScrollView>
+      <LegList
+        laps={watch.laps}
+        athleteIdsByLeg={watch.athleteIdsByLeg}
+        onAssign={(leg, athleteId) =>
+          updateWatch(watch.id, (current) => assignLeg(current, leg, athleteId))
+        }
+      />
+    </ScrollView>
+  ) : (
+    <RepsLapPanel watch={watch} />
+  );
+  const controls = isStopped ? (
+    <StoppedControls watch={watch} actions={actions} />
+  ) : (
+    <TimingControls watch={watch} actions={actions} isCompact={isCompact} />
+  );
 
   return (
-    <ScreenLayout
-      isScrollable={false}
-      isFullWidth={isLandscape}
-      footer={!(isLandscape && isCompact) && controls}
-    >
-      <StopwatchHeader watch={watch} onOpenSetup={openSetup} />
-      <StorageError />
-      <View style={[styles.panels, isLandscape && styles.sideBySide]}>
-        <View style={isLandscape ? styles.fillingPanel : styles.timingPanel}>
-          {isRelay ? (
-            <RelayHero watch={watch} isCompact={isCompact} />
-          ) : (
-            <RepsTimingPanel
+    <>
+      <StopwatchLayout
+        header={
+          <>
+            <StopwatchHeader watch={watch} onOpenSetup={openSetup} />
+            <StorageError />
+          </>
+        }
+        watchChips={
+          hasSeveralWatches && <WatchChips selectedWatchId={watch.id} onSelect={selectWatch} />
+        }
+        hero={<Hero watch={watch} isCompact={isCompact} />}
+        tiles={
+          !isRelay && (
+            <RepsTilePanel
               watch={watch}
               isCompact={isCompact}
               onTime={actions.recordLap}
               onOpenSetup={openSetup}
             />
-          )}
-        </View>
-        <View style={styles.fillingPanel}>
-          {isRelay ? (
-            <ScrollView>
-              <LegList
-                laps={watch.laps}
-                athleteIdsByLeg={watch.athleteIdsByLeg}
-                onAssign={(leg, athleteId) =>
-                  updateWatch(watch.id, (current) => assignLeg(current, leg, athleteId))
-                }
-              />
-            </ScrollView>
-          ) : (
-            <RepsLapPanel watch={watch} />
-          )}
-          {isLandscape && isCompact && controls}
-        </View>
-      </View>
+          )
+        }
+        laps={laps}
+        controls={controls}
+        isLapSpaceReserved={isStopped}
+      />
       <WatchSetupSheet
         isOpen={openSheet === 'setup'}
         onClose={closeSheet}
@@ -148,13 +153,6 @@ function WatchView({
           onPress: confirmDiscard,
         }}
       />
-    </ScreenLayout>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  panels: { flex: 1, rowGap: 10, columnGap: 16 },
-  sideBySide: { flexDirection: 'row' },
-  timingPanel: { flexShrink: 1, gap: 10 },
-  fillingPanel: { flex: 1, gap: 10 },
-});

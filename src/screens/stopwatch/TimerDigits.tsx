@@ -45,7 +45,7 @@ function RunningDigits({
   startedAtMs,
   ...inputProps
 }: TextInputProps & { startedAtMs: number }): ReactElement {
-  const elapsedMs = useSharedValue(0);
+  const elapsedMs = useSharedValue(() => Date.now() - startedAtMs);
   useFrameCallback(() => elapsedMs.set(Date.now() - startedAtMs));
   const animatedProps = useAnimatedProps(() => {
     const text = formatTimer(elapsedMs.get());

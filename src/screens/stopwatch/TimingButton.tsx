@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type GestureTouchEvent } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -18,8 +18,11 @@ const MAX_FINGER_TRAVEL = 40;
 
 interface TimingButtonProps {
   label: string;
-  /** When `onTrigger` is called. `release` suits a button in a list that can scroll. */
-  trigger?: 'touchDown' | 'release' | 'hold';
+  /**
+   * When `onTrigger` is called. `everyTouchDown` also counts a finger that lands while another is
+   * down. `release` suits a button in a list that can scroll.
+   */
+  trigger: 'touchDown' | 'everyTouchDown' | 'release' | 'hold';
   /** Always receives the time of the touch down. */
   onTrigger: (touchedAtMs: number) => void;
   isDisabled?: boolean;
@@ -33,43 +36,55 @@ interface TimingButtonProps {
  */
 export function TimingButton({
   label,
-  trigger = 'touchDown',
+  trigger,
   onTrigger,
   isDisabled = false,
   style,
   children,
 }: TimingButtonProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const touchedAtMs = useSharedValue(0);
+  const touchedAtMs = useSharedValue<number | null>(null);
   const pressProgress = useSharedValue(0);
   const isHold = trigger === 'hold';
   const pressedScale = isHold ? HELD_SCALE : PRESSED_SCALE;
 
-  function handleTouchDown(): void {
+  function handleTouchDown({ changedTouches, numberOfTouches }: GestureTouchEvent): void {
     'worklet';
+    if (isDisabled) return;
     // eslint-disable-next-line react-hooks/purity -- The gesture calls this on a touch, not in render.
-    touchedAtMs.set(Date.now());
+    const nowMs = Date.now();
+    if (trigger === 'everyTouchDown') changedTouches.forEach(() => scheduleOnRN(onTrigger, nowMs));
+    const isAlreadyPressed = numberOfTouches > changedTouches.length;
+    if (isAlreadyPressed) return;
+    touchedAtMs.set(nowMs);
     pressProgress.set(isHold ? withTiming(1, { duration: HOLD_DURATION_MS }) : 1);
-    if (trigger === 'touchDown') scheduleOnRN(onTrigger, touchedAtMs.get());
+    if (trigger === 'touchDown') scheduleOnRN(onTrigger, nowMs);
   }
 
   function handleRecognition(): void {
     'worklet';
-    if (trigger !== 'touchDown') scheduleOnRN(onTrigger, touchedAtMs.get());
+    const timeMs = touchedAtMs.get();
+    if (timeMs !== null && (isHold || trigger === 'release')) scheduleOnRN(onTrigger, timeMs);
   }
 
   function handleRelease(): void {
     'worklet';
+    touchedAtMs.set(null);
     pressProgress.set(withTiming(0, { duration: DURATIONS_MS.press }));
+  }
+
+  function handleAccessibilityTap(): void {
+    if (!isDisabled) onTrigger(Date.now());
   }
 
   const gesture = isHold
     ? Gesture.LongPress().minDuration(HOLD_DURATION_MS)
     : Gesture.Tap().maxDuration(MAX_TAP_DURATION_MS);
+  // The handlers check isDisabled, because on iOS a tap that is disabled in mid-touch enables itself.
   gesture
+    .withTestId(label)
     .maxDistance(MAX_FINGER_TRAVEL)
-    .enabled(!isDisabled)
-    .onBegin(handleTouchDown)
+    .onTouchesDown(handleTouchDown)
     .onStart(handleRecognition)
     .onFinalize(handleRelease);
 
@@ -86,8 +101,8 @@ export function TimingButton({
         aria-label={label}
         aria-disabled={isDisabled}
         accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={() => onTrigger(Date.now())}
-        onAccessibilityTap={() => onTrigger(Date.now())}
+        onAccessibilityAction={handleAccessibilityTap}
+        onAccessibilityTap={handleAccessibilityTap}
         style={[style, pressedStyle]}
       >
         {children}

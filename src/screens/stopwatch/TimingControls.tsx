@@ -29,7 +29,8 @@ function getMainAction(watch: Watch): 'start' | 'lap' | 'handoff' | 'finish' {
 export function TimingControls({ watch, actions, isCompact }: TimingControlsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const label = t(`stopwatch.${getMainAction(watch)}`);
+  const mainAction = getMainAction(watch);
+  const label = t(`stopwatch.${mainAction}`);
   return (
     <View style={[styles.row, isCompact && styles.compactRow]}>
       {watch.reps.length > 0 && (
@@ -48,7 +49,7 @@ export function TimingControls({ watch, actions, isCompact }: TimingControlsProp
               onTrigger={actions.stopRep}
               style={[styles.sideButton, styles.stopButton]}
             >
-              <Icon name="stop" size={isCompact ? 20 : 32} color="danger" />
+              <Icon name="stop" size={isCompact ? 18 : 32} color="danger" />
               <Text variant="label" color="danger" align="center" maxFontSizeMultiplier={1.15}>
                 {t('stopwatch.holdToStop')}
               </Text>
@@ -64,6 +65,7 @@ export function TimingControls({ watch, actions, isCompact }: TimingControlsProp
       )}
       <TimingButton
         label={label}
+        trigger={mainAction === 'lap' ? 'everyTouchDown' : 'touchDown'}
         onTrigger={watch.isIdle ? actions.startRep : actions.recordLap}
         style={styles.mainRing}
       >
@@ -104,7 +106,7 @@ function SideButton({ icon, label, isDisabled, onPress }: SideButtonProps): Reac
 }
 
 const useStyles = createStyleHook(({ colors, hues }) => ({
-  row: { flexDirection: 'row', gap: 10, minHeight: 170 },
+  row: { flexGrow: 1, flexDirection: 'row', gap: 10, minHeight: 170 },
   compactRow: { minHeight: 120 },
   sideColumn: { width: 84, gap: 8 },
   sideButton: {
