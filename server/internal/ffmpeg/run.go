@@ -68,6 +68,16 @@ func IsPhotoType(mimeType string) bool { return photoDemuxersByMIMEType[mimeType
 // Run runs ffmpeg with args and kills it when ctx is cancelled. onProgress, unless it is nil,
 // receives the duration of the output written so far, about twice a second.
 func Run(ctx context.Context, args []string, onProgress func(outputTime time.Duration)) error {
+	err := runProcess(ctx, args, onProgress)
+	if errors.Is(err, ErrInvalidInput) {
+		// An ffmpeg that gets SIGTERM before its first frame, as at a shutdown, exits as it does
+		// for a corrupt file. A second run tells the two apart.
+		return runProcess(ctx, args, onProgress)
+	}
+	return err
+}
+
+func runProcess(ctx context.Context, args []string, onProgress func(outputTime time.Duration)) error {
 	globalArgs := []string{"-nostdin", "-y", "-v", "error", "-nostats", "-progress", "pipe:1"}
 	command := exec.CommandContext(ctx, "ffmpeg", slices.Concat(globalArgs, args)...)
 	var log logTail

@@ -86,6 +86,15 @@ func TestCorruptClipFailsTheJobWhichCanBeRetried(t *testing.T) {
 	require.Nil(t, retried.FailureCode)
 }
 
+func TestOneFailedFFmpegRunDoesNotFailTheJob(t *testing.T) {
+	club := apitest.NewClub(t)
+	clip := addPlayableClip(t, club, nil)
+	job := filmtest.QueueRender(club, clip, clip)
+	mediatest.FailNextFFmpegRun(t)
+	club.RunJobs()
+	require.Equal(t, api.RenderStateDone, reloadJob(club, job).State)
+}
+
 func TestJobOfKilledWorkerRunsAgainAndFreesItsSlot(t *testing.T) {
 	t.Parallel()
 	club := apitest.NewServerOn(t, dbtest.NewIsolated(t)).NewClub()

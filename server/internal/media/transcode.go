@@ -40,15 +40,9 @@ func (s Service) transcodeVideo(ctx context.Context, job jobs.Job, payload jobPa
 		return s.Objects.Delete(ctx, originalKey)
 	}
 
-	storeVariants := func(directory string) (model.MediaFile, error) {
+	result, err := runInTemporaryDirectory(func(directory string) (model.MediaFile, error) {
 		return s.storeVideoVariants(ctx, job.ClubID, payload.MediaID, directory)
-	}
-	result, err := runInTemporaryDirectory(storeVariants)
-	if errors.Is(err, ffmpeg.ErrInvalidInput) {
-		// An ffmpeg that gets SIGTERM before its first frame exits as it does for a corrupt file.
-		// A failure deletes the original, so a second run must confirm it.
-		result, err = runInTemporaryDirectory(storeVariants)
-	}
+	})
 	if errors.Is(err, ffmpeg.ErrInvalidInput) || errors.Is(err, objectstore.ErrNotFound) {
 		slog.WarnContext(ctx, "video cannot be transcoded", "media_id", payload.MediaID, "error", err)
 		result, err = model.MediaFile{State: api.MediaStateFailed}, nil

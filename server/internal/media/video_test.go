@@ -1,7 +1,6 @@
 package media_test
 
 import (
-	"fmt"
 	"image"
 	"os"
 	"os/exec"
@@ -165,16 +164,11 @@ func TestProcessingVideoIsNotServed(t *testing.T) {
 }
 
 func TestOneFailedFFmpegRunDoesNotFailTheVideo(t *testing.T) {
-	video, directory := encodeVideo(t, "color=size=64x64:duration=0.4"), t.TempDir()
-	ffmpegPath, err := exec.LookPath("ffmpeg")
-	require.NoError(t, err)
-	failOnceScript := fmt.Sprintf("#!/bin/sh\nmkdir \"$0.failed\" && exit 1\nexec %q \"$@\"\n", ffmpegPath)
-	require.NoError(t, os.WriteFile(filepath.Join(directory, "ffmpeg"), []byte(failOnceScript), 0o700))
-	t.Setenv("PATH", directory+":"+os.Getenv("PATH"))
+	video := encodeVideo(t, "color=size=64x64:duration=0.4")
+	mediatest.FailNextFFmpegRun(t)
 
 	_, file := transcodeVideo(t, video)
 
-	require.DirExists(t, filepath.Join(directory, "ffmpeg.failed"))
 	require.Equal(t, api.MediaStateReady, file.State)
 }
 
