@@ -19,6 +19,9 @@ import (
 // ErrDenied is the answer for a forbidden action, another club's id and an unknown id alike.
 var ErrDenied = apperror.New(apperror.Forbidden, "access_denied", "the viewer may not access this resource")
 
+// ErrAthleteDeleted is the answer for a write that names an erased athlete. The app drops its copy.
+var ErrAthleteDeleted = apperror.New(apperror.Gone, "athlete_deleted", "a guardian has deleted the data of athleteId")
+
 // Viewer is an active member on whose behalf data is read or written.
 type Viewer struct {
 	ClubID uuid.UUID

@@ -17,8 +17,6 @@ import (
 	"splitline/server/internal/validate"
 )
 
-var errAthleteDeleted = apperror.New(apperror.Gone, "athlete_deleted", "a guardian has deleted the data of athleteId")
-
 const referencesQuery = `
 	SELECT 'events' AS table_name, id, '' AS role, '' AS unit, false AS is_erased FROM events WHERE id = ANY(@ids)
 	UNION ALL SELECT 'users', id, role, '', erased_at IS NOT NULL FROM users WHERE id = ANY(@ids)
@@ -82,7 +80,7 @@ func (r references) checkAthlete(athleteID uuid.UUID) error {
 	case err != nil:
 		return err
 	case member.IsErased:
-		return errAthleteDeleted
+		return access.ErrAthleteDeleted
 	case member.Role != api.RoleAthlete:
 		return apperror.NewField("athleteId", "not_an_athlete", "member %s has the role %s", athleteID, member.Role)
 	}

@@ -68,7 +68,7 @@ func selectStorableLaps(laps []api.Lap, references references) ([]api.Lap, error
 		if err == nil && lap.AthleteID != nil {
 			err = references.checkAthlete(*lap.AthleteID)
 		}
-		if errors.Is(err, errAthleteDeleted) {
+		if errors.Is(err, access.ErrAthleteDeleted) {
 			continue
 		}
 		if err != nil {

@@ -20,8 +20,6 @@ import (
 
 const clipPageSize = 40
 
-var errAthleteDeleted = apperror.New(apperror.Gone, "athlete_deleted", "a guardian has deleted the athlete's data")
-
 // ListClips returns one page of the clips that viewer may watch, optionally only those tagged with athleteID.
 func ListClips(tx *gorm.DB, viewer access.Viewer, athleteID *uuid.UUID, cursor *string) (api.ClipList, error) {
 	query := selectClips(tx, viewer)
@@ -101,7 +99,7 @@ func normalizeDetails(tx *gorm.DB, details api.ClipDetails) (api.ClipDetails, er
 func getAthlete(tx *gorm.DB, athleteID uuid.UUID) (model.User, error) {
 	athlete, err := access.GetByID[model.User](tx.Where("role = ?", api.RoleAthlete), athleteID)
 	if err == nil && athlete.ErasedAt != nil {
-		err = errAthleteDeleted
+		err = access.ErrAthleteDeleted
 	}
 	return athlete, err
 }

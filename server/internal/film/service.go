@@ -37,7 +37,7 @@ func (s Service) CreateClip(ctx context.Context, viewer access.Viewer, input api
 	clip, err := database.RunInClubTx(ctx, s.DB, viewer.ClubID, func(tx *gorm.DB) (api.Clip, error) {
 		return insertUploadedClip(tx, viewer, input, s.Now())
 	})
-	if !errors.Is(err, errAthleteDeleted) {
+	if !errors.Is(err, access.ErrAthleteDeleted) {
 		return clip, err
 	}
 	err = database.ExecInClubTx(ctx, s.DB, viewer.ClubID, func(tx *gorm.DB) error {
@@ -50,7 +50,7 @@ func (s Service) CreateClip(ctx context.Context, viewer access.Viewer, input api
 	if err != nil {
 		return api.Clip{}, err
 	}
-	return api.Clip{}, errAthleteDeleted
+	return api.Clip{}, access.ErrAthleteDeleted
 }
 
 // HandleTranscodeEnd is the media.TranscodeListener that announces a clip's new state and starts
