@@ -113,11 +113,6 @@ export function getFrameTimeMs(timeline: Timeline, trackIndex: number): number {
   return convertFramesToMs(getFrameIndex(timeline, trackIndex), frameRate);
 }
 
-/** Returns the middle of the frame, because Android truncates a seek to whole milliseconds. */
-export function getSeekSeconds(timeline: Timeline, trackIndex: number): number {
-  return (getFrameIndex(timeline, trackIndex) + 0.5) / getTrack(timeline, trackIndex).frameRate;
-}
-
 /** Returns the half-open range of the track's positions that show an annotation pinned to `atMs`. */
 export function getAnnotationPositions(
   timeline: Timeline,

@@ -1,3 +1,4 @@
+import { useEvent } from 'expo';
 import { useVideoPlayer, type VideoPlayerStatus, type VideoSource, VideoView } from 'expo-video';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -62,11 +63,16 @@ function TrackPlayer({
   const [status, setStatus] = useState<'loading' | 'loaded' | 'error'>('loading');
   const player = useVideoPlayer(source, (newPlayer) => {
     newPlayer.muted = playback.store.getState().timeline.tracks.length > 1;
+    // The default on iOS stops other apps' audio even for a muted player.
+    newPlayer.audioMixingMode = 'auto';
     // Android's default of 20 s per player exhausts the heap with two 4K clips.
     newPlayer.bufferOptions = { preferredForwardBufferDuration: 5 };
   });
   const { frameRate, durationMs, storageKey } = clip.media;
   const isLocal = clip.upload !== undefined;
+  // iOS can report the track after `readyToPlay`.
+  const { videoTrack } = useEvent(player, 'videoTrackChange', { videoTrack: player.videoTrack });
+  const localFrameRate = isLocal ? Math.round(videoTrack?.frameRate ?? 0) : 0;
 
   useEffect(() => {
     // A loaded player reports `loading` again during each seek.
@@ -82,10 +88,7 @@ function TrackPlayer({
   useEffect(() => {
     if (status !== 'loaded') return;
     const timing = isLocal
-      ? {
-          frameRate: Math.round(player.videoTrack?.frameRate ?? 0) || frameRate,
-          durationMs: player.duration * 1000 || durationMs,
-        }
+      ? { frameRate: localFrameRate || frameRate, durationMs: player.duration * 1000 || durationMs }
       : { frameRate, durationMs };
     const detachPlayer = playback.attachPlayer(trackIndex, player, timing);
     const subscription = player.addListener('playToEnd', () => {
@@ -95,7 +98,7 @@ function TrackPlayer({
       subscription.remove();
       detachPlayer();
     };
-  }, [playback, player, status, trackIndex, isLocal, frameRate, durationMs]);
+  }, [playback, player, status, trackIndex, isLocal, localFrameRate, frameRate, durationMs]);
 
   const size = getRotatedSize(pane, alignment);
   const center = mapToPane(DEFAULT_ALIGNMENT.center, alignment, pane);

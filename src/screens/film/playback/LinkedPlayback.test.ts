@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { getOffsetMs } from '@/lib/film/timeline';
 
 import { LinkedPlayback, type Player } from './LinkedPlayback';
@@ -34,7 +36,10 @@ function createPlayback() {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 test('linking again keeps the offset that was set while unlinked', () => {
   const { playback, listShownFrames } = createPlayback();
@@ -47,6 +52,19 @@ test.each([0, 1])('a positive change raises the offset with track %d active', (t
   playback.selectTrack(trackIndex);
   playback.changeOffset(1);
   expect(getOffsetMs(playback.store.getState().timeline)).toBe(517);
+});
+
+test.each([30, 60, 240])('each step shows its own frame on Android at %d fps', (frameRate) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const timing = { frameRate, durationMs: 1000 };
+  const player = createPlayer();
+  const playback = new LinkedPlayback([timing]);
+  playback.attachPlayer(0, player, timing);
+  for (let frameIndex = 1; frameIndex < frameRate; frameIndex += 1) {
+    playback.stepFrame(1);
+    const seekMs = Math.trunc(player.currentTime * 1000);
+    expect(Math.ceil((seekMs * frameRate) / 1000)).toBe(frameIndex);
+  }
 });
 
 test('a pause removes the drift between the players', () => {

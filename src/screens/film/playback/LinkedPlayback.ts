@@ -1,11 +1,12 @@
 import type { VideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
 import { clamp } from '@/lib/film/geometry';
 import {
   type ClipTiming,
   createTimeline,
-  getSeekSeconds,
+  getFrameIndex,
   getTrack,
   isAtEnd,
   moveTracks,
@@ -31,6 +32,17 @@ export interface PlaybackState {
   /** While false, playing and stepping move only the active track, which changes the offset. */
   isLinked: boolean;
   activeIndex: number;
+}
+
+/**
+ * Returns the time at which a player shows the current frame of a track. iOS shows the frame that
+ * contains the time. Android rounds it down to milliseconds and shows the first frame that starts
+ * at or after it, so the middle of a frame would show the next one.
+ */
+function getSeekSeconds(timeline: Timeline, trackIndex: number): number {
+  const frameFraction = Platform.OS === 'android' ? 0 : 0.5;
+  const { frameRate } = getTrack(timeline, trackIndex);
+  return (getFrameIndex(timeline, trackIndex) + frameFraction) / frameRate;
 }
 
 /**
@@ -116,6 +128,8 @@ export class LinkedPlayback {
     this.pausePlayback();
     for (const player of this.playersByTrackIndex.values())
       player.scrubbingModeOptions = { scrubbingModeEnabled: isScrubbing };
+    // In scrubbing mode, iOS skips a seek to the time at which the previous scrub ended.
+    if (!isScrubbing) this.showTimeline((timeline) => timeline);
   }
 
   selectTrack(activeIndex: number): void {
