@@ -11,6 +11,7 @@ import {
   openFilmRoom,
   pickClips,
   pressRepeatedly,
+  queueRender,
   saveClipTitle,
   setRendersHeld,
 } from '../support/film';
@@ -58,6 +59,24 @@ test('acceptance 8: a second render waits for the only slot, then starts by itse
   await device.getButton('Share', { exact: true }).click();
   await device.getButton('Share with 1 athlete').click();
   await expect(device.getText('Shared with Maya Okafor')).toBeVisible();
+});
+
+test('a failed render says why, and a retry waits in line until it is cancelled', async ({
+  signIn,
+}) => {
+  const club = await createClub('demo', { renderSlots: 1 });
+  await setRendersHeld(club, true);
+  await queueRender(club);
+  const device = await signIn(club, 'coach');
+  const { page } = device;
+  await openFilmRoom(device);
+  await expect(page.getByTestId('render-job-failed')).toContainText('Failed · stopped partway');
+
+  await device.getButton('Retry:').click();
+  await expect(page.getByTestId('render-job-queued')).toContainText('number 1 in line');
+  await device.getButton('Cancel:').click();
+  await expect(page.getByTestId(/^render-job-/)).toHaveText([/Running/]);
+  await setRendersHeld(club, false);
 });
 
 test('stepping and playing a 30 fps and a 60 fps clip keeps their offset', async ({ signIn }) => {

@@ -1,7 +1,5 @@
-import { readData } from '@/api/client';
-
 import { captureScreen, LOCALES } from '../support/captureScreen';
-import { createClub, openApiSession } from '../support/club';
+import { createClub } from '../support/club';
 import {
   chooseVideo,
   dragAcross,
@@ -10,6 +8,7 @@ import {
   openFilmRoom,
   pickClips,
   pressRepeatedly,
+  queueRender,
   saveClipTitle,
   setRendersHeld,
 } from '../support/film';
@@ -19,11 +18,7 @@ for (const locale of LOCALES) {
   test(`film room in ${locale}`, async ({ signIn }) => {
     test.slow();
     const club = await createClub('demo', { renderSlots: 2 });
-    const { api } = await openApiSession(club, 'admin');
-    const [race, practice] = (await readData(api.GET('/clips'))).items;
-    const queueRender = (offsetMs: number) =>
-      api.POST('/render-jobs', { body: { clipA: practice!.id, clipB: race!.id, offsetMs } });
-    await queueRender(-200);
+    await queueRender(club, -200);
     const device = await signIn(club, 'coach', { locale });
     const { t, page } = device;
     await openFilmRoom(device);
@@ -41,7 +36,7 @@ for (const locale of LOCALES) {
     await device.goBack();
 
     await setRendersHeld(club, true);
-    for (let jobCount = 0; jobCount < 3; jobCount++) await queueRender(3900);
+    for (let jobCount = 0; jobCount < 3; jobCount++) await queueRender(club);
     await expect(page.getByTestId('render-job-queued')).toBeVisible();
     await device.goOffline();
     await setRendersHeld(club, false);
@@ -51,6 +46,18 @@ for (const locale of LOCALES) {
     await captureScreen(device, 'film-room-offline');
     await device.getButton(t('film.library.options', { title: 'Maya · Race stride' })).click();
     await captureScreen(device, 'film-clip-menu');
+  });
+
+  test(`failed render in ${locale}`, async ({ signIn }) => {
+    const device = await signIn(await createClub(), 'coach', { locale });
+    const failedJob = device.page.getByTestId('render-job-failed');
+    await openFilmRoom(device);
+    await expect(failedJob).toBeVisible();
+    await captureScreen(device, 'film-failed-render');
+    await failedJob.getByRole('button').first().click();
+    await captureScreen(device, 'film-remove-render');
+    await device.getButton(device.t('common.remove'), { exact: true }).click();
+    await expect(failedJob).toHaveCount(0);
   });
 
   test(`empty film room in ${locale}`, async ({ signIn }) => {

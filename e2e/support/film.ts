@@ -1,10 +1,13 @@
 import { expect, type Locator } from '@playwright/test';
 
-import type { TestClub } from './club';
+import { readData } from '@/api/client';
+
+import { openApiSession, type TestClub } from './club';
 import type { Device } from './Device';
 import { API_URL } from './environment';
 
 const DEMO_MEDIA_DIRECTORY = 'server/dev/seed/demomedia';
+const SHORT_OVERLAP_OFFSET_MS = 3900;
 
 type Letter = 'A' | 'B';
 
@@ -14,6 +17,16 @@ export async function setRendersHeld(club: TestClub, isHeld: boolean) {
     method: isHeld ? 'PUT' : 'DELETE',
   });
   expect(response.status).toBe(204);
+}
+
+/** Requests a render of the two demo clips through the API. */
+export async function queueRender(club: TestClub, offsetMs = SHORT_OVERLAP_OFFSET_MS) {
+  const { api } = await openApiSession(club, 'admin');
+  const { items } = await readData(api.GET('/clips'));
+  const [race, practice] = items.filter((clip) => !clip.isComposite);
+  await readData(
+    api.POST('/render-jobs', { body: { clipA: practice!.id, clipB: race!.id, offsetMs } }),
+  );
 }
 
 export async function openFilmRoom(device: Device) {

@@ -16,6 +16,7 @@ interface MediaImageProps {
   storageKey: string;
   variant?: MediaVariant;
   contentFit?: ImageContentFit;
+  blurRadius?: number;
   /** False for an image that is layered over another one. */
   hasErrorIcon?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -26,6 +27,7 @@ export function MediaImage({
   storageKey,
   variant = 'preview',
   contentFit = 'cover',
+  blurRadius,
   hasErrorIcon = true,
   style,
 }: MediaImageProps): ReactElement {
@@ -62,6 +64,7 @@ export function MediaImage({
         <Image
           source={source}
           contentFit={contentFit}
+          blurRadius={blurRadius}
           cachePolicy="memory-disk"
           // The full variant is zoomed, so it keeps more pixels than its view has.
           allowDownscaling={variant !== 'full'}

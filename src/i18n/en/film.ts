@@ -150,6 +150,7 @@ export const film = {
     freeSlots_other: '{{freeCount}} of {{count}} slots free',
     startsNow: 'Starts right away',
     startsLater: 'Starts when a slot frees',
+    startsAfterProcessing: 'Starts when both clips are ready',
     needsUpload: 'Both clips need to upload first',
     tooLong: 'A render can last 2 minutes at most',
     started: 'Render started',
@@ -161,6 +162,8 @@ export const film = {
     running: 'Running',
     failed: 'Failed · {{reason}}',
     done: 'Ready · {{duration}}',
+    removeTitle: 'Remove this render?',
+    removeMessage: 'It leaves this list. Both clips and their drawings stay.',
     failures: {
       clip_unreadable: 'a clip is damaged',
       interrupted: 'stopped partway',

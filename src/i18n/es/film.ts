@@ -152,6 +152,7 @@ export const film: typeof en.film = {
     freeSlots_other: '{{freeCount}} de {{count}} cupos libres',
     startsNow: 'Empieza enseguida',
     startsLater: 'Empieza al liberarse un cupo',
+    startsAfterProcessing: 'Empieza al estar listos los clips',
     needsUpload: 'Primero deben subirse ambos clips',
     tooLong: 'Un render dura 2 minutos como máximo',
     started: 'El render empezó',
@@ -163,6 +164,8 @@ export const film: typeof en.film = {
     running: 'En curso',
     failed: 'Falló · {{reason}}',
     done: 'Listo · {{duration}}',
+    removeTitle: '¿Quitar este render?',
+    removeMessage: 'Sale de esta lista. Ambos clips y sus dibujos se conservan.',
     failures: {
       clip_unreadable: 'un clip está dañado',
       interrupted: 'se interrumpió',

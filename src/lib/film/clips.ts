@@ -1,4 +1,4 @@
-import type { Annotation, Capacity, Clip } from '@/api/schema';
+import type { Annotation, Capacity, Clip, Event } from '@/api/schema';
 
 import type { Pair } from './paneLayout';
 import type { PendingUpload } from '../uploads';
@@ -61,6 +61,19 @@ export function applyAnnotationChanges<Item extends Pick<Clip, 'id' | 'annotatio
       const others = current.annotations.filter(({ id }) => id !== annotation.id);
       return { ...current, annotations: op === 'insert' ? [...others, annotation] : others };
     }, clip);
+}
+
+/** Returns the event during which `clip` was added. A composite is dated by its render, so it has none. */
+export function findClipEvent(
+  clip: Pick<Clip, 'createdAt' | 'isComposite'>,
+  events: readonly Event[],
+): Event | undefined {
+  if (clip.isComposite) return undefined;
+  const createdMs = Date.parse(clip.createdAt);
+  return events.find(
+    ({ startsAt, endsAt, isCancelled }) =>
+      !isCancelled && Date.parse(startsAt) <= createdMs && createdMs <= Date.parse(endsAt),
+  );
 }
 
 /** Adds or removes `clipId`. A third clip replaces the one that was picked first. */

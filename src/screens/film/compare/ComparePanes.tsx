@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MediaBadge } from '@/components/media/MediaBadge';
+import { MediaImage } from '@/components/media/MediaImage';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useIsTablet } from '@/hooks/useIsTablet';
 import { getPairItem, getTrackLetter } from '@/lib/film/clips';
 import type { PaneLayout } from '@/lib/film/paneLayout';
 import { listVisibleAnnotations } from '@/lib/film/timeline';
@@ -18,10 +18,14 @@ import { AnnotationLayer } from '../playback/AnnotationLayer';
 import { ClipVideo } from '../playback/ClipVideo';
 import { usePlaybackState } from '../playback/PlaybackProvider';
 import { TimeBadge } from '../playback/TimeBadge';
+import { useClipEventTitle } from '../useClipEventTitle';
 
 export const PANE_GAP = 6;
-// A narrower pane has no room for two badges in a row.
-const MIN_WIDE_PANE_WIDTH = 160;
+// A narrower cell has no room for two badges in a row.
+const MIN_BADGE_ROW_WIDTH = 160;
+const MIN_EVENT_TITLE_WIDTH = 340;
+const TIME_BADGE_CLEARANCE = 96;
+const BACKDROP_BLUR_RADIUS = 24;
 
 export function ComparePanes({
   comparison,
@@ -30,10 +34,17 @@ export function ComparePanes({
 }: PaneLayout & { comparison: Comparison }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.panes, layout === 'sideBySide' && styles.row]}>
-      {panes.map((pane, trackIndex) => (
-        <ComparePane key={trackIndex} comparison={comparison} trackIndex={trackIndex} pane={pane} />
-      ))}
+    <View style={styles.stage}>
+      <View style={[styles.panes, layout === 'sideBySide' && styles.row]}>
+        {panes.map((pane, trackIndex) => (
+          <ComparePane
+            key={trackIndex}
+            comparison={comparison}
+            trackIndex={trackIndex}
+            pane={pane}
+          />
+        ))}
+      </View>
     </View>
   );
 }
@@ -41,7 +52,7 @@ export function ComparePanes({
 function ComparePane({ comparison, trackIndex, pane }: PaneProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isTablet = useIsTablet();
+  const [cellWidth, setCellWidth] = useState(pane.width);
   const { formatInstant } = useDateFormatter();
   const clip = getPairItem(comparison.clips, trackIndex);
   const paneProps = { trackIndex, pane, alignment: getPairItem(comparison.alignments, trackIndex) };
@@ -51,11 +62,28 @@ function ComparePane({ comparison, trackIndex, pane }: PaneProps): ReactElement 
       ({ id }) => id === comparison.selectedAnnotationId,
     ),
   );
+  const eventTitle = useClipEventTitle(clip);
+  const hasEventTitle = cellWidth >= MIN_EVENT_TITLE_WIDTH;
+  const nameParts = [
+    getTrackLetter(trackIndex),
+    formatInstant(clip.createdAt, 'day'),
+    hasEventTitle && eventTitle,
+  ];
   return (
     <View
       testID={`pane-${getTrackLetter(trackIndex)}`}
-      style={[styles.cell, isTablet && styles.tabletCell]}
+      onLayout={(event) => setCellWidth(event.nativeEvent.layout.width)}
+      style={styles.cell}
     >
+      {clip.media.state === 'ready' && (
+        <MediaImage
+          storageKey={clip.media.storageKey}
+          contentFit="fill"
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          hasErrorIcon={false}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+      )}
       <ClipVideo clip={clip} {...paneProps}>
         <AnnotationLayer
           annotations={clip.annotations}
@@ -66,10 +94,10 @@ function ComparePane({ comparison, trackIndex, pane }: PaneProps): ReactElement 
       </ClipVideo>
       <View style={[StyleSheet.absoluteFill, styles.outline, isActive && styles.activeOutline]} />
       <MediaBadge
-        label={`${getTrackLetter(trackIndex)} · ${formatInstant(clip.createdAt, 'day')}`}
-        style={styles.name}
+        label={nameParts.filter(Boolean).join(' · ')}
+        style={[styles.name, hasEventTitle && { maxWidth: cellWidth - TIME_BADGE_CLEARANCE }]}
       />
-      <TimeBadge trackIndex={trackIndex} isAtBottom={pane.width < MIN_WIDE_PANE_WIDTH} />
+      <TimeBadge trackIndex={trackIndex} isAtBottom={cellWidth < MIN_BADGE_ROW_WIDTH} />
       {selectedAnnotation && (
         <IconButton
           icon="delete"
@@ -84,16 +112,18 @@ function ComparePane({ comparison, trackIndex, pane }: PaneProps): ReactElement 
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  panes: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: PANE_GAP },
+  stage: { flex: 1, justifyContent: 'center' },
+  panes: { gap: PANE_GAP },
   row: { flexDirection: 'row' },
   cell: {
+    flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: RADII.control,
     backgroundColor: colors.mediaBackground,
     overflow: 'hidden',
   },
-  tabletCell: { flexGrow: 1, alignSelf: 'stretch' },
+  // It fills the cell beside the picture, and is dimmed because a render leaves it out.
+  backdrop: { marginHorizontal: -2 * BACKDROP_BLUR_RADIUS, opacity: 0.8 },
   outline: {
     borderRadius: RADII.control,
     borderWidth: 1,

@@ -90,6 +90,10 @@ export function useRenderRequest(
   });
   const unavailableReason = findUnavailableReason();
   const mustWait = capacity !== undefined && countFreeSlots(capacity) === 0;
+  const isProcessing = clips.some((clip) => clip.media.state === 'processing');
+  const startText = isProcessing
+    ? t('film.render.startsAfterProcessing')
+    : t(mustWait ? 'film.render.startsLater' : 'film.render.startsNow');
   return {
     label: t(mustWait ? 'film.render.addToQueue' : 'film.render.start'),
     capacityText: capacity
@@ -98,7 +102,7 @@ export function useRenderRequest(
           count: capacity.renderSlots,
         })
       : '',
-    caption: unavailableReason ?? t(mustWait ? 'film.render.startsLater' : 'film.render.startsNow'),
+    caption: unavailableReason ?? startText,
     isAvailable: unavailableReason === undefined,
     isSubmitting: mutation.isPending,
     requestRender: () => mutation.mutate(),

@@ -90,7 +90,8 @@ const useStyles = createStyleHook(({ colors, hues }) => ({
   texts: { flex: 1, gap: 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   tile: {
-    width: 42,
+    minWidth: 42,
+    paddingHorizontal: 5,
     height: 56,
     alignItems: 'center',
     justifyContent: 'center',

@@ -21,6 +21,7 @@ import { RADII } from '@/theme/layout';
 
 import { MediaScrim } from '../MediaScrim';
 import { VideoNotice } from '../playback/VideoNotice';
+import { useClipEventTitle } from '../useClipEventTitle';
 import { useClipTitleFormatter } from '../useClipTitleFormatter';
 
 // Each local preview holds one of the phone's few video decoders.
@@ -43,9 +44,10 @@ export function ClipCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const title = useClipTitleFormatter()(clip);
+  const eventTitle = useClipEventTitle(clip);
   const details = [
     useClipDateFormatter()(clip),
-    clip.upload && t('film.onThisPhone'),
+    clip.upload ? t('film.onThisPhone') : eventTitle,
     clip.sharedWith.length > 0 && t('film.library.shared'),
   ];
   const caption = details.filter(Boolean).join(' · ');

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getClipQuery } from '@/api/clips';
 import { deleteRenderJob, retryRenderJob } from '@/api/renders';
 import type { Clip, RenderJob, RenderState } from '@/api/schema';
-import { IconButton } from '@/components/ui/IconButton';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -39,6 +39,7 @@ export function RenderJobRow({
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const title = useClipTitleFormatter()(job);
+  const [isRemoving, setIsRemoving] = useState(false);
   const action = useMutation({
     mutationFn: (run: () => Promise<unknown>) => run(),
     onError: showErrorToast,
@@ -60,27 +61,25 @@ export function RenderJobRow({
         icon={icon}
         isDisabled={action.isPending}
         onPress={() => action.mutate(run)}
-        style={state !== 'failed' && styles.lastAction}
+        style={styles.action}
       />
     );
+  }
+
+  function openJob(): void {
+    if (outputClipId) navigation.navigate('ClipPlayer', { clipId: outputClipId });
+    else setIsRemoving(true);
+  }
+
+  function removeJob(): void {
+    setIsRemoving(false);
+    action.mutate(() => deleteRenderJob(id));
   }
 
   const actions = (
     <>
       {state === 'queued' && renderAction(t('common.cancel'), 'cancel', () => deleteRenderJob(id))}
-      {state === 'failed' && (
-        <>
-          {renderAction(t('common.retry'), 'retry', () => retryRenderJob(id))}
-          <IconButton
-            icon="close"
-            hue="neutral"
-            isPlain
-            label={`${t('common.remove')}: ${title}`}
-            isDisabled={action.isPending}
-            onPress={() => action.mutate(() => deleteRenderJob(id))}
-          />
-        </>
-      )}
+      {state === 'failed' && renderAction(t('common.retry'), 'retry', () => retryRenderJob(id))}
       {outputClipId &&
         renderAction(t('common.share'), 'share', () =>
           queryClient.fetchQuery(getClipQuery(outputClipId)).then(onShare),
@@ -93,11 +92,7 @@ export function RenderJobRow({
         title={title}
         leading={<IconTile {...tile} />}
         hasChevron={false}
-        onPress={
-          outputClipId
-            ? () => navigation.navigate('ClipPlayer', { clipId: outputClipId })
-            : undefined
-        }
+        onPress={outputClipId || state === 'failed' ? openJob : undefined}
       >
         <View style={styles.status}>
           <Text
@@ -117,6 +112,16 @@ export function RenderJobRow({
           )}
         </View>
       </ListRow>
+      {state === 'failed' && (
+        <ConfirmSheet
+          isOpen={isRemoving}
+          onClose={() => setIsRemoving(false)}
+          title={t('film.jobs.removeTitle')}
+          subtitle={title}
+          message={t('film.jobs.removeMessage')}
+          action={{ label: t('common.remove'), icon: 'delete', hue: 'danger', onPress: removeJob }}
+        />
+      )}
     </RowWithActions>
   );
 }
@@ -125,5 +130,5 @@ const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   statusText: { flexShrink: 1 },
   progress: { flex: 1 },
-  lastAction: { paddingRight: 14 },
+  action: { paddingRight: 14 },
 });
