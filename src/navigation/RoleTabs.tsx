@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useViewer } from '@/hooks/useViewer';
 
-import { TAB_SCREENS } from './routes';
+import { TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
 import { TabFrame } from './TabFrame';
 import type { TabParamList } from './types';
@@ -22,6 +22,7 @@ export function RoleTabs(): ReactElement {
     Almanac: !canSee('marks'),
     Progress: !canSee('marks') && !canSee('attendance'),
   };
+  const tabNames = [...(isStaff ? STAFF_TABS : FAMILY_TABS)].filter((name) => !hiddenTabs[name]);
   usePushNavigation();
   return (
     <Tab.Navigator
@@ -29,10 +30,9 @@ export function RoleTabs(): ReactElement {
       screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
     >
-      {(isStaff ? STAFF_TABS : FAMILY_TABS).map((name) => {
-        const component = hiddenTabs[name] ? undefined : TAB_SCREENS[name];
-        return component && <Tab.Screen key={name} name={name} component={component} />;
-      })}
+      {tabNames.map((name) => (
+        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -4,27 +4,19 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 
 import { SessionContext } from '@/hooks/useSession';
-import { ActivationScreen } from '@/screens/auth/ActivationScreen';
-import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
-import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { startPushEvents } from '@/services/push/pushEvents';
 import { startPushRegistration } from '@/services/push/pushRegistration';
 import { selectActiveSession, useAuthStore } from '@/stores/authStore';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { RoleTabs } from './RoleTabs';
-import { STACK_SCREENS } from './routes';
+import { PUSHED_SCREENS, SIGN_IN_SCREENS } from './screens';
 import type { RootStackParamList, StackScreens } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const SIGNED_OUT_SCREENS: StackScreens = {
-  SignIn: SignInScreen,
-  Activation: ActivationScreen,
-  ForgotPassword: ForgotPasswordScreen,
-};
 // A member also signs in to renew an expired session or to add a club.
-const SIGNED_IN_SCREENS: StackScreens = { Tabs: RoleTabs, ...STACK_SCREENS, ...SIGNED_OUT_SCREENS };
+const SIGNED_IN_SCREENS: StackScreens = { Tabs: RoleTabs, ...PUSHED_SCREENS, ...SIGN_IN_SCREENS };
 
 export function RootNavigator(): ReactElement {
   const { colors, isDark } = useTheme();
@@ -40,7 +32,7 @@ export function RootNavigator(): ReactElement {
       >
         <BottomSheetModalProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {Object.entries(session ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS).map(
+            {Object.entries(session ? SIGNED_IN_SCREENS : SIGN_IN_SCREENS).map(
               ([name, component]) => (
                 <Stack.Screen
                   key={name}

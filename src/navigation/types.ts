@@ -88,14 +88,8 @@ export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScre
 >;
 
 export type StackScreens = {
-  [Name in keyof RootStackParamList]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof RootStackParamList]: ComponentType<ScreenProps<Name>>;
 };
-
-/** The screens of one area of the app. */
-export interface AreaRoutes {
-  tabs?: { [Name in keyof TabParamList]?: ComponentType };
-  stack?: StackScreens;
-}
 
 declare global {
   namespace ReactNavigation {
