@@ -14,6 +14,7 @@ export const sync = {
   nextTry: 'next try in {{seconds}} s',
   nothingWaiting: 'Nothing waiting',
   showingSavedData: 'Showing what’s saved on this phone',
+  unsentMedia: 'Unsent posts, clips and drawings are in the Timeline and the Film Room',
   allSynced: 'Everything is synced',
   allSyncedCaption: '0 changes waiting',
   lastSynced: 'Last synced: {{day}}, {{time}}',

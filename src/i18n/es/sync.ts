@@ -16,6 +16,8 @@ export const sync: typeof en.sync = {
   nextTry: 'nuevo intento en {{seconds}} s',
   nothingWaiting: 'Nada pendiente',
   showingSavedData: 'Ves lo guardado en este teléfono',
+  unsentMedia:
+    'Las publicaciones, clips y dibujos sin enviar están en Novedades y en la Sala de video',
   allSynced: 'Todo sincronizado',
   allSyncedCaption: '0 cambios pendientes',
   lastSynced: 'Última sincronización: {{day}}, {{time}}',

@@ -7,7 +7,9 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { useConnectionState, useFailedCount, usePendingCount } from '@/hooks/useSyncStatus';
+import { useAnnotationStore } from '@/stores/annotationStore';
 import { useSyncStore } from '@/stores/syncStore';
+import { useUploadStore } from '@/stores/uploadStore';
 import type { Hue } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
 
@@ -24,6 +26,8 @@ export function SyncSummaryCard(): ReactElement {
   const pendingCount = usePendingCount();
   const failedCount = useFailedCount();
   const nextRetryAtMs = useSyncStore((state) => state.nextRetryAtMs);
+  const uploadCount = useUploadStore((state) => state.uploads.length);
+  const annotationCount = useAnnotationStore((state) => state.changes.length);
 
   function getSummary(): Summary {
     const caption = t('sync.safeOnPhone');
@@ -40,6 +44,13 @@ export function SyncSummaryCard(): ReactElement {
         icon: 'alert',
         title: t('sync.failedCount', { count: failedCount }),
         caption,
+      };
+    if (uploadCount + annotationCount > 0)
+      return {
+        hue: 'warning',
+        icon: 'upload',
+        title: t('sync.waitingCount', { count: uploadCount + annotationCount }),
+        caption: t('sync.unsentMedia'),
       };
     if (connection !== 'online')
       return {
