@@ -2,11 +2,13 @@ package datasync_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"splitline/server/api"
+	"splitline/server/dev/apitest"
 )
 
 func TestFirstPullResetsAndHoldsTheClub(t *testing.T) {
@@ -127,4 +129,19 @@ func TestPullResetsForAMalformedOrForeignCursor(t *testing.T) {
 	for _, cursor := range []string{"!", "AAAA", f.Admin.PullChanges("").Cursor} {
 		require.True(t, f.Coach.PullChanges(cursor).Reset, "cursor %q", cursor)
 	}
+}
+
+func TestFirstPullHoldsOnlyTheTombstonesAheadOfTheServerClock(t *testing.T) {
+	t.Parallel()
+	club := apitest.NewClub(t)
+	meet := club.AddEvent(api.EventKindMeet, time.Now())
+	deleteMark := func(changedAt time.Time) []api.Tombstone {
+		mark := club.AddMark(club.Athlete, meet, "100m", 12.5)
+		return club.Coach.PushChanges(apitest.NewChange(api.WritableTableMarks, api.ChangeOperationDelete, mark.ToAPI(), changedAt)).Tombstones
+	}
+	deleteMark(time.Now())
+	expected := deleteMark(time.Now().Add(50 * time.Second))
+	require.Len(t, expected, 1)
+
+	require.Equal(t, expected, club.Admin.PullChanges("").Tombstones)
 }

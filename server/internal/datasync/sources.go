@@ -60,11 +60,13 @@ var sources = []source{
 	}},
 }
 
-// readTombstones skips a first pull, before which the phone has no row to delete.
+// readTombstones limits a first pull, before which the phone has no row to delete, to the deletes
+// that are dated ahead of the server's clock. The phone must date its next edit after those.
 func readTombstones(p *page, query *gorm.DB) (err error) {
-	if p.cursor.SinceSeq > 0 {
-		p.Tombstones, err = readRows(p, query, "row_id", tombstone.toAPI)
+	if p.cursor.SinceSeq == 0 {
+		query = query.Where("changed_at > now()")
 	}
+	p.Tombstones, err = readRows(p, query, "row_id", tombstone.toAPI)
 	return err
 }
 
