@@ -31,9 +31,9 @@ test('a meet’s offline roll call earns its miles once it syncs', async ({ sign
   await coach.goOnline();
 
   // The seeded meets add up to 195 miles.
-  await expect(coach.page.getByRole('listitem').filter({ hasText: '1st' })).toHaveText(
+  await expect(coach.page.getByRole('listitem').filter({ hasText: '1st' })).toHaveText([
     /Ava Lindqvist.*[56]\d\d mi/,
-  );
+  ]);
 });
 
 test('a guardian sees the rank of each child', async ({ signIn }) => {
