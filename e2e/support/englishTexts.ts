@@ -15,12 +15,13 @@ function listStrings(translations: object): string[] {
   );
 }
 
-/** Returns a pattern for `template` in which a placeholder stands for any text. */
+/** Returns a pattern for `template` in which {{count}} is a number and any other placeholder any text. */
 function createPattern(template: string) {
-  const parts = template
-    .split(PLACEHOLDER)
-    .map((part) => part.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
-  return new RegExp(`^${parts.join('.+')}$`);
+  const source = template.replace(/\{\{.*?\}\}|[.*+?^${}()|[\]\\]/g, (token) => {
+    if (token.length === 1) return `\\${token}`;
+    return token.startsWith('{{count') ? '[\\d,]+' : '.+';
+  });
+  return new RegExp(`^${source}$`);
 }
 
 const spanishStrings = new Set(listStrings(es));
