@@ -14,6 +14,10 @@ export async function prepareBrowser(): Promise<void> {
       textContent: 'input, textarea { outline: none; }',
     }),
   );
+  // expo-video drops the promise of video.play(), which rejects when the video is paused or removed first.
+  window.addEventListener('unhandledrejection', (event) => {
+    if (String(event.reason).includes('play() request was interrupted')) event.preventDefault();
+  });
 
   await new Promise((onload, onerror) => {
     document.head.append(

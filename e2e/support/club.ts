@@ -1,3 +1,5 @@
+import { test } from '@playwright/test';
+
 import { createApiClient, readData } from '@/api/client';
 import type { Role } from '@/api/schema';
 
@@ -14,10 +16,12 @@ export async function createClub(
   dataset: 'empty' | 'demo' | 'large' = 'demo',
   options: object = {},
 ): Promise<TestClub> {
+  // Tests get the same club in every run. Benchmarks get a fresh seed from the server.
+  const randomSeed = test.info().project.name === 'bench' ? undefined : 1;
   const response = await fetch(`${API_URL}/dev/clubs`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ dataset, ...options }),
+    body: JSON.stringify({ dataset, randomSeed, ...options }),
   });
   if (!response.ok) throw new Error(`POST /dev/clubs answered ${await response.text()}`);
   return response.json();
