@@ -24,6 +24,8 @@ function createPattern(template: string) {
   return new RegExp(`^${source}$`);
 }
 
+export const TRANSLATED_STRINGS = listStrings({ en, es });
+
 const spanishStrings = new Set(listStrings(es));
 const ENGLISH_PATTERNS = [
   ENGLISH_DATE_WORD,
