@@ -12,6 +12,8 @@ export class EngineHost {
   engine!: SyncEngine;
   readonly storage = new FaultyStorage();
   clockSkewMs = 0;
+  /** Takes effect at the next launch. */
+  maxBatchChangeCount: number | undefined;
   timer: { callback: () => void; delayMs: number } | undefined;
   revocationCount = 0;
 
@@ -37,6 +39,7 @@ export class EngineHost {
           return () => (this.timer = undefined);
         },
       },
+      maxBatchChangeCount: this.maxBatchChangeCount,
       onDataRevoked: async () => void (this.revocationCount += 1),
     });
     return this;

@@ -31,6 +31,8 @@ export function buildPushResponse(
     tombstones: acceptedChanges.flatMap(({ table, op, payload, changedAt }) =>
       op === 'delete' && table !== 'events' ? [{ table, id: String(payload.id), changedAt }] : [],
     ),
+    cursorBefore: 'after a change by another phone',
+    cursorAfter: 'after this batch',
     serverTime: new Date().toISOString(),
   };
 }

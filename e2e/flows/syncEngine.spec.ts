@@ -157,3 +157,19 @@ test('one invalid mark among 500 fails alone', async () => {
   });
   expect((await pullServerRows()).engine.state.tables.marks.get(eventId)).toHaveLength(499);
 });
+
+test('concurrent batches leave the phone with the PRs of the server', async () => {
+  const { coach, eventId, pullServerRows } = await setUpPhones();
+  await coach.syncOrThrow();
+  await coach.engine.saveRows('marks', coach.buildMarks(eventId, 2500));
+
+  await coach.syncOrThrow();
+
+  const listRecordIds = (phone: SimulatedPhone) =>
+    phone
+      .getRows('marks')
+      .filter(({ isPR }) => isPR)
+      .map(({ id }) => id)
+      .sort();
+  expect(listRecordIds(coach)).toEqual(listRecordIds(await pullServerRows()));
+});

@@ -56,6 +56,7 @@ for (let seed = FIRST_SEED; seed < FIRST_SEED + SEED_COUNT; seed++) {
     ]);
     const phones = await Promise.all([coach, coach, admin, admin].map(SimulatedPhone.signIn));
     const simulation = new FaultSimulation(seed, phones);
+    for (const phone of phones) await phone.launchEngine();
 
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) await simulation.runStep();
     await simulation.settlePhones();

@@ -1569,13 +1569,6 @@ paths:
       operationId: pushChanges
       summary: Applies a batch of offline changes. Each change gets its own status.
       x-handler-validates-body: true
-      parameters:
-        - name: cursor
-          in: query
-          description: The client's pull cursor.
-          schema:
-            type: string
-            maxLength: 200
       requestBody:
         required: true
         content:
@@ -4392,6 +4385,8 @@ components:
         - results
         - rows
         - tombstones
+        - cursorBefore
+        - cursorAfter
         - serverTime
       properties:
         results:
@@ -4404,10 +4399,13 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/Tombstone"
-        cursor:
+        cursorBefore:
           type: string
-          description: The next pull cursor. Present only if this batch is the sole change
-            after the request's cursor, so that the client needs no pull.
+          description: The pull cursor of a client that has every change before this batch.
+        cursorAfter:
+          type: string
+          description: The cursor of a client at cursorBefore once it has stored this
+            response.
         serverTime:
           type: string
           format: date-time

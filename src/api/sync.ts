@@ -5,16 +5,13 @@ import type { SyncChange, SyncPullResponse, SyncPushResponse } from './schema';
 const TRANSFER_TIMEOUT_MS = 120_000;
 
 export interface SyncApi {
-  pushChanges(changes: SyncChange[], cursor: string | undefined): Promise<SyncPushResponse>;
+  pushChanges(changes: SyncChange[]): Promise<SyncPushResponse>;
   pullChanges(cursor: string | undefined): Promise<SyncPullResponse>;
 }
 
 export function createSyncApi(api: ApiClient): SyncApi {
   return {
-    pushChanges: (body, cursor) =>
-      readWithTimeout((signal) =>
-        api.POST('/sync', { params: { query: { cursor } }, body, signal }),
-      ),
+    pushChanges: (body) => readWithTimeout((signal) => api.POST('/sync', { body, signal })),
     pullChanges: (cursor) =>
       readWithTimeout((signal) =>
         api.GET('/sync/changes', { params: { query: { cursor } }, signal }),

@@ -16,6 +16,8 @@ import {
 const ATHLETE_COUNT = 4;
 const PRACTICE_COUNT = 2;
 const CLOCK_SKEWS_MS = [0, 30_000, -30_000, 600_000, -600_000, 400 * 86_400_000, -400 * 86_400_000];
+// Small batches make a short queue flush in concurrent requests.
+const MAX_BATCH_CHANGE_COUNTS = [1, 2, undefined];
 const NETWORK_BEHAVIORS: Interceptor[] = [
   ...Array<Interceptor>(8).fill(forwardRequest),
   dropRequest,
@@ -41,6 +43,7 @@ export class FaultSimulation {
       // Concurrent syncs would draw from a shared sequence in a varying order.
       const networkRandom = new SeededRandom(`${seed}/${index}`);
       phone.interceptor = (...request) => networkRandom.pickItem(NETWORK_BEHAVIORS)(...request);
+      phone.maxBatchChangeCount = this.random.pickItem(MAX_BATCH_CHANGE_COUNTS);
     });
   }
 

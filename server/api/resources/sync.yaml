@@ -4,11 +4,6 @@ paths:
       operationId: pushChanges
       summary: Applies a batch of offline changes. Each change gets its own status.
       x-handler-validates-body: true
-      parameters:
-        - name: cursor
-          in: query
-          description: The client's pull cursor.
-          schema: { type: string, maxLength: 200 }
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/SyncBatch' } } }
@@ -64,16 +59,17 @@ components:
         message: { type: string, description: Technical English; not for display. }
     SyncPushResponse:
       type: object
-      required: [results, rows, tombstones, serverTime]
+      required: [results, rows, tombstones, cursorBefore, cursorAfter, serverTime]
       properties:
         results: { type: array, items: { $ref: '#/components/schemas/SyncResult' } }
         rows: { $ref: '#/components/schemas/SyncRows' }
         tombstones: { type: array, items: { $ref: '#/components/schemas/Tombstone' } }
-        cursor:
+        cursorBefore:
           type: string
-          description: >-
-            The next pull cursor. Present only if this batch is the sole change after the request's
-            cursor, so that the client needs no pull.
+          description: The pull cursor of a client that has every change before this batch.
+        cursorAfter:
+          type: string
+          description: The cursor of a client at cursorBefore once it has stored this response.
         serverTime: { type: string, format: date-time }
       description: >-
         rows and tombstones hold the stored state of every row that an accepted change named, and

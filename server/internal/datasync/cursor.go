@@ -44,7 +44,7 @@ func (c cursor) encode() (string, error) {
 // resumeCursor returns the cursor that text encodes. If the phone must start again, because text is
 // empty, malformed, made for another scope or ahead of a restored database, it returns a new one.
 func resumeCursor(text string, club model.Club, viewer access.Viewer) (resumed cursor, isReset bool) {
-	scopeChecksum := computeChecksum(club.SyncEpoch, viewer.UserID, viewer.Role, viewer.ChildIDs, viewer.HiddenResources)
+	scopeChecksum := computeScopeChecksum(club, viewer)
 	content, err := base64.RawURLEncoding.DecodeString(text)
 	if err == nil {
 		_, err = binary.Decode(content, binary.BigEndian, &resumed)
@@ -55,20 +55,25 @@ func resumeCursor(text string, club model.Club, viewer access.Viewer) (resumed c
 	return resumed, false
 }
 
-// AdvanceCursor returns the cursor that follows cursorText for a phone that has stored the Outcome of
-// w. It returns nil if anything else has changed since cursorText, so that the phone must pull.
-func (w Writer) AdvanceCursor(cursorText string) (*string, error) {
+// GetCursors returns the cursor of a phone that has every change before the transaction of w, and
+// the cursor that the same phone has once it has stored the Outcome of w.
+func (w Writer) GetCursors() (before, after string, err error) {
 	club, err := access.GetByID[model.Club](w.Tx, w.Viewer.ClubID)
 	if err != nil {
-		return nil, err
+		return "", "", err
 	}
-	c, isReset := resumeCursor(cursorText, club, w.Viewer)
-	if isReset || c.SinceSeq != c.UntilSeq || c.SinceSeq != club.ChangeSeq-1 || c.ClubChecksum != computeChecksum(club.ToAPI()) {
-		return nil, nil
+	c := cursor{ScopeChecksum: computeScopeChecksum(club, w.Viewer), ClubChecksum: computeChecksum(club.ToAPI())}
+	c.SinceSeq, c.UntilSeq = club.ChangeSeq-1, club.ChangeSeq-1
+	if before, err = c.encode(); err != nil {
+		return "", "", err
 	}
 	c.SinceSeq, c.UntilSeq = club.ChangeSeq, club.ChangeSeq
-	nextText, err := c.encode()
-	return &nextText, err
+	after, err = c.encode()
+	return before, after, err
+}
+
+func computeScopeChecksum(club model.Club, viewer access.Viewer) uint64 {
+	return computeChecksum(club.SyncEpoch, viewer.UserID, viewer.Role, viewer.ChildIDs, viewer.HiddenResources)
 }
 
 func computeChecksum(values ...any) uint64 {

@@ -22,13 +22,14 @@ func (s *Server) PushChanges(ctx context.Context, request api.PushChangesRequest
 		if err != nil {
 			return nil, err
 		}
-		nextCursor, err := writer.AdvanceCursor(*cmp.Or(request.Params.Cursor, new("")))
+		cursorBefore, cursorAfter, err := writer.GetCursors()
 		return api.PushChanges200JSONResponse{
-			Cursor:     nextCursor,
-			Results:    model.ConvertRows(results, newSyncResult),
-			Rows:       outcome.Rows,
-			Tombstones: outcome.Tombstones,
-			ServerTime: model.NormalizeTime(s.Now()),
+			CursorBefore: cursorBefore,
+			CursorAfter:  cursorAfter,
+			Results:      model.ConvertRows(results, newSyncResult),
+			Rows:         outcome.Rows,
+			Tombstones:   outcome.Tombstones,
+			ServerTime:   model.NormalizeTime(s.Now()),
 		}, err
 	})
 }

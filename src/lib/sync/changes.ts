@@ -3,9 +3,6 @@ import type { SyncChange, WritableTable } from '@/api/schema';
 import { findRow, getPartitionKey, getRowKey, type SyncedTables } from './tables';
 import type { PendingChange, WritableRow } from './types';
 
-const MAX_BATCH_CHANGE_COUNT = 1000;
-const MAX_BATCH_BYTE_COUNT = 1_000_000;
-
 export interface RowEdits {
   table: WritableTable;
   rows: { id: string }[];
@@ -107,17 +104,4 @@ export function toSyncChange({
   changedAt,
 }: PendingChange): SyncChange {
   return { clientId, table, op, payload, changedAt };
-}
-
-/** Returns the longest prefix of `changes` within the limits of one request, and at least one change. */
-export function selectBatch(changes: PendingChange[]): PendingChange[] {
-  const encoder = new TextEncoder();
-  const batch: PendingChange[] = [];
-  let byteCount = '['.length;
-  for (const change of changes.slice(0, MAX_BATCH_CHANGE_COUNT)) {
-    byteCount += encoder.encode(JSON.stringify(toSyncChange(change))).length + ','.length;
-    if (byteCount > MAX_BATCH_BYTE_COUNT && batch.length > 0) break;
-    batch.push(change);
-  }
-  return batch;
 }

@@ -1,5 +1,6 @@
 import type { RunExclusive } from '@/lib/mutex';
-import { coalesceChanges, selectBatch } from '@/lib/sync/changes';
+import { selectBatches } from '@/lib/sync/batches';
+import { coalesceChanges } from '@/lib/sync/changes';
 import type { PendingChange } from '@/lib/sync/types';
 import type { ChangeRepository } from '@/repositories/ChangeRepository';
 
@@ -9,6 +10,7 @@ interface ChangeQueueOptions {
   /** Frees storage. It is called inside a storage task. */
   evictCache: () => Promise<void>;
   onChange: () => void;
+  maxBatchChangeCount?: number;
 }
 
 /** The pending and failed changes of one user, in memory and in storage. */
@@ -45,21 +47,25 @@ export class ChangeQueue {
   }
 
   /** Returns the next stored changes below `sequenceLimit`, and counts an attempt for each. */
-  takeBatch(sequenceLimit: number): Promise<PendingChange[]> {
+  takeBatches(sequenceLimit: number): Promise<PendingChange[][]> {
     return this.options.runStorageTask(async () => {
-      const batch = selectBatch(
+      const batches = selectBatches(
         this.storedChanges.filter(
           (change) => !change.failureCode && change.sequence < sequenceLimit,
         ),
-      ).map((change) => ({ ...change, attempts: change.attempts + 1 }));
-      this.mergeChanges(batch);
-      return batch;
+        this.options.maxBatchChangeCount,
+      );
+      this.mergeChanges(
+        batches.flat().map((change) => ({ ...change, attempts: change.attempts + 1 })),
+      );
+      return batches;
     });
   }
 
-  removeChanges(clientIds: string[]): Promise<void> {
+  async removeChanges(clientIds: string[]): Promise<void> {
+    if (clientIds.length === 0) return;
     const removedIds = new Set(clientIds);
-    return this.options.runStorageTask(async () => {
+    await this.options.runStorageTask(async () => {
       await this.options.repository.removeChanges(
         this.storedChanges.filter((change) => removedIds.has(change.clientId)),
       );

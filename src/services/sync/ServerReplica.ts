@@ -66,12 +66,23 @@ export class ServerReplica {
     this.options.onChange();
   }
 
-  /** Stores the rows that a flush returned, and its cursor if it has one. */
-  async applyRows(response: SyncPushResponse): Promise<void> {
+  /**
+   * Stores the rows that concurrent pushes returned, in the order of their cursors. Resolves to
+   * false if anything else changed before or between those pushes, so that a pull must follow.
+   */
+  async applyRows(responses: SyncPushResponse[]): Promise<boolean> {
     this.pullProgress = undefined;
-    this.tables = applyServerRows(this.tables, response);
-    this.cursor = response.cursor ?? this.cursor;
+    const unapplied = new Set(responses);
+    const findNext = (): SyncPushResponse | undefined =>
+      [...unapplied].find(({ cursorBefore }) => cursorBefore === this.cursor);
+    for (let response = findNext(); response; response = findNext()) {
+      this.tables = applyServerRows(this.tables, response);
+      this.cursor = response.cursorAfter;
+      unapplied.delete(response);
+    }
+    this.tables = [...unapplied].reduce(applyServerRows, this.tables);
     await this.storeRows();
+    return unapplied.size === 0;
   }
 
   /** Publishes the pages together after the last one, so no screen shows half of a reset. */

@@ -171,14 +171,42 @@ describe('a flush', () => {
 
   test('stores the cursor of its response and sends no pull', async () => {
     const { host, api } = await launchStubbedEngine();
-    api.pushChanges.mockImplementation(async (changes, cursor) => ({
+    api.pushChanges.mockImplementation(async (changes) => ({
       ...buildPushResponse(changes),
-      cursor: `after ${cursor}`,
+      cursorBefore: 'cursor',
+      cursorAfter: 'after cursor',
     }));
     await host.engine.saveRows('marks', [buildMark()]);
     await host.syncOrThrow();
     await (await host.launchEngine()).syncOrThrow();
     expect(api.pullChanges.mock.calls).toEqual([['after cursor']]);
+  });
+
+  test('applies concurrent batches in the order in which the server committed them', async () => {
+    const { host, api } = await launchStubbedEngine();
+    host.maxBatchChangeCount = 1;
+    const [faster, slower] = [buildMark({ isPR: true }), buildMark({ isPR: true })];
+    const expectedMarks = [{ ...slower, isPR: false }, faster];
+    for (const response of [
+      { cursorBefore: 'first', cursorAfter: 'second', rows: { marks: expectedMarks } },
+      { cursorBefore: 'cursor', cursorAfter: 'first', rows: { marks: [slower] } },
+    ])
+      api.pushChanges.mockImplementationOnce(async (changes) => ({
+        ...buildPushResponse(changes),
+        ...response,
+      }));
+    await (await host.launchEngine()).engine.saveRows('marks', [faster, slower]);
+    expect((await host.syncOrThrow()).getRows('marks')).toEqual(expectedMarks);
+  });
+
+  test('keeps only the failed one of its concurrent batches', async () => {
+    const { host, api } = await launchStubbedEngine();
+    host.maxBatchChangeCount = 1;
+    const marks = [buildMark(), buildMark()];
+    await (await host.launchEngine()).engine.saveRows('marks', marks);
+    api.pushChanges.mockRejectedValueOnce(NETWORK_ERROR);
+    await expect(host.syncOrThrow()).rejects.toBe(NETWORK_ERROR);
+    expect(host.engine.state.pendingChanges).toMatchObject([{ payload: { id: marks[0]!.id } }]);
   });
 
   test('is shared by simultaneous requests', async () => {

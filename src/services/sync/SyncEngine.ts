@@ -1,5 +1,5 @@
 import { ApiError, CodedError } from '@/api/errors';
-import type { SyncResult, WritableTable } from '@/api/schema';
+import type { SyncPushResponse, SyncResult, WritableTable } from '@/api/schema';
 import type { SyncApi } from '@/api/sync';
 import { isRetryableStatus } from '@/lib/backoff';
 import { createMutex, type RunExclusive } from '@/lib/mutex';
@@ -29,6 +29,8 @@ export interface SyncEngineOptions {
   onStateChange?: (state: SyncState) => void;
   /** Called when a pull takes away data that other caches may hold too. */
   onDataRevoked?: (deletedMemberIds: string[]) => Promise<void>;
+  /** Defaults to the server's limit. */
+  maxBatchChangeCount?: number;
 }
 
 /** Keeps one user's copy of one club in step with the server. */
@@ -54,7 +56,7 @@ export class SyncEngine {
   }
 
   private constructor(private readonly options: SyncEngineOptions) {
-    const { storage, owner, runtime } = options;
+    const { storage, owner, runtime, maxBatchChangeCount } = options;
     const onChange = (): void => this.publishState();
     const runStorageTask: RunExclusive = (task) =>
       this.isStopped
@@ -66,6 +68,7 @@ export class SyncEngine {
       runStorageTask,
       evictCache: () => this.cache.evict(),
       onChange,
+      maxBatchChangeCount,
     });
     this.replica = new ServerReplica({
       cache: this.cache,
@@ -131,14 +134,13 @@ export class SyncEngine {
     await this.replica.loadHistory();
     // Later writes schedule their own sync, so continuous typing cannot delay the pull.
     const sequenceLimit = this.queue.nextSequence;
-    let batch = await this.queue.takeBatch(sequenceLimit);
-    while (batch.length > 0) {
-      const previousCursor = this.replica.cursor;
-      await this.settleBatch(batch, await this.sendBatch(batch));
-      batch = await this.queue.takeBatch(sequenceLimit);
-      // The server advances the cursor in a push only when a pull would return nothing new.
-      if (batch.length === 0 && this.replica.cursor !== previousCursor) return;
+    let isUpToDate = false;
+    let batches = await this.queue.takeBatches(sequenceLimit);
+    while (batches.length > 0) {
+      isUpToDate = await this.flushBatches(batches);
+      batches = await this.queue.takeBatches(sequenceLimit);
     }
+    if (isUpToDate) return;
     await this.replica.pullRows(async (cursor) => {
       const page = await this.callServer(() => api.pullChanges(cursor));
       if (!page.hasMore) this.replica.metadata.lastSyncedAtMs = runtime.getNowMs();
@@ -146,26 +148,39 @@ export class SyncEngine {
     });
   }
 
-  /** Returns the server's results once the rows that it sent with them are stored. */
-  private async sendBatch(batch: PendingChange[]): Promise<SyncResult[]> {
-    try {
-      const response = await this.callServer(() =>
-        this.options.api.pushChanges(batch.map(toSyncChange), this.replica.cursor),
-      );
-      if (response.cursor) this.replica.metadata.lastSyncedAtMs = this.options.runtime.getNowMs();
-      await this.replica.applyRows(response);
-      return response.results;
-    } catch (error) {
-      if (!isBatchRejection(error)) throw error;
-      return batch.map(({ clientId }) => ({ clientId, status: error.status, code: error.code }));
-    }
+  /** Sends `batches` concurrently. Resolves to true if a pull would return nothing new. */
+  private async flushBatches(batches: PendingChange[][]): Promise<boolean> {
+    const responses: SyncPushResponse[] = [];
+    const results: SyncResult[] = [];
+    const errors: unknown[] = [];
+    const sendBatch = async (batch: PendingChange[]): Promise<void> => {
+      try {
+        const response = await this.callServer(() =>
+          this.options.api.pushChanges(batch.map(toSyncChange)),
+        );
+        responses.push(response);
+        results.push(...response.results);
+      } catch (error) {
+        if (isBatchRejection(error)) results.push(...createRejections(batch, error));
+        else errors.push(error);
+      }
+    };
+    await Promise.all(batches.map(sendBatch));
+
+    // The rows are stored before their changes leave the queue.
+    const isUpToDate = responses.length > 0 && (await this.replica.applyRows(responses));
+    const unsettledCount = await this.settleChanges(batches.flat(), results);
+    if (unsettledCount > 0)
+      throw errors[0] ?? new Error(`${unsettledCount} changes got no final result`);
+    return isUpToDate;
   }
 
-  private async settleBatch(batch: PendingChange[], results: SyncResult[]): Promise<void> {
+  /** Returns the number of `changes` that remain pending. */
+  private async settleChanges(changes: PendingChange[], results: SyncResult[]): Promise<number> {
     const resultsById = new Map(results.map((result) => [result.clientId, result]));
     const finishedChanges: PendingChange[] = [];
     const failureCodes = new Map<string, string>();
-    for (const change of batch) {
+    for (const change of changes) {
       const result = resultsById.get(change.clientId);
       if (!result || isRetryableStatus(result.status)) continue;
       if (result.status < 400 || result.code === 'athlete_deleted') finishedChanges.push(change);
@@ -173,8 +188,7 @@ export class SyncEngine {
     }
     await this.queue.removeChanges(finishedChanges.map((change) => change.clientId));
     await this.queue.setFailureCodes(failureCodes);
-    const unsettledCount = batch.length - finishedChanges.length - failureCodes.size;
-    if (unsettledCount > 0) throw new Error(`${unsettledCount} changes got no final result`);
+    return changes.length - finishedChanges.length - failureCodes.size;
   }
 
   /** Sends a request, and updates the server's clock from its response. */
@@ -225,4 +239,8 @@ function isBatchRejection(error: unknown): error is ApiError {
     error.code !== 'unknown' &&
     !isRetryableStatus(error.status)
   );
+}
+
+function createRejections(batch: PendingChange[], { status, code }: ApiError): SyncResult[] {
+  return batch.map(({ clientId }) => ({ clientId, status, code }));
 }
