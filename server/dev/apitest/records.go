@@ -40,7 +40,7 @@ func (c *Club) AddMark(athlete Member, event model.Event, disciplineKey string, 
 	}
 	c.Insert(&mark)
 	c.Write(func(tx *gorm.DB) error {
-		if _, err := marks.RecomputePRs(tx, []model.Mark{mark}); err != nil {
+		if _, err := marks.RecomputePRs(tx, []model.Mark{mark}, nil); err != nil {
 			return err
 		}
 		return tx.Take(&mark).Error

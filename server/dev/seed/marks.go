@@ -60,7 +60,7 @@ func insertMarks(tx *gorm.DB, seeded *Club) error {
 	if err := database.UpsertRows(tx, rows); err != nil {
 		return err
 	}
-	_, err := marks.RecomputePRs(tx, rows)
+	_, err := marks.RecomputePRs(tx, rows, nil)
 	return err
 }
 

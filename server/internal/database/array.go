@@ -26,6 +26,11 @@ func (ids UUIDArray) Index(index int) any { return pgtype.UUID{Bytes: ids[index]
 // IndexType implements pgtype.ArrayGetter.
 func (ids UUIDArray) IndexType() any { return pgtype.UUID{} }
 
+// NewArray binds elements as one array parameter. A nil slice is an empty array, not NULL.
+func NewArray[Element any](elements []Element) pgtype.Array[Element] {
+	return pgtype.Array[Element]{Elements: elements, Dims: newDimensions(len(elements)), Valid: true}
+}
+
 func newDimensions(length int) []pgtype.ArrayDimension {
 	return []pgtype.ArrayDimension{{Length: int32(length), LowerBound: 1}}
 }

@@ -77,5 +77,5 @@ func collectColumn[Row any](tx *gorm.DB, field *schema.Field, rows []Row) pgtype
 			elements[index] = pgtype.UUID{Bytes: id, Valid: true}
 		}
 	}
-	return pgtype.Array[any]{Elements: elements, Dims: newDimensions(len(rows)), Valid: true}
+	return NewArray(elements)
 }

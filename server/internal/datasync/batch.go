@@ -2,8 +2,6 @@ package datasync
 
 import (
 	"fmt"
-	"maps"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,7 +9,6 @@ import (
 	"splitline/server/api"
 	"splitline/server/internal/access"
 	"splitline/server/internal/database"
-	"splitline/server/internal/marks"
 	"splitline/server/internal/model"
 	"splitline/server/internal/notify"
 )
@@ -44,7 +41,7 @@ func (w Writer) applyChanges(changes []*change) (Outcome, error) {
 	if err != nil {
 		return Outcome{}, err
 	}
-	markResult, err := markTable.applyChanges(b)
+	markResult, err := applyMarkChanges(b, eventResult.revisions)
 	if err != nil {
 		return Outcome{}, err
 	}
@@ -53,10 +50,6 @@ func (w Writer) applyChanges(changes []*change) (Outcome, error) {
 		return Outcome{}, err
 	}
 	sessionResult, err := stopwatchSessionTable.applyChanges(b)
-	if err != nil {
-		return Outcome{}, err
-	}
-	resultingMarks, err := b.recomputePRs(eventResult.revisions, markResult)
 	if err != nil {
 		return Outcome{}, err
 	}
@@ -72,7 +65,7 @@ func (w Writer) applyChanges(changes []*change) (Outcome, error) {
 	return Outcome{Tombstones: b.tombstones, Rows: api.SyncRows{
 		Events:            model.ConvertRows(eventResult.rows, model.Event.ToAPI),
 		Attendance:        model.ConvertRows(attendanceResult.rows, model.Attendance.ToAPI),
-		Marks:             model.ConvertRows(resultingMarks, model.Mark.ToAPI),
+		Marks:             model.ConvertRows(markResult.rows, model.Mark.ToAPI),
 		Notes:             model.ConvertRows(noteResult.rows, model.PracticeNote.ToAPI),
 		StopwatchSessions: model.ConvertRows(sessionResult.rows, model.StopwatchSession.ToAPI),
 	}}, nil
@@ -157,38 +150,4 @@ func (b *batch) resolveVersion(change *change, storedVersion model.Version) mode
 		}
 	}
 	return model.Version{ChangedAt: model.NormalizeTime(changedAt), ClientID: change.ClientID}
-}
-
-// recomputePRs returns the marks that the batch named and the marks whose PR flag changed.
-func (b *batch) recomputePRs(eventRevisions []model.Revision[model.Event], markResult tableResult[model.Mark]) ([]model.Mark, error) {
-	// The start of an event decides a tie between two marks.
-	var movedEventIDs database.UUIDArray
-	for _, revision := range eventRevisions {
-		if revision.Previous != nil && !revision.Previous.StartsAt.Equal(revision.Current.StartsAt) {
-			movedEventIDs = append(movedEventIDs, revision.Current.ID)
-		}
-	}
-	affectedMarks, err := findByIDs[model.Mark](b.Tx, "event_id", movedEventIDs)
-	if err != nil {
-		return nil, err
-	}
-	for _, revision := range markResult.revisions {
-		for _, mark := range []*model.Mark{revision.Previous, revision.Current} {
-			if mark != nil {
-				affectedMarks = append(affectedMarks, *mark)
-			}
-		}
-	}
-	newFlags, err := marks.RecomputePRs(b.Tx, affectedMarks)
-	if err != nil || !b.Viewer.CanSee(api.VisibilityResourceMarks) {
-		return markResult.rows, err
-	}
-	for index, mark := range markResult.rows {
-		if isPR, ok := newFlags[mark.ID]; ok {
-			markResult.rows[index].IsPR = isPR
-			delete(newFlags, mark.ID)
-		}
-	}
-	otherMarks, err := findByIDs[model.Mark](b.Tx, "id", slices.Collect(maps.Keys(newFlags)))
-	return append(otherMarks, markResult.rows...), err
 }

@@ -62,8 +62,18 @@ func loadRowStates[Row record](tx *gorm.DB, tableName api.WritableTable, rowIDs 
 	return states, nil
 }
 
+func listRevisions[Row record](states []*rowState[Row]) []model.Revision[Row] {
+	var revisions []model.Revision[Row]
+	for _, state := range states {
+		if state.isChanged && (state.Previous != nil || state.Current != nil) {
+			revisions = append(revisions, state.Revision)
+		}
+	}
+	return revisions
+}
+
 func (t table[Input, Row]) saveRowStates(b *batch, states []*rowState[Row]) (tableResult[Row], error) {
-	var result tableResult[Row]
+	result := tableResult[Row]{revisions: listRevisions(states)}
 	var newRows, updatedRows []Row
 	var deletedIDs database.UUIDArray
 	var newTombstones []tombstone
@@ -75,9 +85,6 @@ func (t table[Input, Row]) saveRowStates(b *batch, states []*rowState[Row]) (tab
 		}
 		if !state.isChanged {
 			continue
-		}
-		if state.Previous != nil || state.Current != nil {
-			result.revisions = append(result.revisions, state.Revision)
 		}
 		if state.Current == nil {
 			deletedIDs = append(deletedIDs, state.tombstone.RowID)

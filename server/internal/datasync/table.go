@@ -67,9 +67,18 @@ func (e edit[Input, Row]) getEntryTime(inputTime *time.Time) time.Time {
 	return model.NormalizeTime(*inputTime)
 }
 
-// applyChanges decides the batch's changes to t in order and in memory, and then writes the result.
-// Its query count does not depend on the number of changes.
+// applyChanges writes the batch's changes to t. Its query count does not depend on their number.
 func (t table[Input, Row]) applyChanges(b *batch) (tableResult[Row], error) {
+	states, err := t.decideChanges(b)
+	if err != nil {
+		return tableResult[Row]{}, err
+	}
+	return t.saveRowStates(b, states)
+}
+
+// decideChanges applies the batch's changes to t in order and in memory, and returns the state of
+// each row that an accepted change named.
+func (t table[Input, Row]) decideChanges(b *batch) ([]*rowState[Row], error) {
 	edits := t.decodeEdits(b)
 	var rowIDs, referencedIDs []uuid.UUID
 	for _, e := range edits {
@@ -80,11 +89,11 @@ func (t table[Input, Row]) applyChanges(b *batch) (tableResult[Row], error) {
 	}
 	states, err := loadRowStates[Row](b.Tx, t.name, rowIDs)
 	if err != nil {
-		return tableResult[Row]{}, err
+		return nil, err
 	}
 	references, err := loadReferences(b.Tx, referencedIDs)
 	if err != nil {
-		return tableResult[Row]{}, err
+		return nil, err
 	}
 
 	var acceptedStates []*rowState[Row]
@@ -103,7 +112,7 @@ func (t table[Input, Row]) applyChanges(b *batch) (tableResult[Row], error) {
 			acceptedStates = append(acceptedStates, e.state)
 		}
 	}
-	return t.saveRowStates(b, acceptedStates)
+	return acceptedStates, nil
 }
 
 func (t table[Input, Row]) decodeEdits(b *batch) []edit[Input, Row] {

@@ -21,7 +21,7 @@ var markTable = table[api.MarkInput, model.Mark]{
 	revokesAccess: func(previous, current model.Mark) bool { return previous.AthleteID != current.AthleteID },
 }
 
-// buildMark leaves IsPR false. The batch recomputes the PRs after it has written every mark.
+// buildMark leaves IsPR false. applyMarkChanges sets it once every change is decided.
 func buildMark(e edit[api.MarkInput, model.Mark]) (*model.Mark, error) {
 	if e.isDelete() {
 		return nil, nil

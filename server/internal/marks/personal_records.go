@@ -11,54 +11,36 @@ import (
 	"splitline/server/internal/model"
 )
 
-// staleFlagsQuery finds the marks whose is_pr is wrong in the given athlete and discipline pairs.
-// It ranks by value first, so that it reads an event's start only for a best mark or a former PR.
-const staleFlagsQuery = `
-	SELECT ranked.id, ranked.is_pr
-	FROM unnest(?::uuid[], ?::uuid[]) AS series (athlete_id, discipline_id),
-	LATERAL (
-		SELECT id, is_pr, row_number() OVER (
-			ORDER BY value_rank, (SELECT e.starts_at FROM events e WHERE e.id = event_id), created_at, id
-		) = 1 AS is_best
-		FROM (
-			SELECT m.id, m.is_pr, m.event_id, m.created_at, rank() OVER (ORDER BY m.value * (
-				SELECT CASE WHEN d.lower_is_better THEN 1 ELSE -1 END FROM disciplines d WHERE d.id = series.discipline_id
-			)) AS value_rank
-			FROM marks m
-			WHERE m.athlete_id = series.athlete_id AND m.discipline_id = series.discipline_id
-		) candidates
-		WHERE value_rank = 1 OR is_pr
-	) ranked
-	WHERE ranked.is_pr <> ranked.is_best`
-
-// RecomputePRs flags the best mark of each athlete and discipline that occurs in affectedMarks, and
-// returns the new flag of each mark whose flag changed. A tie goes to the earlier event, then to
-// the earlier entry. tx must hold the club's change counter.
-func RecomputePRs(tx *gorm.DB, affectedMarks []model.Mark) (map[uuid.UUID]bool, error) {
-	if len(affectedMarks) == 0 {
-		return nil, nil
+// RecomputePRs decides the best mark of each athlete and discipline that occurs in storedMarks or in
+// revisions, and returns the new flag of each mark whose flag changed. A tie goes to the earlier
+// event, then to the earlier entry. tx must hold the club's change counter.
+//
+// The caller writes revisions afterwards, with those flags: an update of a row that the same
+// transaction wrote would repeat its foreign key checks.
+func RecomputePRs(tx *gorm.DB, storedMarks []model.Mark, revisions []model.Revision[model.Mark]) (map[uuid.UUID]bool, error) {
+	r := ranking{unwrittenMarks: map[seriesKey][]*model.Mark{}}
+	var formerIDs, newIDs database.UUIDArray
+	for _, mark := range storedMarks {
+		r.addSeries(mark)
 	}
-	var athleteIDs, disciplineIDs database.UUIDArray
-	isListed := map[[2]uuid.UUID]bool{}
-	for _, mark := range affectedMarks {
-		if pair := [2]uuid.UUID{mark.AthleteID, mark.DisciplineID}; !isListed[pair] {
-			isListed[pair] = true
-			athleteIDs, disciplineIDs = append(athleteIDs, mark.AthleteID), append(disciplineIDs, mark.DisciplineID)
+	for _, revision := range revisions {
+		r.addRevision(revision)
+		if revision.Previous != nil && revision.Previous.IsPR {
+			formerIDs = append(formerIDs, revision.Previous.ID)
 		}
 	}
-	var staleMarks []model.Mark
-	if err := tx.Raw(staleFlagsQuery, athleteIDs, disciplineIDs).Scan(&staleMarks).Error; err != nil {
-		return nil, fmt.Errorf("find stale PR flags: %w", err)
+	staleFlags, err := r.findStaleFlags(tx)
+	if err != nil {
+		return nil, err
 	}
 
-	var formerIDs, newIDs []uuid.UUID
-	newFlags := make(map[uuid.UUID]bool, len(staleMarks))
-	for _, mark := range staleMarks {
-		newFlags[mark.ID] = !mark.IsPR
-		if mark.IsPR {
-			formerIDs = append(formerIDs, mark.ID)
-		} else {
-			newIDs = append(newIDs, mark.ID)
+	newFlags := make(map[uuid.UUID]bool, len(staleFlags))
+	for _, flag := range staleFlags {
+		newFlags[flag.ID] = !flag.IsPR
+		if flag.IsPR {
+			formerIDs = append(formerIDs, flag.ID)
+		} else if flag.IsStored {
+			newIDs = append(newIDs, flag.ID)
 		}
 	}
 	// The unique index marks_one_pr is checked per row, so the former PRs are cleared first.
