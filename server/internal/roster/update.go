@@ -12,6 +12,7 @@ import (
 	"splitline/server/internal/apperror"
 	"splitline/server/internal/auth"
 	"splitline/server/internal/model"
+	"splitline/server/internal/signups"
 )
 
 // Update applies input to the member with memberID. input.Account is for admins only.
@@ -70,7 +71,8 @@ func validateRoleChange(tx *gorm.DB, member model.User, role api.Role) error {
 	return nil
 }
 
-// Archive ends the sessions and codes of the member with memberID. Records and links stay.
+// Archive ends the sessions, codes and upcoming sign-ups of the member with memberID. Records and
+// links stay.
 func Archive(tx *gorm.DB, viewer access.Viewer, memberID uuid.UUID, now time.Time) error {
 	member, err := getMemberAsAdmin(tx, viewer, memberID)
 	if err != nil || member.ArchivedAt != nil {
@@ -81,6 +83,9 @@ func Archive(tx *gorm.DB, viewer access.Viewer, memberID uuid.UUID, now time.Tim
 	}
 	if err := tx.Model(&member).Update("archived_at", now).Error; err != nil {
 		return fmt.Errorf("archive member %s: %w", memberID, err)
+	}
+	if err := signups.ReleaseUpcomingClaims(tx, memberID, now); err != nil {
+		return err
 	}
 	return auth.RevokeAccess(tx, memberID)
 }
