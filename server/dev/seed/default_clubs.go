@@ -2,9 +2,11 @@ package seed
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	"splitline/server/internal/app"
+	"splitline/server/internal/database"
 )
 
 var defaultClubs = []Options{
@@ -18,9 +20,8 @@ var defaultClubs = []Options{
 // EnsureDefaultClubs creates the clubs that dev/README.md lists, unless they exist.
 func EnsureDefaultClubs(ctx context.Context, dependencies app.Dependencies) error {
 	for _, options := range defaultClubs {
-		var exists bool
-		err := dependencies.DB.WithContext(ctx).Raw("SELECT EXISTS (SELECT find_club_id_by_code(?))", options.Code).Scan(&exists).Error
-		if err == nil && !exists {
+		_, err := database.FindClubID(ctx, dependencies.DB, options.Code)
+		if errors.Is(err, database.ErrUnknownClubCode) {
 			_, err = CreateClub(ctx, dependencies, options)
 		}
 		if err != nil {

@@ -49,22 +49,22 @@ func (c *Club) insertDemoMedia(tx *gorm.DB, fileName string) (model.MediaFile, e
 	return file, tx.Create(&file).Error
 }
 
-func getConvertedMedia(ctx context.Context, fileName string) (converted convertedMedia, err error) {
+func getConvertedMedia(ctx context.Context, fileName string) (convertedMedia, error) {
 	convertedMediaCache.Lock()
 	defer convertedMediaCache.Unlock()
 	if cached, ok := convertedMediaCache.byFileName[fileName]; ok {
 		return cached, nil
 	}
-	directory, err := os.MkdirTemp("", "splitline-seed-")
+	converted, err := media.RunInTemporaryDirectory(func(directory string) (convertedMedia, error) {
+		file, err := writeDemoVariants(ctx, fileName, directory)
+		if err != nil {
+			return convertedMedia{}, err
+		}
+		variants, err := readDirectory(directory)
+		return convertedMedia{file: file, variants: variants}, err
+	})
 	if err != nil {
-		return converted, err
-	}
-	defer func() { err = errors.Join(err, os.RemoveAll(directory)) }()
-	if converted.file, err = writeDemoVariants(ctx, fileName, directory); err != nil {
-		return converted, err
-	}
-	if converted.variants, err = readDirectory(directory); err != nil {
-		return converted, err
+		return convertedMedia{}, err
 	}
 	convertedMediaCache.byFileName[fileName] = converted
 	return converted, nil

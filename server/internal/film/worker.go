@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"os"
 	"path/filepath"
 
 	"github.com/google/uuid"
@@ -66,11 +65,16 @@ func (s Service) runAttempt(ctx context.Context, clubID uuid.UUID, job model.Ren
 	if job.AttemptNumber > maxAttemptCount {
 		return s.failAttempt(ctx, clubID, job, api.RenderFailureInterrupted)
 	}
-	file, err := s.renderComposite(ctx, clubID, job)
+	file, err := media.RunInTemporaryDirectory(func(directory string) (model.MediaFile, error) {
+		return s.renderComposite(ctx, clubID, job, directory)
+	})
 	// A clip whose transcode failed has no rendition.
 	if errors.Is(err, ffmpeg.ErrInvalidInput) || errors.Is(err, objectstore.ErrNotFound) {
 		slog.WarnContext(ctx, "render failed", "render_job_id", job.ID, "error", err)
 		return s.failAttempt(ctx, clubID, job, api.RenderFailureClipUnreadable)
+	}
+	if errors.Is(err, objectstore.ErrUnavailable) {
+		return errors.Join(err, s.revertAttempt(ctx, clubID, job))
 	}
 	if err != nil {
 		return err
@@ -87,19 +91,14 @@ func (s Service) runAttempt(ctx context.Context, clubID uuid.UUID, job model.Ren
 	return err
 }
 
-// renderComposite returns the composite of job as an unattached media file.
-func (s Service) renderComposite(ctx context.Context, clubID uuid.UUID, job model.RenderJob) (file model.MediaFile, err error) {
-	directory, err := os.MkdirTemp("", "splitline-render-")
-	if err != nil {
-		return file, err
-	}
-	defer func() { err = errors.Join(err, os.RemoveAll(directory)) }()
-
+// renderComposite returns the composite of job as an unattached media file. directory holds its
+// intermediate files.
+func (s Service) renderComposite(ctx context.Context, clubID uuid.UUID, job model.RenderJob, directory string) (model.MediaFile, error) {
 	spec := buildSpec(job)
 	for index, clip := range []model.Clip{job.ClipA, job.ClipB} {
 		spec.Sources[index].Path = filepath.Join(directory, fmt.Sprintf("source-%d.mp4", index))
 		if err := s.Media.Download(ctx, clubID, clip.MediaID, spec.Sources[index].Path); err != nil {
-			return file, err
+			return model.MediaFile{}, err
 		}
 	}
 
@@ -107,7 +106,7 @@ func (s Service) renderComposite(ctx context.Context, clubID uuid.UUID, job mode
 	renderCtx, cancelRender := context.WithCancelCause(ctx)
 	defer cancelRender(nil)
 	savedProgress := 0.0
-	err = composite.Render(renderCtx, spec, outputPath, func(progress float64) {
+	err := composite.Render(renderCtx, spec, outputPath, func(progress float64) {
 		if progress < savedProgress+minProgressStep {
 			return
 		}
@@ -117,7 +116,7 @@ func (s Service) renderComposite(ctx context.Context, clubID uuid.UUID, job mode
 		}
 	})
 	if err := errors.Join(err, context.Cause(renderCtx)); err != nil {
-		return file, err
+		return model.MediaFile{}, err
 	}
 	return s.Media.StoreRenderedVideo(ctx, clubID, job.RequesterID, outputPath)
 }
@@ -133,6 +132,13 @@ func (s Service) saveProgress(ctx context.Context, clubID uuid.UUID, job model.R
 
 func (s Service) failAttempt(ctx context.Context, clubID uuid.UUID, job model.RenderJob, failure api.RenderFailure) error {
 	return s.updateAttempt(ctx, clubID, job, func(tx *gorm.DB, _ model.RenderJob) error { return failRenderJob(tx, job.ID, failure) })
+}
+
+// revertAttempt keeps the attempt of job from counting toward maxAttemptCount.
+func (s Service) revertAttempt(ctx context.Context, clubID uuid.UUID, job model.RenderJob) error {
+	return s.updateAttempt(ctx, clubID, job, func(tx *gorm.DB, _ model.RenderJob) error {
+		return tx.Exec("UPDATE render_jobs SET attempt_number = attempt_number - 1 WHERE id = ?", job.ID).Error
+	})
 }
 
 // updateAttempt calls update under the club lock if the attempt of job is still the current one.

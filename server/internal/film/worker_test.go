@@ -2,6 +2,8 @@ package film_test
 
 import (
 	"context"
+	"net/http"
+	"net/http/httptest"
 	"slices"
 	"testing"
 	"time"
@@ -18,6 +20,7 @@ import (
 	"splitline/server/dev/mediatest"
 	"splitline/server/internal/film"
 	"splitline/server/internal/jobs"
+	"splitline/server/internal/objectstore"
 	"splitline/server/internal/realtime"
 )
 
@@ -106,11 +109,7 @@ func TestJobOfKilledWorkerRunsAgainAndFreesItsSlot(t *testing.T) {
 	require.ErrorIs(t, renderWithInterruption(ctx, club, killWorker), context.Canceled)
 	require.Equal(t, api.Capacity{RenderSlots: 1, RunningCount: 1, QueuedCount: 1}, getCapacity(club))
 
-	dependencies := club.Server.Dependencies
-	worker := jobs.Worker{DB: dependencies.DB, RedisURL: "redis://" + miniredis.RunT(t).Addr(), Handlers: dependencies.NewJobHandlers(), LeaseDuration: time.Minute}
-	runErrors := make(chan error)
-	go func() { runErrors <- worker.Run(t.Context()) }()
-	t.Cleanup(func() { require.NoError(t, <-runErrors) })
+	club.Server.StartWorker(miniredis.RunT(t).Addr())
 
 	require.Eventually(t, func() bool { return reloadJob(club, next).State == api.RenderStateDone }, 2*time.Minute, 100*time.Millisecond)
 	require.Equal(t, api.RenderStateDone, reloadJob(club, interrupted).State)
@@ -124,6 +123,48 @@ func TestJobFailsAfterFiveInterruptedAttempts(t *testing.T) {
 	club.RunJobs()
 	require.Equal(t, new(api.RenderFailureInterrupted), reloadJob(club, job).FailureCode)
 	require.Zero(t, getCapacity(club).RunningCount)
+}
+
+// runLastAttemptAgainst runs the club's render as its fifth attempt, with store as the S3 server.
+func runLastAttemptAgainst(t *testing.T, club *apitest.Club, store http.HandlerFunc) error {
+	server := httptest.NewServer(store)
+	defer server.Close()
+	dependencies := club.Server.Dependencies
+	dependencies.Objects = objectstore.New(objectstore.Config{
+		Endpoint: server.URL, Region: "us-east-1", Bucket: "splitline", AccessKeyID: "test", SecretAccessKey: "test",
+	})
+	execSQL(club, "UPDATE render_jobs SET attempt_number = 4")
+	return dependencies.NewJobHandlers().Run(t.Context(), listRenderDeliveries(club)[0])
+}
+
+func respondWithStatus(status int) http.HandlerFunc {
+	return func(writer http.ResponseWriter, _ *http.Request) { writer.WriteHeader(status) }
+}
+
+func TestAttemptDuringAnObjectStoreOutageDoesNotCount(t *testing.T) {
+	t.Parallel()
+	for name, store := range map[string]http.HandlerFunc{
+		"closed connection": func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) },
+		"status 503":        respondWithStatus(http.StatusServiceUnavailable),
+	} {
+		t.Run(name, func(t *testing.T) {
+			club := newClub(t)
+			clip := addPlayableClip(t, club, nil)
+			job := filmtest.QueueRender(club, clip, clip)
+			require.Error(t, runLastAttemptAgainst(t, club, store))
+			club.RunJobs()
+			require.Equal(t, api.RenderStateDone, reloadJob(club, job).State)
+		})
+	}
+}
+
+func TestAttemptThatTheObjectStoreRefusesCounts(t *testing.T) {
+	club := newClub(t)
+	clip := filmtest.AddClip(club, nil)
+	job := filmtest.QueueRender(club, clip, clip)
+	require.Error(t, runLastAttemptAgainst(t, club, respondWithStatus(http.StatusForbidden)))
+	club.RunJobs()
+	require.Equal(t, new(api.RenderFailureInterrupted), reloadJob(club, job).FailureCode)
 }
 
 func TestOverlappingDeliveriesMakeOneComposite(t *testing.T) {

@@ -25,16 +25,3 @@ func Attach(tx *gorm.DB, uploaderID uuid.UUID, mediaIDs ...uuid.UUID) ([]model.M
 	}
 	return files, nil
 }
-
-// GetByIDs returns the rows of mediaIDs by id, without an access check.
-func GetByIDs(tx *gorm.DB, mediaIDs []uuid.UUID) (map[uuid.UUID]model.MediaFile, error) {
-	var files []model.MediaFile
-	if err := tx.Find(&files, "id IN ?", mediaIDs).Error; err != nil {
-		return nil, fmt.Errorf("get media files: %w", err)
-	}
-	filesByID := make(map[uuid.UUID]model.MediaFile, len(files))
-	for _, file := range files {
-		filesByID[file.ID] = file
-	}
-	return filesByID, nil
-}

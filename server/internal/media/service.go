@@ -97,8 +97,8 @@ func writeFile(path string, content io.Reader) (byteCount int64, err error) {
 	return byteCount, errors.Join(err, file.Close())
 }
 
-// runInTemporaryDirectory calls run with an empty directory, which it then removes.
-func runInTemporaryDirectory[T any](run func(directory string) (T, error)) (result T, err error) {
+// RunInTemporaryDirectory calls run with an empty directory, which it then removes.
+func RunInTemporaryDirectory[T any](run func(directory string) (T, error)) (result T, err error) {
 	directory, err := os.MkdirTemp("", "splitline-media-")
 	if err != nil {
 		return result, err

@@ -40,7 +40,7 @@ func (s Service) transcodeVideo(ctx context.Context, job jobs.Job, payload jobPa
 		return s.Objects.Delete(ctx, originalKey)
 	}
 
-	result, err := runInTemporaryDirectory(func(directory string) (model.MediaFile, error) {
+	result, err := RunInTemporaryDirectory(func(directory string) (model.MediaFile, error) {
 		return s.storeVideoVariants(ctx, job.ClubID, payload.MediaID, directory)
 	})
 	if errors.Is(err, ffmpeg.ErrInvalidInput) || errors.Is(err, objectstore.ErrNotFound) {

@@ -23,13 +23,13 @@ func (s Service) Upload(ctx context.Context, viewer access.Viewer, mediaID uuid.
 	if !viewer.IsStaff() {
 		return model.MediaFile{}, access.ErrDenied
 	}
-	storedFiles, err := database.RunInClubTx(ctx, s.DB, viewer.ClubID, func(tx *gorm.DB) (map[uuid.UUID]model.MediaFile, error) {
-		return GetByIDs(tx, []uuid.UUID{mediaID})
-	})
+	var storedFiles []model.MediaFile
+	err := database.ExecInClubTx(ctx, s.DB, viewer.ClubID, func(tx *gorm.DB) error { return tx.Find(&storedFiles, "id = ?", mediaID).Error })
 	if err != nil {
-		return model.MediaFile{}, err
+		return model.MediaFile{}, fmt.Errorf("find media file %s: %w", mediaID, err)
 	}
-	if stored, ok := storedFiles[mediaID]; ok {
+	if len(storedFiles) > 0 {
+		stored := storedFiles[0]
 		if stored.UploaderID != viewer.UserID {
 			return model.MediaFile{}, access.ErrDenied
 		}
@@ -37,7 +37,7 @@ func (s Service) Upload(ctx context.Context, viewer access.Viewer, mediaID uuid.
 		_, err := io.Copy(io.Discard, content)
 		return stored, err
 	}
-	return runInTemporaryDirectory(func(directory string) (model.MediaFile, error) {
+	return RunInTemporaryDirectory(func(directory string) (model.MediaFile, error) {
 		file, err := receiveFile(ctx, content, directory)
 		if err != nil {
 			return model.MediaFile{}, err
@@ -50,7 +50,7 @@ func (s Service) Upload(ctx context.Context, viewer access.Viewer, mediaID uuid.
 // StoreRenderedVideo stores the H.264 MP4 at path without transcoding it, as a ready, unattached
 // file of uploaderID. The caller then passes its id to Attach or to Delete.
 func (s Service) StoreRenderedVideo(ctx context.Context, clubID, uploaderID uuid.UUID, path string) (model.MediaFile, error) {
-	return runInTemporaryDirectory(func(directory string) (model.MediaFile, error) {
+	return RunInTemporaryDirectory(func(directory string) (model.MediaFile, error) {
 		video, err := os.Open(path)
 		if err != nil {
 			return model.MediaFile{}, err

@@ -14,6 +14,7 @@ import (
 	"github.com/aws/aws-sdk-go-v2/credentials"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/aws/smithy-go"
+	smithyhttp "github.com/aws/smithy-go/transport/http"
 )
 
 const responseHeaderTimeout = time.Minute
@@ -23,6 +24,10 @@ var (
 	ErrNotFound     = errors.New("the object does not exist")
 	ErrInvalidRange = errors.New("the byte range is outside the object")
 )
+
+// ErrUnavailable marks an error of Get or Put that a later call may not have: the store did not
+// answer, is overloaded or failed.
+var ErrUnavailable = errors.New("the object store is unavailable")
 
 var errorsByS3Code = map[string]error{"NoSuchKey": ErrNotFound, "InvalidRange": ErrInvalidRange}
 
@@ -72,7 +77,7 @@ func New(config Config) *Store {
 // Put streams content to key. Request signing and retries need content to be seekable.
 func (s *Store) Put(ctx context.Context, key string, content io.ReadSeeker) error {
 	if _, err := s.client.PutObject(ctx, &s3.PutObjectInput{Bucket: s.bucket, Key: &key, Body: content}); err != nil {
-		return fmt.Errorf("put object %s: %w", key, err)
+		return fmt.Errorf("put object %s: %w", key, classifyError(err))
 	}
 	return nil
 }
@@ -84,13 +89,26 @@ func (s *Store) Get(ctx context.Context, key, byteRange string) (Object, error) 
 		input.Range = &byteRange
 	}
 	output, err := s.client.GetObject(ctx, input)
-	if apiErr, ok := errors.AsType[smithy.APIError](err); ok && errorsByS3Code[apiErr.ErrorCode()] != nil {
-		err = errorsByS3Code[apiErr.ErrorCode()]
-	}
 	if err != nil {
-		return Object{}, fmt.Errorf("get object %s: %w", key, err)
+		return Object{}, fmt.Errorf("get object %s: %w", key, classifyError(err))
 	}
 	return Object{Body: output.Body, ContentLength: aws.ToInt64(output.ContentLength), ContentRange: aws.ToString(output.ContentRange)}, nil
+}
+
+func classifyError(err error) error {
+	if apiErr, ok := errors.AsType[smithy.APIError](err); ok && errorsByS3Code[apiErr.ErrorCode()] != nil {
+		return errorsByS3Code[apiErr.ErrorCode()]
+	}
+	_, isUnreachable := errors.AsType[*smithyhttp.RequestSendError](err)
+	responseErr, hasResponse := errors.AsType[*smithyhttp.ResponseError](err)
+	if isUnreachable || (hasResponse && isTemporaryStatus(responseErr.HTTPStatusCode())) {
+		return fmt.Errorf("%w: %w", ErrUnavailable, err)
+	}
+	return err
+}
+
+func isTemporaryStatus(status int) bool {
+	return status == http.StatusTooManyRequests || status >= http.StatusInternalServerError
 }
 
 // ListKeys returns the keys that start with prefix.
