@@ -26,8 +26,8 @@ type keywordRule struct {
 	phrases []string
 }
 
-// namedDisciplineRules is ordered: "martillo pesado" must be tried before "martillo".
-var namedDisciplineRules = []keywordRule{
+// fieldEventRules is ordered: "martillo pesado" must be tried before "martillo".
+var fieldEventRules = []keywordRule{
 	{"high_jump", []string{"high jump", "highjump", "hj", "altura", "salto alto"}},
 	{"pole_vault", []string{"pole vault", "polevault", "pv", "garrocha", "pertiga"}},
 	{"triple_jump", []string{"triple", "triplejump", "tj"}},
@@ -38,10 +38,13 @@ var namedDisciplineRules = []keywordRule{
 	{"mini_javelin", []string{"mini javelin", "mini jav", "turbo javelin", "turbo jav", "turbojav", "minijabalina", "mini jabalina"}},
 	{"javelin", []string{"javelin", "jav", "jt", "jabalina"}},
 	{"hammer", []string{"hammer", "ht", "martillo"}},
+}
+
+var namedDisciplineRules = slices.Concat(fieldEventRules, []keywordRule{
 	{"cross_country", []string{"cross country", "xc", "cc", "campo traviesa", "campo a traves"}},
 	{"half_marathon", []string{"half marathon", "medio maraton", "media maraton"}},
 	{"marathon", []string{"marathon", "maraton"}},
-}
+})
 
 var raceSuffixRules = []keywordRule{
 	{"_hurdles", []string{"hurdles", "hurdle", "vallas", "h", "mh", "hh", "ih", "lh", "mv"}},
@@ -90,6 +93,11 @@ func RecognizeDiscipline(name string) DisciplineName {
 		return DisciplineName{BaseKey: key, Variant: variant}
 	}
 	return DisciplineName{BaseKey: getRaceKey(tokens), Variant: variant}
+}
+
+func isFieldEvent(name string) bool {
+	baseKey := RecognizeDiscipline(name).BaseKey
+	return slices.ContainsFunc(fieldEventRules, func(rule keywordRule) bool { return rule.key == baseKey })
 }
 
 func getRaceKey(tokens string) string {

@@ -89,6 +89,22 @@ func TestSpreadsheetIsReadInSpanish(t *testing.T) {
 	}}, file.Results)
 }
 
+func TestDistanceColumnIsTheMarkOfFieldEventsOnly(t *testing.T) {
+	actual := describeResults(t, "Athlete,Event,Time,Distance\nAna,100m,12.4,100\nAna,400m,,400\nAna,Long jump,,4.50\n")
+
+	require.Equal(t, []string{"Ana||100m|12.4|", "Ana||400m||", "Ana||Long jump|4.50|"}, actual)
+}
+
+func TestUnitColumnKeepsFeetFromBeingReadAsMeters(t *testing.T) {
+	actual := describeResults(t, "Athlete,Event,Mark,Unit\nAna,Discus,60,Feet\nAna,Discus,60-06,ft\nAna,Discus,18.3,meters\n")
+
+	require.Equal(t, []string{"Ana||Discus|60 feet|", "Ana||Discus|60-06|", "Ana||Discus|18.3|"}, actual)
+}
+
+func TestSpreadsheetKeepsTheTeam(t *testing.T) {
+	require.Equal(t, []string{"Ana|Harbor|100m|12.4|"}, describeResults(t, "Athlete,Team,Event,Mark\nAna,Harbor,100m,12.4\n"))
+}
+
 func TestUnusableFileNamesTheCause(t *testing.T) {
 	contentByExpectedCode := map[string]string{
 		"unknown_result_format": "Dear coach,\nthe bus leaves at seven.\n",

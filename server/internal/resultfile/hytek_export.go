@@ -51,7 +51,7 @@ var (
 		"SP": "Shot Put", "DT": "Discus", "JT": "Javelin", "HT": "Hammer", "WT": "Weight Throw",
 	}
 	feetAndInchesPattern = regexp.MustCompile(`^\d+'\d[\d.]*$`)
-	plainNumberPattern   = regexp.MustCompile(`^[\d.]+$`)
+	plainNumberPattern   = regexp.MustCompile(`^[\d.,]+$`)
 )
 
 func getRecordType(row tabular.Row) string { return strings.ToUpper(row.GetCell(0)) }

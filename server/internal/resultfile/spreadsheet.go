@@ -1,6 +1,8 @@
 package resultfile
 
 import (
+	"slices"
+
 	"splitline/server/api"
 	"splitline/server/internal/model"
 	"splitline/server/internal/tabular"
@@ -11,12 +13,15 @@ import (
 const requiredColumnCount = 3
 
 var spreadsheetAliases = map[string][]string{
-	"event": {"Discipline", "Prueba", "Disciplina", "Event", "Event Name", "Evento"},
-	"mark":  {"Mark", "Marca", "Result", "Resultado", "Performance", "Time/Distance", "Time/Mark", "Time", "Tiempo"},
-	"wind":  {"Wind", "Viento", "Wind (m/s)", "Viento (m/s)"},
-	"date":  {"Date", "Fecha", "Meet Date"},
-	"meet":  {"Meet", "Competencia", "Meet Name", "Competition", "Competición"},
-	"kind":  {"Type", "Tipo"},
+	"event":    {"Discipline", "Prueba", "Disciplina", "Event", "Event Name", "Evento"},
+	"mark":     {"Mark", "Marca", "Result", "Resultado", "Performance", "Time/Distance", "Time/Mark", "Time", "Time (s)", "Tiempo", "Tiempo (s)"},
+	"distance": {"Distance", "Distance (m)", "Distancia", "Distancia (m)"},
+	"unit":     {"Unit", "Units", "Unidad"},
+	"team":     {"Team", "Club", "Equipo"},
+	"wind":     {"Wind", "Viento", "Wind (m/s)", "Viento (m/s)"},
+	"date":     {"Date", "Fecha", "Meet Date"},
+	"meet":     {"Meet", "Competencia", "Meet Name", "Competition", "Competición"},
+	"kind":     {"Type", "Tipo"},
 }
 
 var eventKindByKey = map[string]api.EventKind{
@@ -24,8 +29,15 @@ var eventKindByKey = map[string]api.EventKind{
 	"practice": api.EventKindPractice, "practica": api.EventKindPractice, "entrenamiento": api.EventKindPractice,
 }
 
+// nonDefaultUnits are the units that a mark without a suffix does not have.
+var nonDefaultUnits = []string{"cm", "ft", "feet", "pies", "in", "inches", "pulgadas", "min", "minutes", "minutos"}
+
 func listMissingSpreadsheetColumns(row tabular.Row) []string {
-	missingColumns := tabular.LocateColumns(row, spreadsheetAliases).ListMissingColumns("event", "mark")
+	layout := tabular.LocateColumns(row, spreadsheetAliases)
+	missingColumns := layout.ListMissingColumns("event")
+	if !layout.HasColumn("mark") && !layout.HasColumn("distance") {
+		missingColumns = append(missingColumns, "mark")
+	}
 	if _, hasName := tabular.LocateNameColumns(row); !hasName {
 		return append([]string{"athlete"}, missingColumns...)
 	}
@@ -40,7 +52,8 @@ func parseSpreadsheet(table tabular.Table) []Result {
 			RowNumber:      row.Number,
 			AthleteName:    nameColumns.GetName(row),
 			DisciplineName: layout.GetCell(row, "event"),
-			Mark:           layout.GetCell(row, "mark"),
+			Team:           layout.GetCell(row, "team"),
+			Mark:           getMarkText(layout, row),
 			Wind:           layout.GetCell(row, "wind"),
 			Date:           layout.GetCell(row, "date"),
 			MeetName:       layout.GetCell(row, "meet"),
@@ -48,4 +61,17 @@ func parseSpreadsheet(table tabular.Table) []Result {
 			HasExtraCells:  table.HasExtraCells(row),
 		}
 	})
+}
+
+// getMarkText returns the mark of row, with the unit column's value if that changes its meaning.
+func getMarkText(layout tabular.Layout, row tabular.Row) string {
+	mark := layout.GetCell(row, "mark")
+	// In a race, the distance column holds the length of the race.
+	if mark == "" && isFieldEvent(layout.GetCell(row, "event")) {
+		mark = layout.GetCell(row, "distance")
+	}
+	if unit := textutil.FoldKey(layout.GetCell(row, "unit")); slices.Contains(nonDefaultUnits, unit) && plainNumberPattern.MatchString(mark) {
+		return mark + " " + unit
+	}
+	return mark
 }

@@ -16,9 +16,14 @@ var columnAliases = map[string][]string{
 	"group":     {"Group", "Training Group", "Event Group", "Grupo"},
 	"language":  {"Language", "Idioma"},
 	"guardianName": {
-		"Parent/Guardian Name", "Nombre del tutor", "Guardian Name", "Parent Name", "Parent/Guardian", "Guardian", "Parent", "Tutor",
+		"Parent/Guardian Name", "Nombre del tutor", "Guardian Name", "Parent Name", "Parent/Guardian 1 Name", "Guardian 1 Name", "Parent 1 Name",
+		"Parent/Guardian", "Guardian", "Parent", "Tutor",
 	},
-	"guardianEmail": {"Parent/Guardian Email", "Correo del tutor", "Guardian Email", "Parent Email", "Correo electrónico del tutor"},
+	"guardianEmail": {
+		"Parent/Guardian Email", "Correo del tutor", "Guardian Email", "Parent Email", "Correo electrónico del tutor",
+		"Parent/Guardian Email Address", "Guardian Email Address", "Parent Email Address",
+		"Parent/Guardian 1 Email", "Guardian 1 Email", "Parent 1 Email",
+	},
 }
 
 // roleTextByNonPlayerKey translates TeamSnap's "Non-Player (Y/N)" column.

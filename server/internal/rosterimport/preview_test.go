@@ -63,6 +63,8 @@ func TestRowErrors(t *testing.T) {
 		expected api.RosterRowError
 	}{
 		{",nia@example.org,athlete", "missing_name"},
+		{"24,,athlete", "missing_name"},
+		{"#REF!,,athlete", "missing_name"},
 		{strings.Repeat("n", 201) + ",,athlete", "name_too_long"},
 		{"Nia Abara,,guardian", "missing_email"},
 		{"Nia Abara,a@example.org b@example.org,athlete", "invalid_email"},
@@ -96,6 +98,16 @@ func TestRowWithTextOnlyInIgnoredColumnsIsEmpty(t *testing.T) {
 	t.Parallel()
 
 	preview := previewRoster(apitest.NewClub(t).Admin, "#,name,email,role\n1,Nia Abara,,athlete\n2,,,\n", api.RosterChoices{})
+
+	require.Len(t, preview.Rows, 1)
+}
+
+func TestTotalRowDoesNotGetTheDefaultRole(t *testing.T) {
+	t.Parallel()
+	form := apitest.NewImportForm(nil, "name,email,fee\nNia Abara,,120\nTotal,,120\n")
+	form.Fields["defaultRole"] = "athlete"
+
+	preview := apitest.Decode[api.RosterPreview](apitest.NewClub(t).Admin.Post(previewPath, form))
 
 	require.Len(t, preview.Rows, 1)
 }

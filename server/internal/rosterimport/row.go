@@ -2,6 +2,8 @@ package rosterimport
 
 import (
 	"slices"
+	"strings"
+	"unicode"
 	"unicode/utf8"
 
 	"splitline/server/api"
@@ -83,8 +85,10 @@ func correctCell[Text ~string](cell string, correctedText *Text) string {
 }
 
 func (r *row) parseName() {
+	// A failed formula leaves a value such as #N/A or #REF!.
+	isFormulaError := strings.HasPrefix(r.Cells.Name, "#") && !strings.Contains(r.Cells.Name, " ")
 	switch {
-	case r.Cells.Name == "":
+	case isFormulaError || !strings.ContainsFunc(r.Cells.Name, unicode.IsLetter):
 		r.addError(api.RosterRowErrorMissingName)
 	case utf8.RuneCountInString(r.Cells.Name) > maxNameLength:
 		r.addError(api.RosterRowErrorNameTooLong)

@@ -1,12 +1,19 @@
 package tabular
 
-import "splitline/server/internal/textutil"
+import (
+	"cmp"
+	"strings"
+
+	"splitline/server/internal/textutil"
+)
 
 var nameAliases = map[string][]string{
-	"fullName":       {"Athlete Name", "Full Name", "Name", "Nombre completo", "Nombre y apellidos", "Nombre y apellido", "Nombre del atleta", "Athlete", "Atleta"},
-	"firstName":      {"First Name", "First", "Nombre", "Nombres"},
-	"lastName":       {"Last Name", "Last", "Apellidos", "Apellido", "Apellido paterno", "Surname"},
-	"secondLastName": {"Apellido materno"},
+	"fullName":  {"Athlete Name", "Full Name", "Name", "Nombre completo", "Nombre y apellidos", "Nombre y apellido", "Nombre del atleta", "Athlete", "Atleta"},
+	"firstName": {"Athlete First Name", "First Name", "First", "Given Name", "Nombre", "Nombres"},
+	"lastName": {
+		"Athlete Last Name", "Last Name", "Last", "Apellidos", "Apellido", "Apellido paterno", "Primer apellido", "Apellido 1", "Surname", "Family Name",
+	},
+	"secondLastName": {"Apellido materno", "Segundo apellido", "Apellido 2"},
 }
 
 // NameColumns locates a person's name, which is one column or is split over several.
@@ -20,9 +27,14 @@ func LocateNameColumns(header Row) (NameColumns, bool) {
 
 // GetName returns the full name in row.
 func (c NameColumns) GetName(row Row) string {
-	if c.layout.HasColumn("fullName") {
-		return c.layout.GetCell(row, "fullName")
+	name, lastName := c.layout.GetCell(row, "fullName"), c.layout.GetCell(row, "lastName")
+	// Beside a last name column, a column headed "Name" may hold only the first name.
+	if name != "" && (lastName == "" || c.layout.HasColumn("firstName") || containsWords(name, lastName)) {
+		return name
 	}
-	return textutil.NormalizeLine(c.layout.GetCell(row, "firstName") + " " +
-		c.layout.GetCell(row, "lastName") + " " + c.layout.GetCell(row, "secondLastName"))
+	return textutil.NormalizeLine(cmp.Or(name, c.layout.GetCell(row, "firstName")) + " " + lastName + " " + c.layout.GetCell(row, "secondLastName"))
+}
+
+func containsWords(name, words string) bool {
+	return strings.Contains(" "+textutil.FoldName(name)+" ", " "+textutil.FoldName(words)+" ")
 }

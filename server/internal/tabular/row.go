@@ -1,6 +1,7 @@
 package tabular
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -26,12 +27,14 @@ func (r Row) GetCell(index int) string {
 // Layout holds the index of each column that a header has.
 type Layout map[string]int
 
-// LocateColumns finds each column of aliasesByColumn in header, ignoring case, accents, spaces and
-// punctuation. The earliest alias of a column wins.
+var possessivePattern = regexp.MustCompile(`['’][sS]\b`)
+
+// LocateColumns finds each column of aliasesByColumn in header, ignoring case, accents, spaces,
+// punctuation and a possessive "'s". The earliest alias of a column wins.
 func LocateColumns(header Row, aliasesByColumn map[string][]string) Layout {
 	headerKeys := make([]string, len(header.Cells))
 	for index, cell := range header.Cells {
-		headerKeys[index] = textutil.FoldKey(cell)
+		headerKeys[index] = textutil.FoldKey(possessivePattern.ReplaceAllString(cell, ""))
 	}
 	layout := Layout{}
 	for column, aliases := range aliasesByColumn {
@@ -67,7 +70,7 @@ func (l Layout) GetCell(row Row, column string) string {
 
 func (l Layout) hasText(row Row) bool {
 	for _, index := range l {
-		if row.GetCell(index) != "" {
+		if strings.ContainsFunc(row.GetCell(index), textutil.IsAlphanumeric) {
 			return true
 		}
 	}

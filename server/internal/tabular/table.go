@@ -19,9 +19,12 @@ type Table struct {
 	UnreadSheetNames []string
 }
 
-// ListUsedRows omits the rows that have text only in ignored columns, such as a prefilled row number.
+// ListUsedRows omits summary rows, and the rows without a letter or digit in nameColumns or layout,
+// such as a line of dashes or a prefilled row number.
 func (t Table) ListUsedRows(nameColumns NameColumns, layout Layout) []Row {
-	return slices.DeleteFunc(slices.Clone(t.Rows), func(row Row) bool { return !nameColumns.layout.hasText(row) && !layout.hasText(row) })
+	return slices.DeleteFunc(slices.Clone(t.Rows), func(row Row) bool {
+		return (!nameColumns.layout.hasText(row) && !layout.hasText(row)) || isSummaryRow(row)
+	})
 }
 
 // HasExtraCells reports whether row has text beyond the header of a text file, which means that an

@@ -19,9 +19,12 @@ func FoldText(text string) string {
 
 // FoldWords returns the runs of letters and digits in FoldText(text).
 func FoldWords(text string) []string {
-	return strings.FieldsFunc(FoldText(text), func(character rune) bool {
-		return !unicode.IsLetter(character) && !unicode.IsDigit(character)
-	})
+	return strings.FieldsFunc(FoldText(text), func(character rune) bool { return !IsAlphanumeric(character) })
+}
+
+// IsAlphanumeric reports whether character is a letter or a digit.
+func IsAlphanumeric(character rune) bool {
+	return unicode.IsLetter(character) || unicode.IsDigit(character)
 }
 
 // FoldKey returns a key that is equal for texts that differ only in case, accents, spaces and
