@@ -2525,6 +2525,7 @@ components:
           format: double
           minimum: 0
           maximum: 25000
+          nullable: true
         seriesId:
           type: string
           format: uuid
@@ -3203,6 +3204,7 @@ components:
         wind:
           type: number
           format: double
+          nullable: true
           description: From -20 to 20. Rounded up to 0.1.
         isHandTimed:
           type: boolean
@@ -3418,7 +3420,8 @@ components:
         recipientId:
           type: string
           format: uuid
-          description: Omit for the whole club.
+          nullable: true
+          description: Null or absent for the whole club.
         body:
           type: string
           maxLength: 10000
@@ -3439,6 +3442,7 @@ components:
         closesAt:
           type: string
           format: date-time
+          nullable: true
     Message:
       type: object
       required:

@@ -85,7 +85,7 @@ components:
         startsAt: { type: string, format: date-time }
         endsAt: { type: string, format: date-time }
         location: { type: string, maxLength: 200, x-go-type-skip-optional-pointer: true }
-        milesFromHome: { type: number, format: double, minimum: 0, maximum: 25000 }
+        milesFromHome: { type: number, format: double, minimum: 0, maximum: 25000, nullable: true }
         seriesId: { type: string, format: uuid }
         isCancelled: { type: boolean, x-go-type-skip-optional-pointer: true }
         isHidden: { type: boolean, x-go-type-skip-optional-pointer: true }

@@ -160,7 +160,13 @@ components:
             format: double,
             description: 'Above 0, and below 36000 seconds or 120 meters.',
           }
-        wind: { type: number, format: double, description: From -20 to 20. Rounded up to 0.1. }
+        wind:
+          {
+            type: number,
+            format: double,
+            nullable: true,
+            description: From -20 to 20. Rounded up to 0.1.,
+          }
         isHandTimed: { type: boolean, x-go-type-skip-optional-pointer: true }
         isImperial: { type: boolean, x-go-type-skip-optional-pointer: true }
         createdAt: { type: string, format: date-time }

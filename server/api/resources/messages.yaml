@@ -65,7 +65,13 @@ components:
       required: [id, body]
       properties:
         id: { type: string, format: uuid }
-        recipientId: { type: string, format: uuid, description: Omit for the whole club. }
+        recipientId:
+          {
+            type: string,
+            format: uuid,
+            nullable: true,
+            description: Null or absent for the whole club.,
+          }
         body: { type: string, maxLength: 10000 }
         poll: { $ref: '#/components/schemas/PollInput' }
     PollInput:
@@ -73,7 +79,7 @@ components:
       required: [options]
       properties:
         options: { type: array, minItems: 2, maxItems: 6, items: { type: string, maxLength: 100 } }
-        closesAt: { type: string, format: date-time }
+        closesAt: { type: string, format: date-time, nullable: true }
     Message:
       type: object
       required: [id, authorId, body, createdAt, recipientCount, readCount]
