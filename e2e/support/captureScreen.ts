@@ -11,8 +11,14 @@ export const LOCALES = ['en', 'es'] as const;
 const OUTPUT_DIRECTORY = 'screenshots';
 const MAX_SETTLE_ATTEMPT_COUNT = 4;
 const LARGE_TEXT_SCALE = 1.3;
-const THEMES = ['dark', 'light'] as const;
 const SIZES = { ...VIEWPORTS, largeText: VIEWPORTS.phone };
+// This order changes the theme, which renders every mounted screen again, as rarely as possible.
+const THEMES_BY_SIZE = [
+  ['phone', ['light', 'dark']],
+  ['largeText', ['dark']],
+  ['small', ['dark', 'light']],
+  ['tablet', ['light', 'dark']],
+] as const;
 const QUICK_VARIANTS = ['en.dark.phone', 'en.light.tablet', 'es.light.small', 'es.dark.largeText'];
 
 async function takeSettledScreenshot(page: Page) {
@@ -35,15 +41,15 @@ function enlargeText(page: Page) {
 }
 
 /**
- * Audits the screen, and writes screenshots/<name>.<locale>.<theme>.<size>.png in both themes and
- * four sizes, or only in `QUICK_VARIANTS` with SCREENSHOTS=quick.
+ * Audits the screen, and writes screenshots/<name>.<locale>.<theme>.<size>.png for each of
+ * `THEMES_BY_SIZE`, or only for `QUICK_VARIANTS` with SCREENSHOTS=quick.
  */
 export async function captureScreen({ page, locale }: Device, name: string) {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   const isQuick = process.env.SCREENSHOTS === 'quick';
   const originalViewport = page.viewportSize()!;
-  for (const size of ['phone', 'largeText', 'small', 'tablet'] as const) {
-    const themes = THEMES.filter(
+  for (const [size, allThemes] of THEMES_BY_SIZE) {
+    const themes = allThemes.filter(
       (theme) => !isQuick || QUICK_VARIANTS.includes(`${locale}.${theme}.${size}`),
     );
     if (themes.length === 0) continue;
