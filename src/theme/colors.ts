@@ -60,7 +60,6 @@ const DARK_COLORS = {
   border: applyOpacity('#EDF3F9', 0.12),
   borderEmphasis: applyOpacity('#EDF3F9', 0.24),
   controlBorder: '#66788F',
-  accentPressed: '#22C39B',
   onAccent: '#04211A',
 };
 
@@ -79,11 +78,10 @@ const LIGHT_COLORS: Record<ColorName, string> = {
   border: applyOpacity('#101C26', 0.12),
   borderEmphasis: applyOpacity('#101C26', 0.24),
   controlBorder: '#74858C',
-  accentPressed: '#045340',
   onAccent: '#FFFFFF',
 };
 
-export interface HueShades {
+interface HueShades {
   tint: string;
   subtleFill: string;
   border: string;

@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -22,10 +23,13 @@ import { BLOCK_GAP, MAX_CONTENT_WIDTH, PHONE_GUTTER, RADII } from '@/theme/layou
 import { DURATIONS_MS, EASING } from '@/theme/motion';
 
 import { IconButton } from './IconButton';
+import { useSheetRegistration } from './SheetProvider';
 import { Text } from './Text';
 
 const LIST_SNAP_POINTS = ['85%'];
 const ANIMATION = { duration: DURATIONS_MS.sheet, easing: EASING };
+// The library's own views have English labels, and a slider role without actions.
+const NOT_ACCESSIBLE = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
 export const IsInSheetContext = createContext(false);
 
@@ -46,7 +50,7 @@ function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactEleme
   return (
     <BottomSheetBackdrop
       {...props}
-      accessible={false}
+      {...NOT_ACCESSIBLE}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.4}
@@ -56,6 +60,19 @@ function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactEleme
 
 function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return <Backdrop {...props} pressBehavior="none" />;
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
 }
 
 /** VoiceOver skips the siblings of a modal view, which here are the navigator and earlier sheets. */
@@ -84,6 +101,7 @@ export function BottomSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   useAndroidBackButton(isOpen, onClose);
+  useSheetRegistration(isOpen);
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
@@ -133,8 +151,7 @@ export function BottomSheet({
   return (
     <BottomSheetModal
       ref={modalRef}
-      accessible={false}
-      accessibilityRole="none"
+      {...NOT_ACCESSIBLE}
       stackBehavior="push"
       topInset={insets.top + 8}
       enableDynamicSizing={!hasList}
@@ -146,8 +163,8 @@ export function BottomSheet({
       backdropComponent={isDismissible ? Backdrop : InertBackdrop}
       containerComponent={ModalContainer}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       onDismiss={handleDismiss}
     >
       {hasList ? (
@@ -162,12 +179,18 @@ export function BottomSheet({
 const useStyles = createStyleHook(({ colors }) => ({
   container: { pointerEvents: 'box-none' },
   background: {
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: RADII.hero,
     borderTopRightRadius: RADII.hero,
     backgroundColor: colors.surfaceOverlay,
   },
-  handle: { width: 36, height: 4, backgroundColor: colors.borderEmphasis },
+  handleArea: { alignItems: 'center', padding: 10 },
+  handle: {
+    width: 36,
+    height: 4,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.borderEmphasis,
+  },
   content: { gap: BLOCK_GAP, paddingHorizontal: PHONE_GUTTER },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   fill: { flex: 1 },

@@ -38,7 +38,7 @@ export function ErrorState({
       }}
     >
       {caption ? (
-        <Text variant="bodySmall" color="textSecondary">
+        <Text variant="bodySmall" color="textSecondary" align="center">
           {caption}
         </Text>
       ) : null}

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -10,9 +10,13 @@ export function InlineError({
 }: {
   message: string | null | undefined;
 }): ReactElement | null {
+  // `aria-live` has no effect on iOS.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   if (!message) return null;
   return (
-    <View accessible role="alert" aria-live="assertive" style={styles.row}>
+    <View accessible role="alert" style={styles.row}>
       <Icon name="alert" size={18} color="danger" />
       <Text variant="bodySmall" color="danger" style={styles.message}>
         {message}

@@ -8,8 +8,7 @@ import { RADII } from '@/theme/layout';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
-
-const MAX_FULL_SIZE_LENGTH = 5;
+import { useIsNarrow } from './useIsNarrow';
 
 interface MetricTileProps {
   value: string;
@@ -20,11 +19,12 @@ interface MetricTileProps {
 
 /** Takes an equal share of its row. */
 export function MetricTile({ value, label, icon, hue }: MetricTileProps): ReactElement {
+  const maxFullSizeLength = useIsNarrow() ? 4 : 5;
   return (
     <Card accessible aria-label={`${label}: ${value}`} style={styles.tile}>
       <View style={styles.valueRow}>
         <Text
-          variant={value.length > MAX_FULL_SIZE_LENGTH ? 'numeralS' : 'numeral'}
+          variant={value.length > maxFullSizeLength ? 'numeralS' : 'numeral'}
           numberOfLines={1}
           adjustsFontSizeToFit
           style={styles.value}
@@ -45,8 +45,7 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: 2,
     paddingVertical: 10,
-    paddingLeft: 12,
-    paddingRight: 8,
+    paddingHorizontal: 12,
     borderRadius: RADII.control,
   },
   valueRow: { flexDirection: 'row', alignItems: 'center', minHeight: 26 },

@@ -16,6 +16,7 @@ interface ProgressBarProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Hidden from screen readers; the text beside a bar states its value. */
 export function ProgressBar({
   fraction,
   color = 'accent',
@@ -29,13 +30,7 @@ export function ProgressBar({
     width: withTiming(`${percent}%` as const, { duration: DURATIONS_MS.sheet, easing: EASING }),
   }));
   return (
-    <View
-      role="progressbar"
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.track, style]}
-    >
+    <View aria-hidden style={[styles.track, style]}>
       <Animated.View style={[styles.fill, { height, backgroundColor: colors[color] }, fillWidth]} />
     </View>
   );

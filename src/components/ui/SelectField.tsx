@@ -35,6 +35,7 @@ export function SelectField({
       <Touchable
         testID={testID}
         aria-label={`${label}: ${value}`}
+        accessibilityHint={error}
         onPress={() => onPress()}
         style={[styles.box, error ? styles.invalid : null]}
       >
@@ -43,9 +44,7 @@ export function SelectField({
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>
-          <Text variant="bodySemibold" numberOfLines={2}>
-            {value}
-          </Text>
+          <Text variant="bodySemibold">{value}</Text>
         </View>
         <Icon name="chevronDown" size={16} color="accent" />
       </Touchable>

@@ -67,6 +67,7 @@ export function TextField({
         )}
         <Input
           aria-label={label}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -1,6 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, {
+  FadeIn,
+  FadeInDown,
+  ReduceMotion,
+  useReducedMotion,
+} from 'react-native-reanimated';
 
 import { hideToast, useToastStore } from '@/stores/toastStore';
 import { createStyleHook } from '@/theme/createStyleHook';
@@ -11,9 +16,13 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
+const SLIDE_IN = FadeInDown.duration(DURATIONS_MS.toast);
+const FADE_IN = FadeIn.duration(DURATIONS_MS.fade).reduceMotion(ReduceMotion.Never);
+
 /** Shows the message of the last showToast call. */
 export function Toast(): ReactElement | null {
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
   const toast = useToastStore((state) => state.toast);
   useEffect(() => {
     if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
@@ -24,7 +33,7 @@ export function Toast(): ReactElement | null {
   return (
     <Animated.View
       role="status"
-      entering={FadeInDown.duration(DURATIONS_MS.toast)}
+      entering={isMotionReduced ? FADE_IN : SLIDE_IN}
       style={styles.toast}
     >
       <Icon name={isError ? 'alert' : 'checkCircle'} color={isError ? 'danger' : 'accent'} />
