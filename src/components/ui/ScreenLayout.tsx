@@ -64,7 +64,7 @@ export function ScreenLayout({
   );
   const toast = (
     <View style={styles.toastLayer}>
-      <View style={[column, styles.toastAnchor]}>
+      <View style={[column, styles.toastAnchor, !footer && styles.toastGap]}>
         <KeyboardStickyView enabled={isScrollable} offset={{ opened: insets.bottom }}>
           <FocusedToast />
         </KeyboardStickyView>
@@ -140,5 +140,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     left: 0,
     pointerEvents: 'box-none',
   },
+  toastGap: { paddingBottom: 8 },
   toastAnchor: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 }));

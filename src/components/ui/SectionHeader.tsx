@@ -16,7 +16,7 @@ export function SectionHeader({ title, caption, trailing }: SectionHeaderProps):
         {title}
       </Text>
       {caption ? (
-        <Text variant="caption" color="textSecondary" align="right" style={styles.caption}>
+        <Text variant="caption" color="textSecondary" style={styles.caption}>
           {caption}
         </Text>
       ) : null}
@@ -29,7 +29,9 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 8,
     minHeight: 22,
     marginBottom: 8,
     paddingHorizontal: 2,
