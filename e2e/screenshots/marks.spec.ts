@@ -1,5 +1,8 @@
+import { readData } from '@/api/client';
+
 import { captureScreen, LOCALES } from '../support/captureScreen';
-import { createClub } from '../support/club';
+import { createClub, openApiSession } from '../support/club';
+import { hideResource } from '../support/leaderboards';
 import {
   chooseOption,
   openMarkEntry,
@@ -11,6 +14,7 @@ import {
 import { expect, test } from '../support/test';
 
 const LONG_JUMP = { en: 'Long jump', es: 'Salto de longitud' };
+const EMPTY_SEASON = { name: '2015', startsOn: '2015-03-01', endsOn: '2015-08-31' };
 
 for (const locale of LOCALES) {
   test(`marks entry in ${locale}`, async ({ signIn }) => {
@@ -39,6 +43,22 @@ for (const locale of LOCALES) {
     await device.getButton(t('marks.entry.saveAnyway')).click();
     await expect(page.getByTestId('saved-mark')).toBeVisible();
     await captureScreen(device, 'marks-saved-first');
+
+    await device.getButton(t('marks.saved.nextAthlete')).click();
+    await captureScreen(device, 'marks-athletes');
+    await chooseOption(device, 'Maya Okafor');
+    await selectSubject(device, 'discipline', '400 m');
+    await page.getByRole('radio', { name: t('marks.entry.hand') }).click();
+    await pressKeys(device, '1.02.34');
+    await captureScreen(device, 'marks-entry-time');
+
+    await device.goOffline();
+    await saveMark(device, '');
+    await expect(device.getText(t('marks.saved.provisional'))).toBeVisible();
+    await captureScreen(device, 'marks-saved-offline');
+
+    await device.getButton(t('common.tabs.Almanac')).click();
+    await captureScreen(device, 'almanac-offline');
   });
 
   test(`almanac in ${locale}`, async ({ signIn }) => {
@@ -46,9 +66,9 @@ for (const locale of LOCALES) {
     const { t, page } = device;
     await device.openTab('Almanac');
     await selectSubject(device, 'athlete', 'Maya Okafor');
+    await page.getByTestId('season-chart').click();
     await captureScreen(device, 'almanac-chart');
 
-    await page.getByTestId('season-chart').click();
     await device.getButton(t('common.share'), { exact: true }).click();
     await captureScreen(device, 'almanac-share');
     await device.getButton(t('common.close')).click();
@@ -67,6 +87,12 @@ for (const locale of LOCALES) {
     await captureScreen(device, 'marks-edit');
     await device.goBack();
 
+    await device.getButton(t('marks.athlete'), { exact: true }).click();
+    await chooseOption(device, 'Maya Okafor');
+    await device.getButton(t('marks.discipline'), { exact: true }).click();
+    await chooseOption(device, '800 m');
+    await captureScreen(device, 'almanac-no-match');
+
     await device.openFromMore(t('more.dataExport.title'));
     await captureScreen(device, 'export');
   });
@@ -78,14 +104,19 @@ for (const locale of LOCALES) {
     await captureScreen(device, 'almanac-empty');
   });
 
-  test(`loading almanac in ${locale}`, async ({ openDevice }) => {
+  test(`loading and failed almanac in ${locale}`, async ({ openDevice }) => {
     const club = await createClub();
     const device = await openDevice({ locale });
-    // A handler that never answers leaves the request pending.
-    await device.page.route('**/sync/changes*', () => undefined);
+    let failPull = () => {};
+    const pullFailure = new Promise<void>((resolve) => (failPull = resolve));
+    await device.page.route('**/sync/changes*', (route) => pullFailure.then(() => route.abort()));
     await device.submitSignIn(club.clubCode, club.emails.coach, club.password);
     await device.openTab('Almanac');
     await captureScreen(device, 'almanac-loading');
+
+    failPull();
+    await expect(device.getText(device.t('almanac.loadFailed'))).toBeVisible();
+    await captureScreen(device, 'almanac-error');
   });
 
   test(`progress in ${locale}`, async ({ signIn }) => {
@@ -100,5 +131,27 @@ for (const locale of LOCALES) {
 
     await page.getByTestId('record-row').first().click();
     await captureScreen(device, 'progress-record-card');
+  });
+
+  test(`an athlete's progress in ${locale}`, async ({ signIn }) => {
+    const club = await createClub();
+    const { api } = await openApiSession(club, 'admin');
+    await readData(api.POST('/seasons', { body: EMPTY_SEASON }));
+    const device = await signIn(club, 'athlete', { locale });
+    const { t, page } = device;
+    await device.openTab('Progress');
+    await page.getByTestId('record-row').first().scrollIntoViewIfNeeded();
+    await captureScreen(device, 'progress-marks');
+
+    await device.getButton(`${t('marks.season')}:`).click();
+    await page.getByRole('radio', { name: EMPTY_SEASON.name }).click();
+    await expect(device.getText(t('progress.emptyTitle'))).toBeVisible();
+    await captureScreen(device, 'progress-empty');
+
+    await hideResource(club, 'marks', 'athlete');
+    await device.relaunchApp();
+    await device.openTab('Progress');
+    await expect(page.getByTestId('record-row')).toHaveCount(0);
+    await captureScreen(device, 'progress-attendance-only');
   });
 }

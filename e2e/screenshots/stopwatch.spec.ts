@@ -20,6 +20,13 @@ async function timeRep(device: Device, names: string[]) {
   for (const name of names) await device.getButton(name, { exact: true }).click();
 }
 
+async function timeLegs(device: Device, actions: ('start' | 'handoff' | 'finish')[]) {
+  for (const action of actions) {
+    await advanceClock(device, 12_800);
+    await pressMainButton(device, action);
+  }
+}
+
 for (const locale of LOCALES) {
   test(`reps in ${locale}`, async ({ signIn }) => {
     const device = await signIn(await createClub(), 'coach', { locale });
@@ -64,12 +71,17 @@ for (const locale of LOCALES) {
       await page.getByRole('radio', { name }).click();
       await expect(page.getByRole('dialog')).toBeHidden();
     }
-    for (const action of ['start', 'handoff', 'handoff', 'handoff', 'finish'] as const) {
-      await advanceClock(device, 12_800);
-      await pressMainButton(device, action);
-    }
+    await timeLegs(device, ['start', 'handoff', 'handoff']);
+    await captureScreen(device, 'stopwatch-relay-running');
+
+    await timeLegs(device, ['handoff', 'finish']);
     await captureScreen(device, 'stopwatch-relay');
 
+    await device.getButton(t('stopwatch.saveRelay')).click();
+    await captureScreen(device, 'stopwatch-relay-session');
+    await device.goBack();
+
+    await openStopwatch(device);
     await page.getByRole('radio', { name: t('stopwatch.modes.reps') }).click();
     await setUpReps(device, 'distance', 800);
     await pressMainButton(device, 'start');

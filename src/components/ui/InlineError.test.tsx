@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { InlineError } from './InlineError';
@@ -6,7 +6,8 @@ import { InlineError } from './InlineError';
 test('announces its message to screen readers', async () => {
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
 
-  await render(<InlineError message="Fill this in." />);
+  render(<InlineError message="Fill this in." />);
+  await screen.findByRole('alert');
 
   expect(announce).toHaveBeenCalledWith('Fill this in.');
 });

@@ -12,7 +12,7 @@ test.each([
 ])(
   'exposes $expectedCount covered texts to screen readers when isOpen is $isOpen',
   async ({ isOpen, expectedCount }) => {
-    await renderScreen(() => (
+    renderScreen(() => (
       <SheetProvider>
         <Text>Screen</Text>
         <BottomSheet isOpen={isOpen} onClose={jest.fn()} title="Sheet">
@@ -20,6 +20,7 @@ test.each([
         </BottomSheet>
       </SheetProvider>
     ));
+    await screen.findByText('Screen', { includeHiddenElements: true });
 
     expect(screen.queryAllByText('Screen')).toHaveLength(expectedCount);
   },
