@@ -1,3 +1,4 @@
+import { captureQueryStates } from '../support/captureQueryStates';
 import { captureScreen, LOCALES } from '../support/captureScreen';
 import { createClub } from '../support/club';
 import { linkCoachAsGuardian } from '../support/messages';
@@ -11,7 +12,11 @@ for (const locale of LOCALES) {
   test(`messages in ${locale}`, async ({ signIn }) => {
     const device = await signIn(await createClub('demo'), 'coach', { locale });
     const { t } = device;
-    await device.openTab('Messages');
+    await captureQueryStates(device, {
+      name: 'messages',
+      url: '**/messages?*',
+      openScreen: () => device.openTab('Messages'),
+    });
     await expect(device.getText(QUESTION)).toBeVisible();
     await captureScreen(device, 'messages-list');
 
@@ -23,7 +28,11 @@ for (const locale of LOCALES) {
     await device.getButton(t('common.close'), { exact: true }).click();
     await device.goBack();
 
-    await device.getText('Bring spikes').click();
+    await captureQueryStates(device, {
+      name: 'messages-detail',
+      url: '**/messages/*',
+      openScreen: () => device.getText('Bring spikes').click(),
+    });
     await expect(device.getButton(t('messages.detail.remind'))).toBeVisible();
     await captureScreen(device, 'messages-detail');
     await device.goBack();
@@ -83,7 +92,31 @@ for (const locale of LOCALES) {
     await captureScreen(device, 'locker-staff-child');
   });
 
-  test(`locker in ${locale}`, async ({ signIn }) => {
+  test(`an athlete’s locker in ${locale}`, async ({ openDevice }) => {
+    const club = await createClub('demo');
+    const device = await openDevice({ locale });
+    await captureQueryStates(device, {
+      name: 'locker',
+      url: '**/lockers/*/messages',
+      openScreen: () => device.submitSignIn(club.clubCode, club.emails.athlete, club.password),
+    });
+    await expect(device.getText(QUESTION)).toBeVisible();
+    await device.goOffline();
+    await captureScreen(device, 'locker-athlete-offline');
+  });
+
+  test(`empty locker in ${locale}`, async ({ signIn }) => {
+    const device = await signIn(await createClub('demo'), 'guardian', { locale });
+    await expect(device.getText(QUESTION)).toBeVisible();
+    await device.page.route('**/lockers/*/messages', (route) =>
+      route.fulfill({ json: { items: [], nextCursor: null } }),
+    );
+    await device.page.getByRole('radio', { name: /^Theo/ }).click();
+    await expect(device.getText(device.t('locker.emptyTitle'))).toBeVisible();
+    await captureScreen(device, 'locker-empty');
+  });
+
+  test(`a guardian’s locker in ${locale}`, async ({ signIn }) => {
     const device = await signIn(await createClub('demo'), 'guardian', { locale });
     await expect(device.getText(QUESTION)).toBeVisible();
     await captureScreen(device, 'locker');

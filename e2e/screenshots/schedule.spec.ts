@@ -1,13 +1,22 @@
+import { captureQueryStates } from '../support/captureQueryStates';
 import { captureScreen, LOCALES } from '../support/captureScreen';
 import { createClub } from '../support/club';
 import { openScheduleList, submitForm } from '../support/clubScreens';
 import { expect, test } from '../support/test';
 
 for (const locale of LOCALES) {
-  test(`a guardian’s schedule in ${locale}`, async ({ signIn }) => {
-    const device = await signIn(await createClub('demo'), 'guardian', { locale });
+  test(`a guardian’s schedule in ${locale}`, async ({ openDevice }) => {
+    const club = await createClub('demo');
+    const device = await openDevice({ locale });
     const { t } = device;
-    await device.openTab('Schedule');
+    await captureQueryStates(device, {
+      name: 'schedule',
+      url: '**/sync/changes*',
+      async openScreen() {
+        await device.submitSignIn(club.clubCode, club.emails.guardian, club.password);
+        await device.openTab('Schedule');
+      },
+    });
     await expect(device.getButton('County Championships')).toBeVisible();
     await captureScreen(device, 'schedule-calendar');
     await openScheduleList(device);
@@ -17,6 +26,9 @@ for (const locale of LOCALES) {
     await device.getButton(t('schedule.signup.openSheet')).click();
     await device.getButton(`${t('schedule.signup.claim')}: Long jump`).click();
     await captureScreen(device, 'schedule-signup');
+    await device.goOffline();
+    await expect(device.getText(t('schedule.signup.needsSignal'))).toBeVisible();
+    await captureScreen(device, 'schedule-signup-offline');
   });
 
   test(`a coach’s event in ${locale}`, async ({ signIn }) => {
@@ -32,7 +44,11 @@ for (const locale of LOCALES) {
     await device.getField(t('schedule.slots.label', { number: 1 })).fill('Tent and chairs');
     await submitForm(device);
     await expect(device.getText(t('schedule.signup.unsentTitle'))).toBeVisible();
+    await device.getButton(t('schedule.actions.cancel.label')).click();
+    await device.getText(t('schedule.cancelled'), { exact: true }).scrollIntoViewIfNeeded();
+    await captureScreen(device, 'schedule-event-cancelled');
     await device.goBack();
+    await captureScreen(device, 'schedule-list-offline');
     await device.openFromMore(t('more.syncStatus'));
     await captureScreen(device, 'schedule-unsent-slots');
   });
