@@ -39,6 +39,7 @@ export function createMemoryMediaFiles(
     deleteStagedFile: async (fileName) => void stagedFileNames.delete(fileName),
     uploadFile: () => Promise.reject(new Error('The network is unavailable')),
     resolveVideoSource: async (source) => source,
+    extractVideoFrames: async () => [],
     clearDownloadCache: async () => undefined,
     clearPickerCache: async () => undefined,
   };

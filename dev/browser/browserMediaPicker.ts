@@ -10,4 +10,5 @@ export const browserMediaPicker: MediaPicker = {
     const files = await deviceMediaPicker.pickMedia(options);
     return files.map((file) => ({ ...file, durationMs: file.durationMs * 1000 }));
   },
+  recoverCameraFiles: async () => [],
 };

@@ -2,6 +2,8 @@ import { createStore, del, get, set, type UseStore } from 'idb-keyval';
 
 import type { MediaFiles } from '@/platform/mediaTypes';
 
+import { extractVideoFrames } from './extractVideoFrames';
+
 let store: UseStore | undefined;
 const objectUrlsByVideoUri = new Map<string, string>();
 
@@ -50,6 +52,7 @@ export const indexedDbMediaFiles: MediaFiles = {
     objectUrlsByVideoUri.set(uri, objectUrl);
     return { uri: objectUrl };
   },
+  extractVideoFrames,
   // A browser's picker makes no copy.
   clearPickerCache: () => Promise.resolve(),
   async clearDownloadCache() {

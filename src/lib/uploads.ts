@@ -7,6 +7,11 @@ export type UploadTarget =
 
 export type UploadType = UploadTarget['type'];
 
+export interface UploadDraft {
+  target: UploadTarget;
+  files: LocalMedia[];
+}
+
 /** A file in the staging directory. Its `uri` is valid for the current launch only. */
 export interface StagedFile extends LocalMedia {
   storageKey: string;
@@ -20,7 +25,7 @@ export interface PendingUpload<Type extends UploadType = UploadType> {
   target: UploadTarget & { type: Type };
   files: StagedFile[];
   createdAt: string;
-  /** Set when the server refused the upload. It then waits for the user's retry or discard. */
+  /** Set for a refused upload and a recovered post, which wait for the user's retry or discard. */
   errorCode: string | null;
 }
 

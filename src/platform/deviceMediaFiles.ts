@@ -1,6 +1,8 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Image } from 'expo-image';
 
+import { PICKER_CACHE_DIRECTORY } from './deviceMediaPicker';
+import { extractVideoFrames } from './deviceVideoReader';
 import type { MediaFiles } from './mediaTypes';
 
 function getStagedFile(fileName: string): File {
@@ -46,8 +48,9 @@ export const deviceMediaFiles: MediaFiles = {
     });
   },
   resolveVideoSource: async (source) => source,
+  extractVideoFrames,
   async clearDownloadCache() {
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
-  clearPickerCache: async () => deleteCacheDirectory('ImagePicker'),
+  clearPickerCache: async () => deleteCacheDirectory(PICKER_CACHE_DIRECTORY),
 };

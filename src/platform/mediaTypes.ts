@@ -1,3 +1,5 @@
+import type { SharedRefType } from 'expo';
+
 import type { MediaKind } from '@/api/schema';
 import type { LocalMedia } from '@/lib/media';
 
@@ -16,12 +18,23 @@ export interface MediaPicker {
   requestPermission(source: PickerSource): Promise<boolean>;
   /** Resolves to an empty list if the user cancels. */
   pickMedia(options: PickOptions): Promise<LocalMedia[]>;
+  /** Resolves to what the camera saved, if the app was ended after launching it at `launchedAtMs`. */
+  recoverCameraFiles(launchedAtMs: number): Promise<LocalMedia[]>;
 }
 
 /** A source for expo-image or expo-video. */
 export interface MediaSource {
   uri: string;
   headers?: Record<string, string>;
+}
+
+/** One frame of a video, as a source for expo-image. */
+export type FrameImage = MediaSource | SharedRefType<'image'>;
+
+export interface FrameOptions {
+  frameCount: number;
+  /** The largest width or height of a frame, in pixels. */
+  maxEdge: number;
 }
 
 export interface FileUploadOptions {
@@ -42,6 +55,8 @@ export interface MediaFiles {
   uploadFile(options: FileUploadOptions): Promise<{ status: number; body: string }>;
   /** Returns a source from which the video player can read `source`. */
   resolveVideoSource(source: MediaSource): Promise<MediaSource>;
+  /** Returns evenly spaced frames of a video on this phone, starting with its first. */
+  extractVideoFrames(uri: string, options: FrameOptions): Promise<FrameImage[]>;
   /** Erases the pictures and videos that were downloaded. */
   clearDownloadCache(): Promise<void>;
   /** Erases the picker's copies of chosen files. Staged files stay. */

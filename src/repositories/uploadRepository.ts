@@ -33,6 +33,7 @@ export async function createUpload(
   owner: StorageOwner,
   target: UploadTarget,
   sourceFiles: LocalMedia[],
+  errorCode: string | null = null,
 ): Promise<PendingUpload> {
   const files = sourceFiles.map((file) => {
     const storageKey = createId();
@@ -47,7 +48,7 @@ export async function createUpload(
     for (const file of files)
       file.uri = await getPlatformServices().mediaFiles.stageFile(file.uri, file.fileName);
     const createdAt = new Date().toISOString();
-    const upload = { id: createId(), target, files, createdAt, errorCode: null };
+    const upload = { id: createId(), target, files, createdAt, errorCode };
     await writeUpload(owner, upload);
     return upload;
   } catch (error) {

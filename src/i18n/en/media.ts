@@ -9,6 +9,10 @@ export const media = {
     failed: 'A post or clip couldn’t be uploaded. It’s still on this phone.',
     finishing: 'Sending…',
   },
+  recovered: {
+    clip: 'The app restarted. Your recording is safe in the Film Room.',
+    post: 'The app restarted. Your unfinished post is waiting in the Timeline.',
+  },
   permission: {
     sheetTitle: 'Permission needed',
     openSettings: 'Open settings',
@@ -34,6 +38,8 @@ export const media = {
     video_resolution_too_high: 'That video is larger than 4K. Record it at 4K or lower.',
     too_many_files: 'That’s too many files, so only the first ones were added.',
     staged_file_missing: 'The photo or video is no longer on this phone. Add it again.',
+    post_interrupted:
+      'The app closed before you posted this. Edit it, or retry to post it as it is.',
     picker_failed: 'We couldn’t open that photo or video. Try another one.',
   },
 };

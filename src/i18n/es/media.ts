@@ -11,6 +11,10 @@ export const media: typeof en.media = {
     failed: 'No se pudo subir una publicación o un clip. Sigue en este teléfono.',
     finishing: 'Enviando…',
   },
+  recovered: {
+    clip: 'La app se reinició. Tu grabación está a salvo en la Sala de video.',
+    post: 'La app se reinició. Tu publicación sin terminar te espera en Novedades.',
+  },
   permission: {
     sheetTitle: 'Falta un permiso',
     openSettings: 'Abrir ajustes',
@@ -36,6 +40,8 @@ export const media: typeof en.media = {
     video_resolution_too_high: 'Ese video supera la resolución 4K. Grábalo en 4K o menos.',
     too_many_files: 'Son demasiados archivos, así que solo se agregaron los primeros.',
     staged_file_missing: 'El archivo ya no está en este teléfono. Agrégalo de nuevo.',
+    post_interrupted:
+      'La app se cerró antes de publicar esto. Edítalo o reintenta para publicarlo tal como está.',
     picker_failed: 'No pudimos abrir ese archivo. Prueba con otro.',
   },
 };

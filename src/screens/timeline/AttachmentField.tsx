@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { MediaPickerState } from '@/hooks/useMediaPicker';
 import type { LocalMedia } from '@/lib/media';
 import { MAX_POST_FILE_COUNT } from '@/lib/timeline';
+import type { UploadDraft } from '@/lib/uploads';
 import type { PickOptions } from '@/platform/mediaTypes';
 import { createStyleHook } from '@/theme/createStyleHook';
 import type { IconName } from '@/theme/icons';
@@ -25,18 +26,19 @@ const SOURCES = [
 
 interface AttachmentFieldProps {
   picker: MediaPickerState;
-  files: LocalMedia[];
+  draft: UploadDraft;
   onChange: (update: (files: LocalMedia[]) => LocalMedia[]) => void;
 }
 
-export function AttachmentField({ picker, files, onChange }: AttachmentFieldProps): ReactElement {
+export function AttachmentField({ picker, draft, onChange }: AttachmentFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { files } = draft;
   const maxCount = MAX_POST_FILE_COUNT - files.length;
   const canAdd = maxCount > 0 && !picker.isPicking;
 
   async function addFiles(options: PickOptions): Promise<void> {
-    const pickedFiles = await picker.pickMedia({ ...options, maxCount });
+    const pickedFiles = await picker.pickMedia(draft, { ...options, maxCount });
     onChange((currentFiles) => [...currentFiles, ...pickedFiles]);
   }
 

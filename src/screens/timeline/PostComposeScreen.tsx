@@ -16,6 +16,7 @@ import { usePendingUploads } from '@/hooks/usePendingUploads';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import type { LocalMedia } from '@/lib/media';
 import { postSchema } from '@/lib/timeline';
+import type { UploadDraft } from '@/lib/uploads';
 import type { ScreenProps } from '@/navigation/types';
 import { playHaptic } from '@/platform/haptics';
 import { discardUpload, enqueueUpload } from '@/services/uploads/uploads';
@@ -27,6 +28,10 @@ interface PostValues {
   body: string;
   isAnnouncement: boolean;
   files: LocalMedia[];
+}
+
+function toUploadDraft({ body, isAnnouncement, files }: PostValues): UploadDraft {
+  return { target: { type: 'post', body: body.trim(), isAnnouncement }, files };
 }
 
 export function PostComposeScreen({ navigation, route }: ScreenProps<'PostCompose'>): ReactElement {
@@ -41,8 +46,8 @@ export function PostComposeScreen({ navigation, route }: ScreenProps<'PostCompos
       files: failedUpload?.files ?? [],
     },
     validationSchema: postSchema,
-    async onSubmit({ body, isAnnouncement, files }) {
-      await enqueueUpload({ target: { type: 'post', body: body.trim(), isAnnouncement }, files });
+    async onSubmit(values) {
+      await enqueueUpload(toUploadDraft(values));
       if (failedUpload) discardUpload(failedUpload.id).catch(showErrorToast);
       playHaptic('success');
       navigation.goBack();
@@ -91,7 +96,7 @@ export function PostComposeScreen({ navigation, route }: ScreenProps<'PostCompos
       </ListCard>
       <AttachmentField
         picker={picker}
-        files={form.values.files}
+        draft={toUploadDraft(form.values)}
         onChange={(update) =>
           void form.setValues((values) => ({ ...values, files: update(values.files) }))
         }

@@ -3,12 +3,11 @@ import { uploadMedia } from '@/api/media';
 import type { Session } from '@/api/schema';
 import { i18n } from '@/i18n/i18n';
 import { computeRetryDelayMs } from '@/lib/backoff';
-import type { LocalMedia } from '@/lib/media';
 import {
   computeUploadFraction,
   type PendingUpload,
   selectNextUploads,
-  type UploadTarget,
+  type UploadDraft,
 } from '@/lib/uploads';
 import {
   createUpload,
@@ -23,7 +22,7 @@ import { createTarget } from './createTarget';
 
 /** Sends the uploads of one session, and mirrors them in the upload store until it is stopped. */
 export class UploadQueue {
-  private readonly session: Session;
+  readonly session: Session;
   private readonly restoration: Promise<void>;
   private readonly controllersByUploadId = new Map<string, AbortController>();
   private readonly backoffResolvers = new Set<() => void>();
@@ -36,9 +35,12 @@ export class UploadQueue {
       .catch(showErrorToast);
   }
 
-  async addUpload(target: UploadTarget, files: LocalMedia[]): Promise<PendingUpload> {
+  async addUpload(
+    { target, files }: UploadDraft,
+    errorCode: string | null = null,
+  ): Promise<PendingUpload> {
     await this.restoration;
-    const upload = await createUpload(this.session, target, files);
+    const upload = await createUpload(this.session, target, files, errorCode);
     this.applyChange((uploads) => [...uploads, upload]);
     return upload;
   }

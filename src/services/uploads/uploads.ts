@@ -3,10 +3,12 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { CodedError } from '@/api/errors';
 import type { Session } from '@/api/schema';
 import type { LocalMedia } from '@/lib/media';
-import type { PendingUpload, UploadTarget } from '@/lib/uploads';
+import type { PendingUpload, UploadDraft } from '@/lib/uploads';
+import type { PickOptions } from '@/platform/mediaTypes';
 import { getPlatformServices } from '@/platform/platformServices';
 import { showErrorToast } from '@/stores/toastStore';
 
+import { recoverCameraLaunch, trackCameraLaunch } from './cameraRecovery';
 import { UploadQueue } from './UploadQueue';
 
 let activeQueue: UploadQueue | undefined;
@@ -18,12 +20,14 @@ function getActiveQueue(): UploadQueue {
 
 /** Resumes the stored uploads of `session`. Returns the stop function. */
 export function startUploadQueue(session: Session): () => void {
-  // No composer is open when a session starts, so nothing refers to the picker's copies.
-  getPlatformServices().mediaFiles.clearPickerCache().catch(showErrorToast);
   const queue = new UploadQueue(session);
   activeQueue = queue;
+  // No composer is open when a session starts, so nothing else refers to the picker's copies.
+  recoverCameraLaunch(queue)
+    .then(() => getPlatformServices().mediaFiles.clearPickerCache())
+    .catch(showErrorToast);
   const unsubscribeFunctions = [onlineManager, focusManager].map((manager) =>
-    manager.subscribe((isAvailable) => isAvailable && queue.skipBackoff()),
+    manager.subscribe((isAvailable) => isAvailable && skipUploadBackoff()),
   );
   return () => {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
@@ -32,16 +36,26 @@ export function startUploadQueue(session: Session): () => void {
   };
 }
 
+/** Picks files to add to `draft`. If the app is ended behind the camera, its next launch keeps both. */
+export function pickDraftMedia(draft: UploadDraft, options: PickOptions): Promise<LocalMedia[]> {
+  const pickMedia = (): Promise<LocalMedia[]> =>
+    getPlatformServices().mediaPicker.pickMedia(options);
+  return options.source === 'camera'
+    ? trackCameraLaunch(getActiveQueue(), draft, pickMedia)
+    : pickMedia();
+}
+
 /** Resolves once the upload is stored on the phone. It is then sent as soon as there is a signal. */
-export async function enqueueUpload(input: {
-  target: UploadTarget;
-  files: LocalMedia[];
-}): Promise<PendingUpload> {
+export async function enqueueUpload(draft: UploadDraft): Promise<PendingUpload> {
   try {
-    return await getActiveQueue().addUpload(input.target, input.files);
+    return await getActiveQueue().addUpload(draft);
   } catch (error) {
     throw new CodedError('save_failed', 'The upload could not be stored', { cause: error });
   }
+}
+
+export function skipUploadBackoff(): void {
+  activeQueue?.skipBackoff();
 }
 
 export function retryUpload(uploadId: string): Promise<void> {

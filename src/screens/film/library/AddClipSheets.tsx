@@ -36,11 +36,15 @@ export function AddClipSheets({
   const [sheet, setSheet] = useState<'details' | 'discard'>();
 
   async function pickVideo(source: PickerSource): Promise<void> {
-    const [file] = await picker.pickMedia({ source, kinds: ['video'] });
+    const title = t('film.add.defaultTitle', { time: formatInstant(Date.now(), 'time') });
+    const details = { title, athleteId: defaultAthleteId };
+    const [file] = await picker.pickMedia(
+      { target: { type: 'clip', ...details }, files: [] },
+      { source, kinds: ['video'] },
+    );
     onClose();
     if (!file) return;
-    const title = t('film.add.defaultTitle', { time: formatInstant(Date.now(), 'time') });
-    setDraft({ file, details: { title, athleteId: defaultAthleteId } });
+    setDraft({ file, details });
     setSheet('details');
   }
 

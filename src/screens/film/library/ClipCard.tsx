@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +11,6 @@ import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useClipDateFormatter } from '@/hooks/useClipDateFormatter';
-import { usePendingUploads } from '@/hooks/usePendingUploads';
 import { getTrackLetter, type LibraryClip } from '@/lib/film/clips';
 import { formatVideoDuration } from '@/lib/media';
 import type { PendingUpload } from '@/lib/uploads';
@@ -23,9 +21,6 @@ import { MediaScrim } from '../MediaScrim';
 import { VideoNotice } from '../playback/VideoNotice';
 import { useClipEventTitle } from '../useClipEventTitle';
 import { useClipTitleFormatter } from '../useClipTitleFormatter';
-
-// Each local preview holds one of the phone's few video decoders.
-const MAX_LOCAL_PREVIEW_COUNT = 4;
 
 interface ClipCardProps {
   clip: LibraryClip;
@@ -109,14 +104,10 @@ function Poster({ clip: { media, isComposite } }: { clip: LibraryClip }): ReactE
 
 function UploadPreview({ upload }: { upload: PendingUpload<'clip'> }): ReactElement {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  const isRecent = usePendingUploads('clip').indexOf(upload) < MAX_LOCAL_PREVIEW_COUNT;
   const [file] = upload.files;
   return (
     <>
-      {file && isFocused && isRecent && (
-        <LocalMediaImage file={file} style={StyleSheet.absoluteFill} />
-      )}
+      {file && <LocalMediaImage file={file} style={StyleSheet.absoluteFill} />}
       <MediaScrim>
         {upload.errorCode ? (
           <InlineError message={t('film.library.uploadFailed')} />
