@@ -19,7 +19,13 @@ export function MediaBadge({ label, icon, style }: MediaBadgeProps): ReactElemen
   return (
     <View style={[styles.badge, style]}>
       {icon && <Icon name={icon} size={11} color="onMedia" />}
-      <Text variant="badge" color="onMedia">
+      <Text
+        variant="badge"
+        color="onMedia"
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -38,4 +44,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.mediaBackground,
     pointerEvents: 'none',
   },
+  label: { flexShrink: 1 },
 }));

@@ -7,6 +7,7 @@ export const media = {
     queued: 'Waiting for an earlier upload',
     progress: 'Uploading {{percent}}%',
     failed: 'A post or clip couldn’t be uploaded. It’s still on this phone.',
+    refused: 'Upload failed',
     finishing: 'Sending…',
   },
   recovered: {

@@ -11,7 +11,7 @@ export const film: typeof en.film = {
   audience: {
     viewer: {
       alone: 'Compartido solo contigo',
-      withOthers: 'Compartido contigo y otros atletas',
+      withOthers: 'Compartido contigo y con otros atletas',
     },
     child: {
       alone: 'Compartido solo con {{name}}',
@@ -35,7 +35,6 @@ export const film: typeof en.film = {
     allAthletes: 'Todos los atletas',
     shared: 'Compartido',
     options: 'Opciones de {{title}}',
-    uploadFailed: 'No se pudo subir',
     showMore: 'Ver más clips',
     compare: 'Comparar 2 clips',
     pickMore_one: 'Elige un clip más',
@@ -80,7 +79,7 @@ export const film: typeof en.film = {
     submit_other: 'Compartir con {{count}} atletas',
     saved_one: 'El clip está en 1 casillero',
     saved_other: 'El clip está en {{count}} casilleros',
-    notShared: 'No se comparte con ningún atleta',
+    notShared: 'No está compartido con ningún atleta',
     sharedWith: 'Compartido con {{names}}',
     watched: '{{name}} (ya lo abrió)',
   },
@@ -109,14 +108,14 @@ export const film: typeof en.film = {
     rotate: 'Girar',
     zoom: 'Zoom',
     hints: {
-      unlink: 'Desvincula para mover un clip',
-      sync: 'Lleva ambos al mismo instante',
-      pan: 'Arrastra el clip para encuadrarlo',
+      unlink: 'Desvincula y mueve uno',
+      sync: 'Busca el mismo instante',
+      pan: 'Arrastra para encuadrar',
     },
   },
   draw: {
     title: 'Dibujar',
-    pinnedTo: 'Se fija en {{seconds}} s',
+    pinnedTo: 'Fijado en {{seconds}} s',
     textHint: 'Toca donde va el texto',
     color: 'Color',
     list: 'Lista',
@@ -153,7 +152,7 @@ export const film: typeof en.film = {
     startsNow: 'Empieza enseguida',
     startsLater: 'Empieza al liberarse un cupo',
     startsAfterProcessing: 'Empieza al estar listos los clips',
-    needsUpload: 'Primero deben subirse ambos clips',
+    needsUpload: 'Falta subir los clips',
     tooLong: 'Un render dura 2 minutos como máximo',
     started: 'El render empezó',
     view: 'Ver',
@@ -161,7 +160,7 @@ export const film: typeof en.film = {
   jobs: {
     title: 'Renders',
     queued: 'En espera · turno {{position}}',
-    running: 'En curso',
+    running: 'En curso · {{percent}}%',
     failed: 'Falló · {{reason}}',
     done: 'Listo · {{duration}}',
     removeTitle: '¿Quitar este render?',

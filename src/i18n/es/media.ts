@@ -3,12 +3,13 @@ import type { en } from '../en';
 export const media: typeof en.media = {
   processing: 'Preparando el video…',
   unplayable: 'Este video no se puede reproducir',
-  videoLoadFailed: 'El video no se cargó',
+  videoLoadFailed: 'No se pudo cargar el video',
   upload: {
     waiting: 'Esperando conexión',
-    queued: 'Esperando una carga anterior',
+    queued: 'En fila para subirse',
     progress: 'Subiendo {{percent}}%',
     failed: 'No se pudo subir una publicación o un clip. Sigue en este teléfono.',
+    refused: 'No se pudo subir',
     finishing: 'Enviando…',
   },
   recovered: {

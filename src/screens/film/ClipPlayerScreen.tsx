@@ -22,7 +22,6 @@ import { RADII } from '@/theme/layout';
 import { ClipLoadingScreen } from './ClipLoadingScreen';
 import { AnnotationLayer } from './playback/AnnotationLayer';
 import { ClipVideo } from './playback/ClipVideo';
-import { PlaybackCard } from './playback/PlaybackCard';
 import { PlaybackProvider } from './playback/PlaybackProvider';
 import { StageLayout } from './playback/StageLayout';
 import { TimeBadge } from './playback/TimeBadge';
@@ -65,13 +64,11 @@ export function ClipPlayer({ clip }: { clip: LibraryClip }): ReactElement {
   function renderVideo(pane: Size): ReactElement {
     const paneProps = { trackIndex: 0, alignment: DEFAULT_ALIGNMENT, pane };
     return (
-      <View style={styles.stage}>
-        <View style={styles.frame}>
-          <ClipVideo clip={clip} {...paneProps}>
-            <AnnotationLayer annotations={clip.annotations} {...paneProps} />
-          </ClipVideo>
-          <TimeBadge trackIndex={0} />
-        </View>
+      <View style={styles.frame}>
+        <ClipVideo clip={clip} {...paneProps}>
+          <AnnotationLayer annotations={clip.annotations} {...paneProps} />
+        </ClipVideo>
+        <TimeBadge trackIndex={0} />
       </View>
     );
   }
@@ -95,10 +92,10 @@ export function ClipPlayer({ clip }: { clip: LibraryClip }): ReactElement {
     >
       <PlaybackProvider clips={[clip]}>
         <StageLayout
+          clips={[clip]}
           onStageLayout={setStage}
           videos={stage && renderVideo(fitFrame(clip.media, stage))}
         >
-          <PlaybackCard clips={[clip]} />
           {canShare && <ShareSummary clip={clip} />}
         </StageLayout>
       </PlaybackProvider>
@@ -126,10 +123,9 @@ function ShareSummary({ clip }: { clip: LibraryClip }): ReactElement {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   frame: {
     borderRadius: RADII.control,
-    backgroundColor: colors.mediaBackground,
+    backgroundColor: colors.controlBorder,
     overflow: 'hidden',
   },
 }));

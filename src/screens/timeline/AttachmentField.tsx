@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MediaButton } from '@/components/media/MediaButton';
 import { PermissionDeniedSheet } from '@/components/media/PermissionDeniedSheet';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
@@ -14,7 +15,7 @@ import type { UploadDraft } from '@/lib/uploads';
 import type { PickOptions } from '@/platform/mediaTypes';
 import { createStyleHook } from '@/theme/createStyleHook';
 import type { IconName } from '@/theme/icons';
-import { BLOCK_GAP, MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
+import { BLOCK_GAP, RADII } from '@/theme/layout';
 
 import { FileGrid } from './FileGrid';
 
@@ -44,17 +45,13 @@ export function AttachmentField({ picker, draft, onChange }: AttachmentFieldProp
 
   function renderRemoveButton(index: number): ReactElement {
     return (
-      <Touchable
-        aria-label={t('timeline.compose.removeFile', { number: index + 1 })}
-        style={styles.removeTarget}
+      <MediaButton
+        icon="close"
+        label={t('timeline.compose.removeFile', { number: index + 1 })}
         onPress={() =>
           onChange((currentFiles) => currentFiles.filter((file) => file.uri !== files[index]?.uri))
         }
-      >
-        <View style={styles.removeCircle}>
-          <Icon name="close" size={16} color="onMedia" />
-        </View>
-      </Touchable>
+      />
     );
   }
 
@@ -105,11 +102,4 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
   },
-  removeTarget: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  removeCircle: { padding: 5, borderRadius: RADII.pill, backgroundColor: colors.mediaBackground },
 }));

@@ -22,15 +22,17 @@ export function FileGrid({ files, renderAction }: FileGridProps): ReactElement |
     <View style={styles.grid}>
       {files.map((file, index) => (
         <View key={file.uri} style={styles.cell}>
-          <LocalMediaImage file={file} style={styles.picture} />
-          {file.kind === 'video' && (
-            <MediaBadge
-              icon="play"
-              label={formatVideoDuration(file.durationMs)}
-              style={styles.duration}
-            />
-          )}
-          <View style={styles.action}>{renderAction?.(index)}</View>
+          <View>
+            <LocalMediaImage file={file} style={styles.picture} />
+            {file.kind === 'video' && (
+              <MediaBadge
+                icon="play"
+                label={formatVideoDuration(file.durationMs)}
+                style={styles.duration}
+              />
+            )}
+            {renderAction?.(index)}
+          </View>
         </View>
       ))}
     </View>
@@ -46,6 +48,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceRaised,
   },
-  duration: { bottom: 9, left: 9 },
-  action: { position: 'absolute', top: 0, right: 0 },
+  duration: { bottom: 6, left: 6 },
 }));

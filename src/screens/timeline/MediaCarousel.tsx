@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Media, Post } from '@/api/schema';
 import { MediaBadge } from '@/components/media/MediaBadge';
 import { MediaImage } from '@/components/media/MediaImage';
+import { VideoNotice } from '@/components/media/VideoNotice';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatVideoDuration } from '@/lib/media';
@@ -15,7 +16,6 @@ import { createStyleHook } from '@/theme/createStyleHook';
 import { RADII } from '@/theme/layout';
 
 import { Pager } from './Pager';
-import { UnavailableVideo } from './UnavailableVideo';
 
 export function MediaCarousel({ post }: { post: Post }): ReactElement | null {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function MediaCarousel({ post }: { post: Post }): ReactElement | null {
   const total = post.media.length;
 
   function renderPage(media: Media, index: number): ReactElement {
-    if (media.state !== 'ready') return <UnavailableVideo state={media.state} />;
+    if (media.state !== 'ready') return <VideoNotice status={media.state} />;
     return (
       <Touchable
         aria-label={t(`timeline.open.${media.kind}`, { number: index + 1, total })}

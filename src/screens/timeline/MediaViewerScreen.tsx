@@ -9,6 +9,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Media } from '@/api/schema';
 import { getPostQuery } from '@/api/timeline';
 import { MediaImage } from '@/components/media/MediaImage';
+import { VideoNotice } from '@/components/media/VideoNotice';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -18,7 +19,6 @@ import { PHONE_GUTTER } from '@/theme/layout';
 import { ThemeContext } from '@/theme/ThemeContext';
 
 import { Pager } from './Pager';
-import { UnavailableVideo } from './UnavailableVideo';
 import { ViewerVideo } from './ViewerVideo';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
@@ -32,7 +32,7 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
   const total = query.data?.media.length ?? 0;
 
   function renderPage(media: Media, index: number): ReactElement {
-    if (media.state !== 'ready') return <UnavailableVideo state={media.state} />;
+    if (media.state !== 'ready') return <VideoNotice status={media.state} />;
     if (media.kind === 'photo')
       return (
         <ZoomablePhoto

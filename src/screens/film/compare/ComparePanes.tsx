@@ -1,14 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MediaBadge } from '@/components/media/MediaBadge';
-import { MediaImage } from '@/components/media/MediaImage';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { getPairItem, getTrackLetter } from '@/lib/film/clips';
 import type { PaneLayout } from '@/lib/film/paneLayout';
 import { listVisibleAnnotations } from '@/lib/film/timeline';
+import { joinDetails } from '@/lib/markFormat';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { RADII } from '@/theme/layout';
 
@@ -21,11 +21,10 @@ import { TimeBadge } from '../playback/TimeBadge';
 import { useClipEventTitle } from '../useClipEventTitle';
 
 export const PANE_GAP = 6;
-// A narrower cell has no room for two badges in a row.
+// A narrower pane has no room for two badges in a row.
 const MIN_BADGE_ROW_WIDTH = 160;
 const MIN_EVENT_TITLE_WIDTH = 340;
 const TIME_BADGE_CLEARANCE = 96;
-const BACKDROP_BLUR_RADIUS = 24;
 
 export function ComparePanes({
   comparison,
@@ -34,17 +33,10 @@ export function ComparePanes({
 }: PaneLayout & { comparison: Comparison }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.stage}>
-      <View style={[styles.panes, layout === 'sideBySide' && styles.row]}>
-        {panes.map((pane, trackIndex) => (
-          <ComparePane
-            key={trackIndex}
-            comparison={comparison}
-            trackIndex={trackIndex}
-            pane={pane}
-          />
-        ))}
-      </View>
+    <View style={[styles.panes, layout === 'sideBySide' && styles.row]}>
+      {panes.map((pane, trackIndex) => (
+        <ComparePane key={trackIndex} comparison={comparison} trackIndex={trackIndex} pane={pane} />
+      ))}
     </View>
   );
 }
@@ -52,7 +44,6 @@ export function ComparePanes({
 function ComparePane({ comparison, trackIndex, pane }: PaneProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [cellWidth, setCellWidth] = useState(pane.width);
   const { formatInstant } = useDateFormatter();
   const clip = getPairItem(comparison.clips, trackIndex);
   const paneProps = { trackIndex, pane, alignment: getPairItem(comparison.alignments, trackIndex) };
@@ -63,27 +54,14 @@ function ComparePane({ comparison, trackIndex, pane }: PaneProps): ReactElement 
     ),
   );
   const eventTitle = useClipEventTitle(clip);
-  const hasEventTitle = cellWidth >= MIN_EVENT_TITLE_WIDTH;
-  const nameParts = [
+  const hasEventTitle = pane.width >= MIN_EVENT_TITLE_WIDTH;
+  const name = joinDetails(
     getTrackLetter(trackIndex),
     formatInstant(clip.createdAt, 'day'),
     hasEventTitle && eventTitle,
-  ];
+  );
   return (
-    <View
-      testID={`pane-${getTrackLetter(trackIndex)}`}
-      onLayout={(event) => setCellWidth(event.nativeEvent.layout.width)}
-      style={styles.cell}
-    >
-      {clip.media.state === 'ready' && (
-        <MediaImage
-          storageKey={clip.media.storageKey}
-          contentFit="fill"
-          blurRadius={BACKDROP_BLUR_RADIUS}
-          hasErrorIcon={false}
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
-        />
-      )}
+    <View testID={`pane-${getTrackLetter(trackIndex)}`} style={styles.pane}>
       <ClipVideo clip={clip} {...paneProps}>
         <AnnotationLayer
           annotations={clip.annotations}
@@ -94,10 +72,10 @@ function ComparePane({ comparison, trackIndex, pane }: PaneProps): ReactElement 
       </ClipVideo>
       <View style={[StyleSheet.absoluteFill, styles.outline, isActive && styles.activeOutline]} />
       <MediaBadge
-        label={nameParts.filter(Boolean).join(' · ')}
-        style={[styles.name, hasEventTitle && { maxWidth: cellWidth - TIME_BADGE_CLEARANCE }]}
+        label={name}
+        style={[styles.name, hasEventTitle && { maxWidth: pane.width - TIME_BADGE_CLEARANCE }]}
       />
-      <TimeBadge trackIndex={trackIndex} isAtBottom={cellWidth < MIN_BADGE_ROW_WIDTH} />
+      <TimeBadge trackIndex={trackIndex} isAtBottom={pane.width < MIN_BADGE_ROW_WIDTH} />
       {selectedAnnotation && (
         <IconButton
           icon="delete"
@@ -112,18 +90,13 @@ function ComparePane({ comparison, trackIndex, pane }: PaneProps): ReactElement 
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  stage: { flex: 1, justifyContent: 'center' },
   panes: { gap: PANE_GAP },
   row: { flexDirection: 'row' },
-  cell: {
-    flexGrow: 1,
-    alignItems: 'center',
+  pane: {
     borderRadius: RADII.control,
     backgroundColor: colors.mediaBackground,
     overflow: 'hidden',
   },
-  // It fills the cell beside the picture, and is dimmed because a render leaves it out.
-  backdrop: { marginHorizontal: -2 * BACKDROP_BLUR_RADIUS, opacity: 0.8 },
   outline: {
     borderRadius: RADII.control,
     borderWidth: 1,

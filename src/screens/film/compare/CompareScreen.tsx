@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import type { LibraryClip } from '@/lib/film/clips';
 import { getRotatedSize, type Size } from '@/lib/film/geometry';
 import { layOutPanes, type Pair } from '@/lib/film/paneLayout';
@@ -14,7 +15,6 @@ import { RenderBar } from './RenderBar';
 import { ToolPanels } from './ToolPanels';
 import { useComparison } from './useComparison';
 import { ClipLoadingScreen } from '../ClipLoadingScreen';
-import { PlaybackCard } from '../playback/PlaybackCard';
 import { PlaybackProvider } from '../playback/PlaybackProvider';
 import { StageLayout } from '../playback/StageLayout';
 import { useFormFactor } from '../playback/useFormFactor';
@@ -44,7 +44,8 @@ export function CompareScreen({ route }: ScreenProps<'FilmCompare'>): ReactEleme
 function CompareContent({ clips }: { clips: Pair<LibraryClip> }): ReactElement {
   const { t } = useTranslation();
   const formatTitle = useClipTitleFormatter();
-  const formFactor = useFormFactor();
+  const formFactor = useFormFactor(clips);
+  const isTablet = useIsTablet();
   const comparison = useComparison(clips);
   const [stage, setStage] = useState<Size>();
 
@@ -60,7 +61,7 @@ function CompareContent({ clips }: { clips: Pair<LibraryClip> }): ReactElement {
   return (
     <ScreenLayout
       title={t('film.compare.title')}
-      overline={hasFooter || formFactor === 'tablet' ? formatTitle(clips[0]) : undefined}
+      overline={hasFooter || isTablet ? formatTitle(clips[0]) : undefined}
       isScrollable={false}
       isFullWidth
       actions={
@@ -77,10 +78,10 @@ function CompareContent({ clips }: { clips: Pair<LibraryClip> }): ReactElement {
       footer={hasFooter && renderBar}
     >
       <StageLayout
+        clips={clips}
         onStageLayout={setStage}
         videos={paneLayout && <ComparePanes comparison={comparison} {...paneLayout} />}
       >
-        <PlaybackCard clips={clips} />
         <ToolPanels comparison={comparison} />
       </StageLayout>
       <LabelSheet comparison={comparison} />

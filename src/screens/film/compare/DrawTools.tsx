@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AnnotationShape } from '@/api/schema';
+import { BottomSheet } from '@/components/ui/BottomSheet';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { ANNOTATION_COLORS, type AnnotationColorName } from '@/lib/film/shapes';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { RADII } from '@/theme/layout';
 
-import { DrawingsSheet } from './DrawingsSheet';
+import { DrawingList } from './DrawingList';
 import { SHAPE_ICONS } from './shapeIcons';
 import { ToolTile } from './ToolTile';
 import type { Comparison } from './useComparison';
@@ -51,11 +52,14 @@ export function DrawTools({ comparison }: { comparison: Comparison }): ReactElem
         onPress={() => setSheet('color')}
       />
       <ToolTile label={t('film.draw.list')} icon="list" onPress={() => setSheet('list')} />
-      <DrawingsSheet
-        comparison={comparison}
+      <BottomSheet
         isOpen={sheet === 'list'}
         onClose={() => setSheet(undefined)}
-      />
+        title={t('film.drawings.title')}
+        subtitle={t('film.drawings.subtitle')}
+      >
+        <DrawingList comparison={comparison} onSeek={() => setSheet(undefined)} />
+      </BottomSheet>
       <OptionSheet
         isOpen={sheet === 'color'}
         onClose={() => setSheet(undefined)}

@@ -20,7 +20,7 @@ interface RenderBarProps {
 /** The capacity and the Render button. A short phone has room for an icon that opens them in a sheet. */
 export function RenderBar({ comparison, layout }: RenderBarProps): ReactElement {
   const { t } = useTranslation();
-  const formFactor = useFormFactor();
+  const formFactor = useFormFactor(comparison.clips);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { label, capacityText, caption, isAvailable, isSubmitting, requestRender } =
     useRenderRequest(comparison, layout);

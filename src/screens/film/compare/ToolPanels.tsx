@@ -3,35 +3,43 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getPairItem, getTrackLetter } from '@/lib/film/clips';
-import { formatTimelineSeconds, getFrameTimeMs } from '@/lib/film/timeline';
 
 import { AlignTools } from './AlignTools';
+import { DrawingList } from './DrawingList';
 import { DrawTools } from './DrawTools';
 import type { Comparison } from './useComparison';
 import { usePlaybackState } from '../playback/PlaybackProvider';
 import { useFormFactor } from '../playback/useFormFactor';
+import { usePausedSeconds } from '../playback/usePausedSeconds';
 
 export function ToolPanels({ comparison }: { comparison: Comparison }): ReactElement {
-  const formFactor = useFormFactor();
-  const isTablet = formFactor === 'tablet';
-  const hasHeaders = isTablet || formFactor === 'tallPhone';
-  const Panel = isTablet ? Card : View;
+  const { t } = useTranslation();
+  const formFactor = useFormFactor(comparison.clips);
+  const isWide = formFactor === 'tablet';
+  const hasHeaders = formFactor !== 'shortPhone' && formFactor !== 'landscapePhone';
+  const Panel = isWide ? Card : View;
   return (
-    <View style={[styles.panels, isTablet && styles.row]}>
-      <Panel style={isTablet && styles.card}>
+    <View style={[styles.panels, isWide && styles.row]}>
+      <Panel style={isWide && styles.card}>
         {hasHeaders && <AlignHeader comparison={comparison} />}
         <View style={styles.tools}>
           <AlignTools comparison={comparison} />
         </View>
       </Panel>
-      <Panel style={isTablet && styles.card}>
+      <Panel style={isWide && styles.card}>
         {hasHeaders && <DrawHeader comparison={comparison} />}
         <View style={styles.tools}>
           <DrawTools comparison={comparison} />
         </View>
       </Panel>
+      {formFactor === 'sidePanelTablet' && (
+        <Section title={t('film.drawings.title')}>
+          <DrawingList comparison={comparison} />
+        </Section>
+      )}
     </View>
   );
 }
@@ -52,9 +60,7 @@ function AlignHeader({ comparison }: { comparison: Comparison }): ReactElement {
 
 function DrawHeader({ comparison }: { comparison: Comparison }): ReactElement {
   const { t } = useTranslation();
-  const seconds = usePlaybackState(({ timeline, activeIndex, isPlaying }) =>
-    isPlaying ? undefined : formatTimelineSeconds(timeline, getFrameTimeMs(timeline, activeIndex)),
-  );
+  const seconds = usePausedSeconds();
   const caption =
     comparison.tool === 'text'
       ? t('film.draw.textHint')

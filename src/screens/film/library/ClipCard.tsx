@@ -4,21 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { LocalMediaImage } from '@/components/media/LocalMediaImage';
 import { MediaBadge } from '@/components/media/MediaBadge';
+import { MediaButton } from '@/components/media/MediaButton';
 import { MediaImage } from '@/components/media/MediaImage';
+import { MediaScrim } from '@/components/media/MediaScrim';
 import { UploadStatus } from '@/components/media/UploadStatus';
-import { IconButton } from '@/components/ui/IconButton';
-import { InlineError } from '@/components/ui/InlineError';
+import { VideoNotice } from '@/components/media/VideoNotice';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useClipDateFormatter } from '@/hooks/useClipDateFormatter';
 import { getTrackLetter, type LibraryClip } from '@/lib/film/clips';
+import { joinDetails } from '@/lib/markFormat';
 import { formatVideoDuration } from '@/lib/media';
 import type { PendingUpload } from '@/lib/uploads';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { RADII } from '@/theme/layout';
 
-import { MediaScrim } from '../MediaScrim';
-import { VideoNotice } from '../playback/VideoNotice';
 import { useClipEventTitle } from '../useClipEventTitle';
 import { useClipTitleFormatter } from '../useClipTitleFormatter';
 
@@ -40,12 +41,11 @@ export function ClipCard({
   const styles = useStyles();
   const title = useClipTitleFormatter()(clip);
   const eventTitle = useClipEventTitle(clip);
-  const details = [
+  const caption = joinDetails(
     useClipDateFormatter()(clip),
     clip.upload ? t('film.onThisPhone') : eventTitle,
     clip.sharedWith.length > 0 && t('film.library.shared'),
-  ];
-  const caption = details.filter(Boolean).join(' · ');
+  );
   return (
     <View>
       <Touchable
@@ -65,24 +65,26 @@ export function ClipCard({
           </View>
         )}
       </Touchable>
-      <View style={styles.footer}>
-        <View style={styles.texts}>
-          <Text variant="label" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {caption}
-          </Text>
-        </View>
-        <IconButton
-          icon="menu"
-          hue="neutral"
-          isPlain
-          label={t('film.library.options', { title })}
-          onPress={onOpenMenu}
-          style={styles.menuButton}
-        />
+      <View aria-hidden style={styles.texts}>
+        <Text variant="label" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
       </View>
+      <MediaButton icon="menu" label={t('film.library.options', { title })} onPress={onOpenMenu} />
+    </View>
+  );
+}
+
+export function ClipCardSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.skeleton}>
+      <View style={styles.frame} />
+      <SkeletonBlock width="75%" height={12} />
+      <SkeletonBlock width="50%" height={10} />
     </View>
   );
 }
@@ -103,17 +105,12 @@ function Poster({ clip: { media, isComposite } }: { clip: LibraryClip }): ReactE
 }
 
 function UploadPreview({ upload }: { upload: PendingUpload<'clip'> }): ReactElement {
-  const { t } = useTranslation();
   const [file] = upload.files;
   return (
     <>
       {file && <LocalMediaImage file={file} style={StyleSheet.absoluteFill} />}
       <MediaScrim>
-        {upload.errorCode ? (
-          <InlineError message={t('film.library.uploadFailed')} />
-        ) : (
-          <UploadStatus upload={upload} />
-        )}
+        <UploadStatus upload={upload} isOverlay />
       </MediaScrim>
     </>
   );
@@ -123,7 +120,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   frame: {
     aspectRatio: 16 / 9,
     borderRadius: RADII.control,
-    backgroundColor: colors.surfaceOverlay,
+    backgroundColor: colors.skeleton,
     overflow: 'hidden',
   },
   duration: { right: 6, bottom: 6 },
@@ -141,8 +138,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderBottomRightRadius: RADII.smallTile,
     backgroundColor: colors.accent,
   },
-  footer: { flexDirection: 'row' },
-  texts: { flex: 1, paddingVertical: 5, paddingLeft: 2 },
-  // The empty half of the touch target overlaps the title.
-  menuButton: { marginLeft: -24, paddingLeft: 24 },
+  texts: { paddingVertical: 5, paddingHorizontal: 2 },
+  skeleton: { gap: 7 },
 }));

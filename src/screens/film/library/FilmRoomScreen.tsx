@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { refreshFilm } from '@/api/clips';
 import { QueryBoundary } from '@/components/QueryBoundary';
@@ -10,24 +10,29 @@ import { PrimaryButton } from '@/components/ui/PrimaryButton';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { TextButton } from '@/components/ui/TextButton';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { type LibraryClip, toggleSelection } from '@/lib/film/clips';
 import type { ScreenProps } from '@/navigation/types';
-import { BLOCK_GAP, RADII } from '@/theme/layout';
+import { BLOCK_GAP, TABLET_GUTTER } from '@/theme/layout';
 
 import { AddClipSheets } from './AddClipSheets';
 import { AthleteFilter } from './AthleteFilter';
 import { CapacityCard } from './CapacityCard';
-import { ClipCard } from './ClipCard';
+import { ClipCard, ClipCardSkeleton } from './ClipCard';
+import { ClipRow } from './ClipRow';
 import { ClipSheets, type ClipSheetState } from './ClipSheets';
 import { RenderJobList } from './RenderJobList';
 import { useClipLibrary } from './useClipLibrary';
 
 const MIN_COLUMN_WIDTH = 240;
+const SIDE_PANEL_WIDTH = 400;
 
 export function FilmRoomScreen({ navigation }: ScreenProps<'FilmRoom'>): ReactElement {
   const { t } = useTranslation();
-  const columnCount = Math.max(2, Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH));
+  const isTablet = useIsTablet();
+  const gridWidth = useWindowDimensions().width - (isTablet ? SIDE_PANEL_WIDTH : 0);
+  const columnCount = Math.max(2, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
   const refreshControl = useRefreshControl(refreshFilm);
   const [athleteId, setAthleteId] = useState<string>();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -44,24 +49,17 @@ export function FilmRoomScreen({ navigation }: ScreenProps<'FilmRoom'>): ReactEl
     else setSelectedIds(toggleSelection(selectedIds, clip.id));
   }
 
-  function renderRow(row: LibraryClip[]): ReactElement {
+  function renderClip(clip: LibraryClip | undefined): ReactNode {
     return (
-      <View style={styles.row}>
-        {Array.from({ length: columnCount }, (_, columnIndex) => row[columnIndex]).map(
-          (clip, columnIndex) => (
-            <View key={clip?.id ?? columnIndex} style={styles.cell}>
-              {clip && (
-                <ClipCard
-                  clip={clip}
-                  selectionIndex={selectedIds.indexOf(clip.id)}
-                  onPress={() => handleClipPress(clip)}
-                  onOpenMenu={() => setSheetState({ clip, sheet: 'menu' })}
-                />
-              )}
-            </View>
-          ),
-        )}
-      </View>
+      clip && (
+        <ClipCard
+          key={clip.id}
+          clip={clip}
+          selectionIndex={selectedIds.indexOf(clip.id)}
+          onPress={() => handleClipPress(clip)}
+          onOpenMenu={() => setSheetState({ clip, sheet: 'menu' })}
+        />
+      )
     );
   }
 
@@ -83,12 +81,28 @@ export function FilmRoomScreen({ navigation }: ScreenProps<'FilmRoom'>): ReactEl
       action={{ label: t('film.add.title'), icon: 'video', onPress: () => setIsAdding(true) }}
     />
   );
+  const skeletonRow = <ClipRow columnCount={columnCount} renderCell={() => <ClipCardSkeleton />} />;
   const skeleton = (
     <>
-      <SkeletonBlock height={96} radius={RADII.hero} />
-      <SkeletonBlock height={250} />
-      <SkeletonRows rowCount={3} />
+      {!isTablet && <CapacityCard />}
+      <SkeletonBlock width={64} height={12} />
+      {skeletonRow}
+      {skeletonRow}
+      {!isTablet && <SkeletonRows rowCount={3} />}
     </>
+  );
+  const jobList = <RenderJobList onShare={(clip) => setSheetState({ clip, sheet: 'share' })} />;
+  const compareButton = hasClips && (
+    <PrimaryButton
+      label={
+        clipBId
+          ? t('film.library.compare')
+          : t('film.library.pickMore', { count: 2 - selectedIds.length })
+      }
+      icon="compare"
+      isDisabled={!clipBId}
+      onPress={() => clipAId && clipBId && navigation.navigate('FilmCompare', { clipAId, clipBId })}
+    />
   );
 
   return (
@@ -97,60 +111,67 @@ export function FilmRoomScreen({ navigation }: ScreenProps<'FilmRoom'>): ReactEl
       isScrollable={false}
       isFullWidth
       actions={
-        <IconButton
-          icon="video"
-          hue="accent"
-          label={t('film.add.title')}
-          onPress={() => setIsAdding(true)}
-        />
-      }
-      footer={
-        hasClips && (
-          <PrimaryButton
-            label={
-              clipBId
-                ? t('film.library.compare')
-                : t('film.library.pickMore', { count: 2 - selectedIds.length })
-            }
-            icon="compare"
-            isDisabled={!clipBId}
-            onPress={() =>
-              clipAId && clipBId && navigation.navigate('FilmCompare', { clipAId, clipBId })
-            }
+        <>
+          <IconButton
+            icon="video"
+            hue="accent"
+            label={t('film.add.title')}
+            onPress={() => setIsAdding(true)}
           />
-        )
+          {isTablet && compareButton}
+        </>
       }
+      footer={!isTablet && compareButton}
     >
-      <QueryBoundary query={query} errorTitle={t('film.library.loadFailed')} skeleton={skeleton}>
-        {(rows) => (
-          <FlatList
-            data={rows}
-            renderItem={({ item }) => renderRow(item)}
-            refreshControl={refreshControl}
-            showsVerticalScrollIndicator={false}
-            contentContainerStyle={styles.content}
-            ListHeaderComponent={
-              <>
-                <CapacityCard />
-                {hasClips && <AthleteFilter athleteId={athleteId} onChange={setAthleteId} />}
-              </>
-            }
-            ListEmptyComponent={emptyState}
-            ListFooterComponent={
-              <>
-                {hasMore && (
-                  <TextButton
-                    label={t('film.library.showMore')}
-                    icon="chevronDown"
-                    onPress={showMore}
+      <View style={styles.columns}>
+        <View style={styles.clips}>
+          <QueryBoundary
+            query={query}
+            errorTitle={t('film.library.loadFailed')}
+            skeleton={skeleton}
+          >
+            {(rows) => (
+              <FlatList
+                data={rows}
+                renderItem={({ item: row }) => (
+                  <ClipRow
+                    columnCount={columnCount}
+                    renderCell={(index) => renderClip(row[index])}
                   />
                 )}
-                <RenderJobList onShare={(clip) => setSheetState({ clip, sheet: 'share' })} />
-              </>
-            }
-          />
+                refreshControl={refreshControl}
+                showsVerticalScrollIndicator={false}
+                contentContainerStyle={styles.content}
+                ListHeaderComponent={
+                  <>
+                    {!isTablet && <CapacityCard />}
+                    {hasClips && <AthleteFilter athleteId={athleteId} onChange={setAthleteId} />}
+                  </>
+                }
+                ListEmptyComponent={emptyState}
+                ListFooterComponent={
+                  <>
+                    {hasMore && (
+                      <TextButton
+                        label={t('film.library.showMore')}
+                        icon="chevronDown"
+                        onPress={showMore}
+                      />
+                    )}
+                    {!isTablet && jobList}
+                  </>
+                }
+              />
+            )}
+          </QueryBoundary>
+        </View>
+        {isTablet && (
+          <ScrollView style={styles.sidePanel} contentContainerStyle={styles.sidePanelContent}>
+            <CapacityCard />
+            {jobList}
+          </ScrollView>
         )}
-      </QueryBoundary>
+      </View>
       <AddClipSheets
         isOpen={isAdding}
         onClose={() => setIsAdding(false)}
@@ -170,6 +191,8 @@ export function FilmRoomScreen({ navigation }: ScreenProps<'FilmRoom'>): ReactEl
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: BLOCK_GAP },
-  row: { flexDirection: 'row', gap: 8, marginBottom: 4 },
-  cell: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row', gap: TABLET_GUTTER },
+  clips: { flex: 1 },
+  sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH },
+  sidePanelContent: { gap: BLOCK_GAP, paddingBottom: BLOCK_GAP },
 });

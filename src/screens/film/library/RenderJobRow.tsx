@@ -49,6 +49,7 @@ export function RenderJobRow({
 
   const status = t(`film.jobs.${state}`, {
     position: job.queuePosition,
+    percent: Math.floor(job.progress * 100),
     reason: job.failureCode && t(`film.jobs.failures.${job.failureCode}`),
     duration: formatVideoDuration(job.outputDurationMs ?? 0),
   });

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ClipAlignment } from '@/api/schema';
 import { MediaImage } from '@/components/media/MediaImage';
+import { VideoNotice } from '@/components/media/VideoNotice';
 import { useVideoSource } from '@/hooks/useVideoSource';
 import type { LibraryClip } from '@/lib/film/clips';
 import { DEFAULT_ALIGNMENT, getRotatedSize, mapToPane, type Size } from '@/lib/film/geometry';
 
 import { usePlayback } from './PlaybackProvider';
-import { VideoNotice } from './VideoNotice';
 
 interface ClipVideoProps {
   clip: LibraryClip;

@@ -8,10 +8,16 @@ import type { LibraryClip } from '@/lib/film/clips';
 import { Scrubber } from './Scrubber';
 import { TransportControls } from './TransportControls';
 
-export function PlaybackCard({ clips }: { clips: readonly LibraryClip[] }): ReactElement {
+interface PlaybackCardProps {
+  clips: readonly LibraryClip[];
+  /** Puts the buttons beside the scrubber. */
+  isWide: boolean;
+}
+
+export function PlaybackCard({ clips, isWide }: PlaybackCardProps): ReactElement {
   const isTablet = useIsTablet();
   return (
-    <Card style={[styles.card, isTablet && styles.wideCard]}>
+    <Card style={[styles.card, isWide && styles.wideCard]}>
       <Scrubber clips={clips} hasTicks={isTablet} />
       <TransportControls hasLink={clips.length > 1} />
     </Card>

@@ -17,6 +17,7 @@ import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
 import { usePlayback, usePlaybackState } from './PlaybackProvider';
 import { MARKER_ROW_HEIGHT, ScrubberTrack, TRACK_HEIGHT } from './ScrubberTrack';
+import { usePausedSeconds } from './usePausedSeconds';
 
 const MARKER_SNAP_DISTANCE = 14;
 const MAX_TICK_COUNT = 10;
@@ -38,6 +39,7 @@ export function Scrubber({ clips, hasTicks }: ScrubberProps): ReactElement {
   );
   const frameRate = usePlaybackState(({ timeline }) => timeline.frameRate);
   const activeIndex = usePlaybackState((state) => state.activeIndex);
+  const pausedSeconds = usePausedSeconds();
   const positionWidth = width / length;
 
   function seekToPoint({ x, y }: Point): void {
@@ -91,6 +93,7 @@ export function Scrubber({ clips, hasTicks }: ScrubberProps): ReactElement {
           accessible
           role="slider"
           aria-label={t('film.playback.position')}
+          aria-valuetext={pausedSeconds && t('film.seconds', { seconds: pausedSeconds })}
           accessibilityActions={ADJUST_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
             playback.stepFrame(nativeEvent.actionName === 'increment' ? 1 : -1)

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Annotation } from '@/api/schema';
@@ -24,7 +24,7 @@ interface TrackScale {
   positionWidth: number;
 }
 
-export function ScrubberTrack({
+export const ScrubberTrack = memo(function ScrubberTrack({
   clip,
   indent,
   ...scale
@@ -51,7 +51,7 @@ export function ScrubberTrack({
       </View>
     </View>
   );
-}
+});
 
 function Marker({
   annotation,

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useTheme } from '@/theme/ThemeContext';
 
-import { MediaScrim } from '../MediaScrim';
+import { MediaScrim } from './MediaScrim';
 
 const MESSAGE_KEYS = {
   loading: 'common.loading',
@@ -27,8 +27,8 @@ export function VideoNotice({ status, onRetry }: VideoNoticeProps): ReactElement
   const { colors } = useTheme();
   return (
     <MediaScrim>
-      {status === 'failed' && <Icon name="alert" color="danger" />}
-      {status === 'error' && <Icon name="offline" color="warning" />}
+      {status === 'failed' && <Icon name="alert" size={24} color="danger" />}
+      {status === 'error' && <Icon name="offline" size={24} color="warning" />}
       {(status === 'loading' || status === 'processing') && (
         <ActivityIndicator color={colors.onMedia} />
       )}

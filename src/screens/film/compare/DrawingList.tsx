@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet } from '@/components/ui/BottomSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
@@ -13,19 +12,20 @@ import { formatTimelineSeconds } from '@/lib/film/timeline';
 
 import { SHAPE_ICONS } from './shapeIcons';
 import type { Comparison } from './useComparison';
-import { usePlayback } from '../playback/PlaybackProvider';
+import { usePlayback, usePlaybackState } from '../playback/PlaybackProvider';
 import { RowWithActions } from '../RowWithActions';
 
-interface DrawingsSheetProps {
+interface DrawingListProps {
   comparison: Comparison;
-  isOpen: boolean;
-  onClose: () => void;
+  onSeek?: () => void;
 }
 
 /** Lists the annotations of both clips, to go to one or delete it. */
-export function DrawingsSheet({ comparison, ...sheetProps }: DrawingsSheetProps): ReactElement {
+export function DrawingList({ comparison, onSeek }: DrawingListProps): ReactElement {
   const { t } = useTranslation();
   const playback = usePlayback();
+  // A marker depends on the frame rates, which a player corrects, and not on the position.
+  usePlaybackState((state) => state.timeline.tracks.map((track) => track.frameRate));
   const { timeline } = playback.store.getState();
   const markers = listMarkers(timeline, comparison.clips);
 
@@ -54,24 +54,13 @@ export function DrawingsSheet({ comparison, ...sheetProps }: DrawingsSheetProps)
           hasChevron={false}
           onPress={() => {
             playback.seekTrack(trackIndex, position);
-            sheetProps.onClose();
+            onSeek?.();
           }}
         />
       </RowWithActions>
     );
   }
 
-  return (
-    <BottomSheet
-      {...sheetProps}
-      title={t('film.drawings.title')}
-      subtitle={t('film.drawings.subtitle')}
-    >
-      {markers.length > 0 ? (
-        <ListCard>{markers.map(renderRow)}</ListCard>
-      ) : (
-        <Text color="textSecondary">{t('film.drawings.empty')}</Text>
-      )}
-    </BottomSheet>
-  );
+  if (markers.length === 0) return <Text color="textSecondary">{t('film.drawings.empty')}</Text>;
+  return <ListCard>{markers.map(renderRow)}</ListCard>;
 }
