@@ -1,6 +1,7 @@
 import { readData } from '@/api/client';
 
 import { createClub, openApiSession } from '../support/club';
+import { VIEWPORTS } from '../support/environment';
 import { linkCoachAsGuardian, sendDirectMessage } from '../support/messages';
 import { expect, test } from '../support/test';
 
@@ -35,6 +36,17 @@ test('acceptance 7: the coach sees 1 read and 1 vote once an athlete answers a c
     await expect(athlete.getText('Poll closed')).toBeVisible();
     await expect(athlete.page.getByRole('radio', { name: 'Pizza' })).toBeDisabled();
   });
+});
+
+test('a tablet shows the selected message beside the list', async ({ signIn }) => {
+  const coach = await signIn(await createClub('demo'), 'coach', { viewport: VIEWPORTS.tablet });
+  const pane = coach.page.getByTestId('message-pane');
+  await coach.openTab('Messages');
+  await expect(pane).toContainText('Read by 21 of 24');
+
+  await coach.getButton('Bring spikes').click();
+
+  await expect(pane).toContainText('Read by 19 of 24');
 });
 
 test('a draft survives a lost response and a restart, and its retry makes no duplicate', async ({

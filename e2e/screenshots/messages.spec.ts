@@ -52,8 +52,9 @@ for (const locale of LOCALES) {
     await captureScreen(device, 'messages-compose');
 
     await device.getButton(t('messages.poll.add')).click();
-    await device.getButton(t('messages.poll.addOption')).click();
+    await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
     await device.getButton(t('messages.poll.closesOptional')).click();
+    await device.getButton(t('messages.poll.addOption')).click();
     for (const [index, option] of OPTIONS.entries())
       await device.getField(t('messages.poll.option', { number: index + 1 })).fill(option);
     await captureScreen(device, 'messages-compose-poll');

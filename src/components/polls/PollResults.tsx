@@ -67,7 +67,7 @@ export function PollResults({
     );
   }
 
-  return <View>{poll.options.map(renderOption)}</View>;
+  return <View role={hasVote ? 'radiogroup' : undefined}>{poll.options.map(renderOption)}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -16,5 +16,5 @@ export const locker: typeof en.locker = {
   emptyMessage: 'Aquí aparecerán las notas, las encuestas y los clips de tus entrenadores.',
   noChildTitle: 'Aún no tienes hijos vinculados',
   noChildMessage: 'Pide a un administrador del club que vincule tu cuenta con tu hijo o hija.',
-  loadFailed: 'No se cargó el casillero',
+  loadFailed: 'No se pudo cargar el casillero',
 };

@@ -9,23 +9,13 @@ import { loadNextPage } from '@/api/pagedQuery';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { SharedClipCard } from '@/components/SharedClipCard';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useSharedClips } from '@/hooks/useSharedClips';
 import { type LockerItem, mergeLockerItems } from '@/lib/lockerItems';
-import { BLOCK_GAP, RADII } from '@/theme/layout';
+import { BLOCK_GAP } from '@/theme/layout';
 
 import { LockerMessageCard } from './LockerMessageCard';
-
-export function LockerSkeleton(): ReactElement {
-  return (
-    <>
-      <SkeletonBlock height={280} radius={RADII.hero} />
-      <SkeletonBlock height={114} radius={RADII.card} />
-      <SkeletonBlock height={114} radius={RADII.card} />
-    </>
-  );
-}
+import { LockerSkeleton } from './LockerSkeleton';
 
 export function LockerList({ athleteId }: { athleteId: string }): ReactElement {
   const { t } = useTranslation();

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PollHeader } from '@/components/polls/PollHeader';
+import { PollSkeleton } from '@/components/polls/PollSkeleton';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Divider } from '@/components/ui/Divider';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useMember } from '@/hooks/useMembers';
 import { getFirstName } from '@/lib/names';
 import type { ScreenProps } from '@/navigation/types';
-import { BLOCK_GAP, RADII } from '@/theme/layout';
+import { BLOCK_GAP } from '@/theme/layout';
 
 import { MessageHeader } from './MessageHeader';
 import { PollBallot } from './PollBallot';
@@ -32,7 +32,7 @@ export function LockerMessageScreen({ route }: ScreenProps<'LockerMessage'>): Re
       <QueryBoundary
         query={query}
         errorTitle={t('messages.detail.loadFailed')}
-        skeleton={<SkeletonBlock height={180} radius={RADII.hero} />}
+        skeleton={<PollSkeleton />}
       >
         {({ message, recipient }) => (
           <>

@@ -10,7 +10,8 @@ import { joinDetails } from '@/lib/markFormat';
 import { getFirstName } from '@/lib/names';
 
 import { ChildTabs } from './ChildTabs';
-import { LockerList, LockerSkeleton } from './LockerList';
+import { LockerList } from './LockerList';
+import { LockerSkeleton } from './LockerSkeleton';
 
 export function LockerScreen(): ReactElement {
   const { t } = useTranslation();

@@ -15,19 +15,29 @@ import { OpenPollCard } from './OpenPollCard';
 /** Only a poll among this many newest messages is lifted to the top. */
 const RECENT_MESSAGE_COUNT = 20;
 
+export function findOpenPollMessage(messages: Message[]): Message | undefined {
+  return messages.slice(0, RECENT_MESSAGE_COUNT).find(({ poll }) => poll && !poll.isClosed);
+}
+
 interface MessageListProps {
   messages: Message[];
   query: UseInfiniteQueryResult;
   emptyState: ReactElement;
+  selectedId: string | undefined;
+  onOpen: (messageId: string) => void;
 }
 
-export function MessageList({ messages, query, emptyState }: MessageListProps): ReactElement {
+export function MessageList({
+  messages,
+  query,
+  emptyState,
+  selectedId,
+  onOpen,
+}: MessageListProps): ReactElement {
   const refreshControl = useRefreshControl(query.refetch);
   const listRef = useRef<FlatList<Message>>(null);
   useScrollToTop(listRef);
-  const openPollMessage = messages
-    .slice(0, RECENT_MESSAGE_COUNT)
-    .find(({ poll }) => poll && !poll.isClosed);
+  const openPollMessage = findOpenPollMessage(messages);
   const rows = messages.filter((message) => message !== openPollMessage);
   return (
     <FlatList
@@ -36,12 +46,17 @@ export function MessageList({ messages, query, emptyState }: MessageListProps): 
       keyExtractor={(message) => message.id}
       renderItem={({ item, index }) => (
         <ListCardCell isFirst={index === 0} isLast={index === rows.length - 1}>
-          <MessageRow message={item} />
+          <MessageRow message={item} isSelected={item.id === selectedId} onOpen={onOpen} />
         </ListCardCell>
       )}
       ListHeaderComponent={
         openPollMessage?.poll && (
-          <OpenPollCard message={openPollMessage} poll={openPollMessage.poll} />
+          <OpenPollCard
+            message={openPollMessage}
+            poll={openPollMessage.poll}
+            isSelected={openPollMessage.id === selectedId}
+            onOpen={onOpen}
+          />
         )
       }
       ListHeaderComponentStyle={styles.header}

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Message, Poll } from '@/api/schema';
 import { Avatar } from '@/components/ui/Avatar';
@@ -14,6 +13,7 @@ import { useMessageTimes } from '@/hooks/useMessageTimes';
 import { joinDetails } from '@/lib/markFormat';
 import { countVotes, findLeadingIndexes } from '@/lib/polls';
 import type { ColorName } from '@/theme/colors';
+import { createStyleHook } from '@/theme/createStyleHook';
 import type { IconName } from '@/theme/icons';
 
 import { useAudienceName } from './useAudienceName';
@@ -67,20 +67,27 @@ function useMessageStatus({
   return { icon: 'checkAll', color: 'accent', text };
 }
 
+export interface MessageRowProps {
+  message: Message;
+  isSelected: boolean;
+  onOpen: (messageId: string) => void;
+}
+
 export const MessageRow = memo(function MessageRow({
   message,
-}: {
-  message: Message;
-}): ReactElement {
-  const navigation = useNavigation();
+  isSelected,
+  onOpen,
+}: MessageRowProps): ReactElement {
+  const styles = useStyles();
   const { formatShortTime } = useMessageTimes();
   const recipient = useMember(message.recipientId);
   const audienceName = useAudienceName(message);
   const status = useMessageStatus(message);
   return (
     <Touchable
-      onPress={() => navigation.navigate('MessageDetail', { messageId: message.id })}
-      style={styles.row}
+      aria-selected={isSelected}
+      onPress={() => onOpen(message.id)}
+      style={[styles.row, isSelected && styles.selected]}
     >
       {recipient ? (
         <Avatar name={recipient.name} hue={recipient.group} size={40} />
@@ -114,9 +121,10 @@ export const MessageRow = memo(function MessageRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ hues }) => ({
   row: { flexDirection: 'row', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+  selected: { backgroundColor: hues.accent.tint },
   texts: { flex: 1, gap: 4 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   fill: { flex: 1 },
-});
+}));

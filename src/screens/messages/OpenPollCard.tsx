@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Message, Poll } from '@/api/schema';
+import type { Poll } from '@/api/schema';
 import { PollHeader } from '@/components/polls/PollHeader';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -12,15 +11,24 @@ import { Touchable } from '@/components/ui/Touchable';
 import { countVotes } from '@/lib/polls';
 import type { Hue } from '@/theme/colors';
 
+import type { MessageRowProps } from './MessageRow';
 import { useAudienceName } from './useAudienceName';
 
-export function OpenPollCard({ message, poll }: { message: Message; poll: Poll }): ReactElement {
-  const navigation = useNavigation();
+interface OpenPollCardProps extends MessageRowProps {
+  poll: Poll;
+}
+
+export function OpenPollCard({
+  message,
+  poll,
+  isSelected,
+  onOpen,
+}: OpenPollCardProps): ReactElement {
   const audienceName = useAudienceName(message);
   const { recipientCount, readCount } = message;
   return (
-    <Touchable onPress={() => navigation.navigate('MessageDetail', { messageId: message.id })}>
-      <HeroCard hue="jumps" contentStyle={styles.content}>
+    <Touchable aria-selected={isSelected} onPress={() => onOpen(message.id)}>
+      <HeroCard hue={isSelected ? 'accent' : 'jumps'} contentStyle={styles.content}>
         <PollHeader poll={poll} detail={audienceName} />
         <Text variant="heading" numberOfLines={3}>
           {message.body}
@@ -50,10 +58,12 @@ function CountMeter({ name, count, recipientCount, hue }: CountMeterProps): Reac
   const { t } = useTranslation();
   return (
     <View style={styles.meter}>
-      <Text variant="caption" color="textSecondary" style={styles.meterText}>
-        <Text variant="numeral">{count}</Text>{' '}
-        {t(`messages.meters.${name}`, { count, recipientCount })}
-      </Text>
+      <View style={styles.meterTexts}>
+        <Text variant="numeral">{count}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t(`messages.meters.${name}`, { count, recipientCount })}
+        </Text>
+      </View>
       <ProgressBar fraction={count / Math.max(1, recipientCount)} color={hue} />
     </View>
   );
@@ -63,5 +73,5 @@ const styles = StyleSheet.create({
   content: { gap: 8, paddingHorizontal: 16 },
   meters: { flexDirection: 'row', gap: 16, marginTop: 2 },
   meter: { flex: 1, justifyContent: 'space-between', gap: 6 },
-  meterText: { lineHeight: 26 },
+  meterTexts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },
 });

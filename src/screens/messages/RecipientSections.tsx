@@ -9,7 +9,6 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useMessageTimes } from '@/hooks/useMessageTimes';
-import { joinDetails } from '@/lib/markFormat';
 
 import { RecipientList } from './RecipientList';
 import { type RecipientEntry, useRecipientEntries } from './useRecipientEntries';
@@ -31,10 +30,11 @@ export function RecipientSections({ detail }: { detail: MessageDetail }): ReactE
   const { poll } = detail.message;
 
   function describeResponse({ optionIndex = -1, readerName }: RecipientEntry): string {
-    return joinDetails(
+    const lines = [
       poll && (poll.options[optionIndex] ?? t('messages.detail.noVote')),
       readerName && t('messages.detail.readByGuardian', { name: readerName }),
-    );
+    ];
+    return lines.filter(Boolean).join('\n');
   }
 
   return (
