@@ -24,6 +24,7 @@ for (const locale of LOCALES) {
     await device.getButton('County Championships').click();
     await captureScreen(device, 'schedule-event');
     await device.getButton(t('schedule.signup.openSheet')).click();
+    await expect(device.page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
     await device.getButton(`${t('schedule.signup.claim')}: Long jump`).click();
     await captureScreen(device, 'schedule-signup');
     await device.goOffline();
@@ -36,7 +37,6 @@ for (const locale of LOCALES) {
     const { t } = device;
     await openScheduleList(device);
     await device.getButton('County Championships').click();
-    await device.getButton(t('schedule.actions.cancel.label')).scrollIntoViewIfNeeded();
     await captureScreen(device, 'schedule-event-staff');
     await device.goOffline();
     await device.getButton(t('common.edit'), { exact: true }).click();
@@ -62,6 +62,14 @@ for (const locale of LOCALES) {
     await device.getButton(t('schedule.addFirst')).click();
     await page.getByRole('switch', { name: t('schedule.editor.repeat') }).click();
     await device.getButton(t('schedule.slots.add')).click();
+    await submitForm(device);
+    await expect(device.getText(t('schedule.editor.checkFields'))).toBeVisible();
     await captureScreen(device, 'schedule-editor-practice');
+
+    await device.getButton(t('schedule.slots.remove', { number: 1 })).click();
+    await submitForm(device);
+    await device.getText(t('common.today'), { exact: true }).click();
+    await device.getButton(t('schedule.actions.cancel.label')).click();
+    await captureScreen(device, 'schedule-series-scope');
   });
 }

@@ -91,6 +91,7 @@ export const schedule = {
     startTime: 'Starts',
     endTime: 'Ends',
     location: 'Location',
+    locationPlaceholder: 'Venue, street address',
     miles: 'Miles from home',
     milesHint: 'Optional. Counts toward the miles leaderboard.',
     repeat: 'Repeat weekly',

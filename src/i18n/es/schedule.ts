@@ -45,7 +45,7 @@ export const schedule: typeof en.schedule = {
   eventCount_one: '{{count}} evento',
   eventCount_other: '{{count}} eventos',
   missingTitle: 'No encontramos el evento',
-  missingMessage: 'Aún no se sincroniza con este teléfono. Aparecerá aquí en cuanto lo haga.',
+  missingMessage: 'Aún no se ha sincronizado con este teléfono. Aparecerá aquí en cuanto lo haga.',
   records: {
     title: 'Para entrenadores',
     rollCall: 'Asistencia y notas',
@@ -99,6 +99,7 @@ export const schedule: typeof en.schedule = {
     startTime: 'Empieza',
     endTime: 'Termina',
     location: 'Lugar',
+    locationPlaceholder: 'Sede, dirección',
     miles: 'Millas desde casa',
     milesHint: 'Opcional. Cuentan para la clasificación de millas.',
     repeat: 'Repetir cada semana',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useLocale } from '@/hooks/useLocale';
@@ -14,7 +15,7 @@ import { type DatedEvent, filterByDates, getWeekStart } from '@/lib/schedule/cal
 import { BLOCK_GAP, TABLET_GUTTER } from '@/theme/layout';
 
 import { KindMarker } from './KindMarker';
-import { MonthCalendar, type MonthCalendarProps } from './MonthCalendar';
+import { MonthCalendar, type MonthCalendarProps, MonthCalendarSkeleton } from './MonthCalendar';
 import { ShareSeasonButton } from './ShareSeasonButton';
 
 interface CalendarViewProps extends MonthCalendarProps {
@@ -25,7 +26,6 @@ interface CalendarViewProps extends MonthCalendarProps {
 export function CalendarView({ renderEvent, ...calendarProps }: CalendarViewProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const isTablet = useIsTablet();
   const { events, today, selectedDate } = calendarProps;
   const weekStart = getWeekStart(selectedDate);
   const weekEnd = addDays(weekStart, 6);
@@ -45,39 +45,57 @@ export function CalendarView({ renderEvent, ...calendarProps }: CalendarViewProp
   ));
 
   return (
-    <View style={isTablet ? styles.columns : styles.stack}>
-      <View style={isTablet && styles.column}>
-        <MonthCalendar {...calendarProps} />
-      </View>
-      <View style={[styles.stack, isTablet && styles.column]}>
-        <Section
-          title={
-            isCurrentWeek
-              ? t('schedule.thisWeek')
-              : [weekStart, weekEnd]
-                  .map((date) => formatCalendarDate(date, 'day', locale))
-                  .join('–')
-          }
-          trailing={legend}
-        >
-          <ListCard>
-            {weekEvents.map(renderEvent)}
-            {weekEvents.length === 0 && (
-              <ListRow
-                title={t('schedule.emptyWeek')}
-                titleColor="textSecondary"
-                leading={<IconTile icon="calendarOutline" />}
-              />
-            )}
-          </ListCard>
+    <CalendarLayout month={<MonthCalendar {...calendarProps} />}>
+      <Section
+        title={
+          isCurrentWeek
+            ? t('schedule.thisWeek')
+            : [weekStart, weekEnd].map((date) => formatCalendarDate(date, 'day', locale)).join('–')
+        }
+        trailing={legend}
+      >
+        <ListCard>
+          {weekEvents.map(renderEvent)}
+          {weekEvents.length === 0 && (
+            <ListRow
+              title={t('schedule.emptyWeek')}
+              titleColor="textSecondary"
+              leading={<IconTile icon="calendarOutline" />}
+            />
+          )}
+        </ListCard>
+      </Section>
+      {isCurrentWeek && nextMeet && !weekEvents.includes(nextMeet) && (
+        <Section title={t('schedule.nextMeet')}>
+          <ListCard>{renderEvent(nextMeet)}</ListCard>
         </Section>
-        {isCurrentWeek && nextMeet && !weekEvents.includes(nextMeet) && (
-          <Section title={t('schedule.nextMeet')}>
-            <ListCard>{renderEvent(nextMeet)}</ListCard>
-          </Section>
-        )}
-        <ShareSeasonButton events={events} date={selectedDate} />
-      </View>
+      )}
+      <ShareSeasonButton events={events} date={selectedDate} />
+    </CalendarLayout>
+  );
+}
+
+export function CalendarViewSkeleton({ date }: { date: string }): ReactElement {
+  return (
+    <CalendarLayout month={<MonthCalendarSkeleton date={date} />}>
+      <SkeletonBlock width={88} height={12} />
+      <SkeletonRows rowCount={3} />
+    </CalendarLayout>
+  );
+}
+
+function CalendarLayout({
+  month,
+  children,
+}: {
+  month: ReactElement;
+  children: ReactNode;
+}): ReactElement {
+  const isTablet = useIsTablet();
+  return (
+    <View style={isTablet ? styles.columns : styles.stack}>
+      <View style={isTablet && styles.monthColumn}>{month}</View>
+      <View style={[styles.stack, isTablet && styles.weekColumn]}>{children}</View>
     </View>
   );
 }
@@ -85,6 +103,7 @@ export function CalendarView({ renderEvent, ...calendarProps }: CalendarViewProp
 const styles = StyleSheet.create({
   stack: { gap: BLOCK_GAP },
   columns: { flexDirection: 'row', gap: TABLET_GUTTER },
-  column: { flex: 1 },
+  monthColumn: { flex: 1 },
+  weekColumn: { width: 352 },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 5 },
 });

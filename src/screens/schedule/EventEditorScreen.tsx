@@ -102,6 +102,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactE
         form={form}
         name="location"
         label={t('schedule.editor.location')}
+        placeholder={t('schedule.editor.locationPlaceholder')}
         icon="location"
         autoCapitalize="words"
         maxLength={MAX_EVENT_TEXT_LENGTH}

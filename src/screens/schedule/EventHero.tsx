@@ -21,6 +21,7 @@ import { useTheme } from '@/theme/ThemeContext';
 
 import { capitalizeText } from './capitalizeText';
 import { EVENT_HUES } from './eventHues';
+import { InactiveEventBadge } from './InactiveEventBadge';
 
 const LANE_RADII = [48, 68, 88, 108, 128, 148];
 const RUNNER_POSITIONS = [
@@ -29,13 +30,11 @@ const RUNNER_POSITIONS = [
   { cx: 101, cy: 82 },
 ];
 
-function formatStatus(
-  { event, startDate, endDate }: DatedEvent,
+function formatRelativeDay(
+  { startDate, endDate }: DatedEvent,
   today: string,
   t: TFunction,
 ): string {
-  if (event.isHidden) return t('schedule.deleted');
-  if (event.isCancelled) return t('schedule.cancelled');
   if (startDate > today) return t('schedule.inDays', { count: countDaysBetween(today, startDate) });
   if (endDate < today) return t('schedule.daysAgo', { count: countDaysBetween(endDate, today) });
   return t('common.today');
@@ -51,7 +50,8 @@ export function EventHero({ event }: { event: Event }): ReactElement {
   const isPending = useIsRowPending(event.id);
   const datedEvent = toDatedEvent(event, useViewer().club.timeZone);
   const { startsAt, endsAt, location, milesFromHome } = event;
-  const hue = event.isCancelled || event.isHidden ? 'danger' : EVENT_HUES[event.kind];
+  const isActive = !event.isCancelled && !event.isHidden;
+  const hue = isActive ? EVENT_HUES[event.kind] : 'neutral';
   const timeText =
     datedEvent.startDate === datedEvent.endDate
       ? `${formatInstant(startsAt, 'fullWeekday')} · ${formatTimeRange(startsAt, endsAt)}`
@@ -91,10 +91,14 @@ export function EventHero({ event }: { event: Event }): ReactElement {
             <Circle key={position.cx} {...position} r={5} fill={colors[hue]} />
           ))}
         </Svg>
-        <Text variant="overline" color={hue}>
-          {formatStatus(datedEvent, today, t)}
-        </Text>
-        <Text variant="numeralL">
+        {isActive ? (
+          <Text variant="overline" color={hue}>
+            {formatRelativeDay(datedEvent, today, t)}
+          </Text>
+        ) : (
+          <InactiveEventBadge event={event} />
+        )}
+        <Text variant="numeralL" color={isActive ? 'text' : 'textSecondary'}>
           {formatInstant(
             startsAt,
             datedEvent.startDate.slice(0, 4) === today.slice(0, 4) ? 'day' : 'dayAndYear',

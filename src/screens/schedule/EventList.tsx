@@ -6,15 +6,19 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCardCell } from '@/components/ui/ListCardCell';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useLocale } from '@/hooks/useLocale';
 import { formatCalendarDate } from '@/lib/dates';
 import { groupBy } from '@/lib/groupBy';
 import { type DatedEvent, getMonthStart } from '@/lib/schedule/calendar';
-import { BLOCK_GAP } from '@/theme/layout';
+import { BLOCK_GAP, TABLET_GUTTER } from '@/theme/layout';
 
 import { ShareSeasonButton } from './ShareSeasonButton';
 
 const PERIODS = ['upcoming', 'past'] as const;
+
+type Period = (typeof PERIODS)[number];
 
 interface EventListProps {
   events: DatedEvent[];
@@ -22,11 +26,48 @@ interface EventListProps {
   renderEvent: (event: DatedEvent) => ReactElement;
 }
 
-/** Upcoming or past events by month, starting with the nearest. */
-export function EventList({ events, today, renderEvent }: EventListProps): ReactElement {
+/** Upcoming or past events, or both side by side on a tablet. */
+export function EventList(props: EventListProps): ReactElement {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<Period>('upcoming');
+  const options = PERIODS.map((value) => ({ value, label: t(`schedule.${value}.label`) }));
+
+  if (useIsTablet())
+    return (
+      <View style={styles.columns}>
+        {options.map(({ value, label }) => (
+          <View key={value} style={styles.column}>
+            <Text role="heading" variant="heading" style={styles.columnTitle}>
+              {label}
+            </Text>
+            <PeriodList {...props} period={value} />
+          </View>
+        ))}
+      </View>
+    );
+  return (
+    <>
+      <SegmentedControl
+        label={t('schedule.period')}
+        options={options}
+        value={period}
+        onChange={setPeriod}
+        style={styles.spaced}
+      />
+      <PeriodList key={period} {...props} period={period} />
+    </>
+  );
+}
+
+/** The events of `period` by month, starting with the nearest. */
+function PeriodList({
+  events,
+  today,
+  period,
+  renderEvent,
+}: EventListProps & { period: Period }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
   const sections = useMemo(() => {
     const periodEvents =
       period === 'past'
@@ -38,45 +79,38 @@ export function EventList({ events, today, renderEvent }: EventListProps): React
   }, [events, period, today]);
 
   return (
-    <>
-      <SegmentedControl
-        label={t('schedule.period')}
-        options={PERIODS.map((value) => ({ value, label: t(`schedule.${value}.label`) }))}
-        value={period}
-        onChange={setPeriod}
-        style={styles.spaced}
-      />
-      <SectionList
-        key={period}
-        sections={sections}
-        keyExtractor={({ event }) => event.id}
-        stickySectionHeadersEnabled={false}
-        initialNumToRender={14}
-        contentContainerStyle={styles.listContent}
-        renderSectionHeader={({ section }) => (
-          <SectionHeader title={formatCalendarDate(section.key, 'monthAndYear', locale)} />
-        )}
-        renderSectionFooter={() => <View style={styles.spaced} />}
-        renderItem={({ item, index, section }) => (
-          <ListCardCell isFirst={index === 0} isLast={index === section.data.length - 1}>
-            {renderEvent(item)}
-          </ListCardCell>
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="calendar"
-            hue="sprints"
-            title={t(`schedule.${period}.emptyTitle`)}
-            message={t(`schedule.${period}.emptyMessage`)}
-          />
-        }
-        ListFooterComponent={<ShareSeasonButton events={events} date={today} />}
-      />
-    </>
+    <SectionList
+      sections={sections}
+      keyExtractor={({ event }) => event.id}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={14}
+      contentContainerStyle={styles.listContent}
+      renderSectionHeader={({ section }) => (
+        <SectionHeader title={formatCalendarDate(section.key, 'monthAndYear', locale)} />
+      )}
+      renderSectionFooter={() => <View style={styles.spaced} />}
+      renderItem={({ item, index, section }) => (
+        <ListCardCell isFirst={index === 0} isLast={index === section.data.length - 1}>
+          {renderEvent(item)}
+        </ListCardCell>
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon="calendar"
+          hue="sprints"
+          title={t(`schedule.${period}.emptyTitle`)}
+          message={t(`schedule.${period}.emptyMessage`)}
+        />
+      }
+      ListFooterComponent={<ShareSeasonButton events={events} date={today} />}
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', gap: TABLET_GUTTER },
+  column: { flex: 1 },
+  columnTitle: { marginBottom: 4, paddingHorizontal: 2 },
   spaced: { marginBottom: BLOCK_GAP },
   listContent: { flexGrow: 1 },
 });

@@ -16,6 +16,7 @@ import { RADII } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { EVENT_HUES } from './eventHues';
+import { InactiveEventBadge } from './InactiveEventBadge';
 
 interface EventRowProps extends DatedEvent {
   today: string;
@@ -65,18 +66,13 @@ export function EventRow({
       trailing={
         <>
           <PendingIcon rowId={event.id} />
-          {!isActive && (
-            <Badge
-              hue="danger"
-              label={t(event.isHidden ? 'schedule.deleted' : 'schedule.cancelled')}
-            />
-          )}
           {isActive && isToday && <Badge hue="accent" label={t('common.today')} />}
         </>
       }
       hasChevron={isActive && !isToday}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
     >
+      {!isActive && <InactiveEventBadge event={event} />}
       {isActive && endDate >= today && openCount > 0 && (
         <Text variant="badge" color="accent" style={styles.openSlots}>
           {t('schedule.signup.openSlots', { openCount, count: slots.length })}

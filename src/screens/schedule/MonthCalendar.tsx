@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { Touchable } from '@/components/ui/Touchable';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useLocale } from '@/hooks/useLocale';
 import { addMonths, formatCalendarDate } from '@/lib/dates';
 import {
@@ -16,11 +17,10 @@ import {
   listMonthWeeks,
   listWeekDates,
 } from '@/lib/schedule/calendar';
-import { createStyleHook } from '@/theme/createStyleHook';
-import { MIN_TOUCH_SIZE, PHONE_GUTTER, RADII } from '@/theme/layout';
+import { MIN_TOUCH_SIZE, PHONE_GUTTER } from '@/theme/layout';
 
+import { CalendarDay, TITLED_DAY_HEIGHT } from './CalendarDay';
 import { capitalizeText } from './capitalizeText';
-import { KindMarker } from './KindMarker';
 import { useIsNarrowWindow, WEEK_ROW_PADDING } from './useIsNarrowWindow';
 
 export interface MonthCalendarProps {
@@ -38,7 +38,7 @@ export function MonthCalendar({
   onSelectDate,
 }: MonthCalendarProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const isTablet = useIsTablet();
   const locale = useLocale();
   const isNarrowWindow = useIsNarrowWindow();
   const monthStart = getMonthStart(selectedDate);
@@ -49,45 +49,18 @@ export function MonthCalendar({
   }
 
   function renderDay(date: string): ReactElement {
-    const dayEvents = filterByDates(events, date, date).filter(({ event }) => !event.isCancelled);
-    const kinds = [...new Set(dayEvents.map(({ event }) => event.kind))];
-    const kindNames = kinds.map((kind) => t(`common.eventKinds.${kind}`));
-    const isSelected = date === selectedDate;
-    const hasMeet = kinds.includes('meet');
-    const plainColor = getMonthStart(date) === monthStart ? 'text' : 'textSecondary';
-    const selectedColor = isSelected ? 'onAccent' : undefined;
+    const dayEvents = filterByDates(events, date, date).map(({ event }) => event);
     return (
-      <Touchable
+      <CalendarDay
         key={date}
-        aria-label={[formatCalendarDate(date, 'fullDate', locale), ...kindNames].join(', ')}
-        aria-selected={isSelected}
-        haptic="selection"
+        date={date}
+        events={dayEvents.filter((event) => !event.isCancelled)}
+        isInMonth={getMonthStart(date) === monthStart}
+        isToday={date === today}
+        isSelected={date === selectedDate}
+        hasTitles={isTablet}
         onPress={() => onSelectDate(date)}
-        style={styles.dayTarget}
-      >
-        <View
-          style={[
-            styles.day,
-            hasMeet && styles.meetDay,
-            date === today && styles.today,
-            isSelected && styles.selectedDay,
-          ]}
-        >
-          <Text
-            variant="numeralS"
-            color={selectedColor ?? (hasMeet ? 'throws' : plainColor)}
-            maxFontSizeMultiplier={1.4}
-            style={styles.dayNumber}
-          >
-            {Number(date.slice(8))}
-          </Text>
-          <View style={styles.markers}>
-            {kinds.map((kind) => (
-              <KindMarker key={kind} kind={kind} color={selectedColor} />
-            ))}
-          </View>
-        </View>
-      </Touchable>
+      />
     );
   }
 
@@ -129,7 +102,7 @@ export function MonthCalendar({
         ))}
       </View>
       {listMonthWeeks(monthStart).map((dates) => (
-        <View key={dates[0]} style={styles.row}>
+        <View key={dates[0]} style={styles.week}>
           {dates.map(renderDay)}
         </View>
       ))}
@@ -137,7 +110,25 @@ export function MonthCalendar({
   );
 }
 
-const useStyles = createStyleHook(({ colors, hues }) => ({
+export function MonthCalendarSkeleton({ date }: { date: string }): ReactElement {
+  const height = useIsTablet() ? TITLED_DAY_HEIGHT : MIN_TOUCH_SIZE;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.skeletonTitle}>
+        <SkeletonBlock width={120} height={18} />
+      </View>
+      {listMonthWeeks(getMonthStart(date)).map((dates) => (
+        <View key={dates[0]} style={[styles.skeletonWeek, { height }]}>
+          {dates.map((day) => (
+            <SkeletonBlock key={day} width={28} height={28} />
+          ))}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
   card: { paddingHorizontal: WEEK_ROW_PADDING, paddingTop: 4, paddingBottom: 6 },
   fullWidthCard: {
     marginHorizontal: -PHONE_GUTTER,
@@ -148,19 +139,7 @@ const useStyles = createStyleHook(({ colors, hues }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   monthName: { flex: 1, paddingLeft: 14 },
   weekday: { flex: 1, paddingBottom: 4 },
-  dayTarget: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  day: {
-    width: 42,
-    minHeight: 42,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: 'transparent',
-  },
-  meetDay: { backgroundColor: hues.throws.tint },
-  today: { borderColor: colors.accent },
-  selectedDay: { backgroundColor: colors.accent },
-  dayNumber: { fontSize: 15 },
-  markers: { flexDirection: 'row', alignItems: 'center', gap: 3, height: 12 },
-}));
+  week: { flexDirection: 'row' },
+  skeletonTitle: { padding: 14, paddingBottom: 28 },
+  skeletonWeek: { flexDirection: 'row', justifyContent: 'space-around' },
+});

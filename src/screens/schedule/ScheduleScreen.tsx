@@ -8,14 +8,12 @@ import { SyncedDataBoundary } from '@/components/SyncedDataBoundary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { useToday } from '@/hooks/useToday';
 import { useViewer } from '@/hooks/useViewer';
 import { groupBy } from '@/lib/groupBy';
 import type { DatedEvent } from '@/lib/schedule/calendar';
-import { RADII } from '@/theme/layout';
 
-import { CalendarView } from './CalendarView';
+import { CalendarView, CalendarViewSkeleton } from './CalendarView';
 import { EventList } from './EventList';
 import { EventRow } from './EventRow';
 import { useDatedEvents } from './useDatedEvents';
@@ -61,15 +59,7 @@ export function ScheduleScreen(): ReactElement {
         </>
       }
     >
-      <SyncedDataBoundary
-        scope="today"
-        skeleton={
-          <>
-            <SkeletonBlock height={320} radius={RADII.card} />
-            <SkeletonRows rowCount={3} />
-          </>
-        }
-      >
+      <SyncedDataBoundary scope="today" skeleton={<CalendarViewSkeleton date={today} />}>
         {isEmpty && (
           <EmptyState
             icon="calendar"
