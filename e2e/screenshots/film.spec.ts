@@ -2,6 +2,7 @@ import { captureQueryStates } from '../support/captureQueryStates';
 import { captureScreen, LOCALES } from '../support/captureScreen';
 import { createClub } from '../support/club';
 import { closeSheet } from '../support/clubScreens';
+import { VIEWPORTS } from '../support/environment';
 import {
   chooseVideo,
   dragAcross,
@@ -15,6 +16,12 @@ import {
   setRendersHeld,
 } from '../support/film';
 import { expect, test } from '../support/test';
+
+// Compare has a further layout for each of these.
+const ROTATED_VIEWPORTS = {
+  landscapePhone: { width: 844, height: 390 },
+  portraitTablet: { width: 1024, height: 1366 },
+};
 
 for (const locale of LOCALES) {
   test(`film room in ${locale}`, async ({ signIn }) => {
@@ -81,6 +88,7 @@ for (const locale of LOCALES) {
     await saveClipTitle(device, 'Second try');
     await pickClips(device, ['First try', 'Second try']);
     await openCompare(device);
+    await expect(device.page.getByRole('slider').locator('img').last()).toBeVisible();
     await captureScreen(device, 'film-compare-offline');
     await device.getButton(t('film.shapes.text'), { exact: true }).click();
     await getSurface(device, 'B').click();
@@ -99,6 +107,7 @@ for (const locale of LOCALES) {
     await device.goOnline();
     await expect(page.locator('video')).not.toHaveJSProperty('currentTime', 0);
     await device.getButton(t('film.playback.restart')).click();
+    await expect(page.getByRole('slider').locator('img').last()).toBeVisible();
     await captureScreen(device, 'film-player-athlete');
   });
 
@@ -114,11 +123,12 @@ for (const locale of LOCALES) {
     await dragAcross(getSurface(device, 'B'), [0.61, 0.68], [0.71, 0.68]);
     await captureScreen(device, 'film-compare');
 
-    const viewport = page.viewportSize()!;
-    await page.setViewportSize({ width: viewport.height, height: viewport.width });
-    await page.waitForTimeout(1000);
-    await page.screenshot({ path: `screenshots/film-compare.${locale}.landscape.png` });
-    await page.setViewportSize(viewport);
+    for (const [size, viewport] of Object.entries(ROTATED_VIEWPORTS)) {
+      await page.setViewportSize(viewport);
+      await page.waitForTimeout(1000);
+      await page.screenshot({ path: `screenshots/film-compare.${locale}.${size}.png` });
+    }
+    await page.setViewportSize(VIEWPORTS.phone);
 
     await device.getButton(t('film.align.mirror')).click();
     await device.getButton(t('film.align.zoom')).click();

@@ -29,6 +29,12 @@ for (const locale of LOCALES) {
     await athlete.getButton(t('timeline.open.photo', { number: 1, total: 4 })).click();
     await expect(page.getByTestId('zoomable-photo').locator('img').first()).toBeVisible();
     await captureScreen(athlete, 'timeline-viewer');
+    for (let number = 2; number <= 4; number++) {
+      await athlete.getButton(t('timeline.viewer.next')).click();
+      await expect(athlete.getText(`${number} / 4`)).toBeVisible();
+    }
+    await expect(page.locator('video')).toHaveJSProperty('ended', true);
+    await captureScreen(athlete, 'timeline-viewer-video');
     await athlete.getButton(t('common.close')).click();
 
     await athlete.getButton(t('timeline.replyCount', { count: 5 })).click();

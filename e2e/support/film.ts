@@ -5,8 +5,8 @@ import { readData } from '@/api/client';
 import { openApiSession, type TestClub } from './club';
 import type { Device } from './Device';
 import { API_URL } from './environment';
+import { DEMO_MEDIA_DIRECTORY } from './timeline';
 
-const DEMO_MEDIA_DIRECTORY = 'server/dev/seed/demomedia';
 const SHORT_OVERLAP_OFFSET_MS = 3900;
 
 type Letter = 'A' | 'B';

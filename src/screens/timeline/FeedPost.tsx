@@ -66,7 +66,7 @@ export const FeedPost = memo(function FeedPost({ post }: { post: Post }): ReactE
 });
 
 const useStyles = createStyleHook(({ colors }) => ({
-  repliesButton: { paddingHorizontal: 0 },
+  repliesButton: { justifyContent: 'flex-end' },
   replies: { gap: 9, paddingBottom: 8 },
   reply: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   fill: { flex: 1 },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Media, Post } from '@/api/schema';
 import { MediaBadge } from '@/components/media/MediaBadge';
@@ -13,9 +13,12 @@ import { formatVideoDuration } from '@/lib/media';
 import { getFrameAspectRatio } from '@/lib/timeline';
 import { applyOpacity } from '@/theme/colors';
 import { createStyleHook } from '@/theme/createStyleHook';
-import { RADII } from '@/theme/layout';
+import { MAX_CONTENT_WIDTH, RADII } from '@/theme/layout';
 
 import { Pager } from './Pager';
+
+// Leaves room for a post's text and reactions around a portrait picture in a wide window.
+const MAX_WINDOW_HEIGHT_FRACTION = 0.7;
 
 export function MediaCarousel({ post }: { post: Post }): ReactElement | null {
   const { t } = useTranslation();
@@ -23,6 +26,7 @@ export function MediaCarousel({ post }: { post: Post }): ReactElement | null {
   const navigation = useNavigation();
   const [activeIndex, setActiveIndex] = useState(0);
   const [firstMedia] = post.media;
+  const { width, height } = useWindowDimensions();
   const total = post.media.length;
 
   function renderPage(media: Media, index: number): ReactElement {
@@ -51,8 +55,10 @@ export function MediaCarousel({ post }: { post: Post }): ReactElement | null {
   }
 
   if (!firstMedia) return null;
+  const minAspectRatio = Math.min(width, MAX_CONTENT_WIDTH) / (height * MAX_WINDOW_HEIGHT_FRACTION);
+  const aspectRatio = Math.max(getFrameAspectRatio(firstMedia), minAspectRatio);
   return (
-    <View style={[styles.frame, { aspectRatio: getFrameAspectRatio(firstMedia) }]}>
+    <View style={[styles.frame, { aspectRatio }]}>
       <Pager
         items={post.media}
         activeIndex={activeIndex}

@@ -13,11 +13,13 @@ import { VideoNotice } from '@/components/media/VideoNotice';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useIsLandscapePhone } from '@/hooks/useIsTablet';
 import type { ScreenProps } from '@/navigation/types';
 import { DARK_THEME } from '@/theme/colors';
 import { PHONE_GUTTER } from '@/theme/layout';
 import { ThemeContext } from '@/theme/ThemeContext';
 
+import { AuthorHeader } from './AuthorHeader';
 import { Pager } from './Pager';
 import { ViewerVideo } from './ViewerVideo';
 import { ZoomablePhoto } from './ZoomablePhoto';
@@ -29,7 +31,9 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
   const query = useQuery(getPostQuery(route.params.postId));
   const [activeIndex, setActiveIndex] = useState(route.params.initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
-  const total = query.data?.media.length ?? 0;
+  const isLandscapePhone = useIsLandscapePhone();
+  const post = query.data;
+  const total = post?.media.length ?? 0;
 
   function renderPage(media: Media, index: number): ReactElement {
     if (media.state !== 'ready') return <VideoNotice status={media.state} />;
@@ -82,9 +86,9 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
         </View>
         <View style={styles.fill}>
           <QueryBoundary query={query} errorTitle={t('timeline.postLoadFailed')} skeleton={null}>
-            {(post) => (
+            {({ media }) => (
               <Pager
-                items={post.media}
+                items={media}
                 activeIndex={activeIndex}
                 onActiveIndexChange={setActiveIndex}
                 isScrollEnabled={!isZoomed}
@@ -93,6 +97,12 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
             )}
           </QueryBoundary>
         </View>
+        {post && !isLandscapePhone && (
+          <View style={styles.caption}>
+            <AuthorHeader author={post.author} createdAt={post.createdAt} />
+            {post.body !== '' && <Text numberOfLines={2}>{post.body}</Text>}
+          </View>
+        )}
       </SafeAreaView>
     </ThemeContext>
   );
@@ -108,5 +118,6 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   closeButton: { marginRight: 'auto' },
+  caption: { gap: 8, padding: PHONE_GUTTER },
   fill: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Post, Reply } from '@/api/schema';
 import { deleteReply, getRepliesQuery, refreshTimeline, reportReply } from '@/api/timeline';
@@ -43,6 +44,7 @@ interface PostThreadProps {
 export function PostThread({ post, sentReplyId }: PostThreadProps): ReactElement {
   const { t } = useTranslation();
   const { user, isStaff } = useViewer();
+  const isMotionReduced = useReducedMotion();
   const query = useInfiniteQuery(getRepliesQuery(post.id));
   const replies = [...(query.data ?? [])].reverse();
   const refreshControl = useRefreshControl(refreshTimeline);
@@ -55,7 +57,7 @@ export function PostThread({ post, sentReplyId }: PostThreadProps): ReactElement
     const isListed = replies.some((reply) => reply.id === sentReplyId);
     if (!isListed || revealedReplyIdRef.current === sentReplyId) return;
     revealedReplyIdRef.current = sentReplyId;
-    listRef.current?.scrollToOffset({ offset: contentHeight });
+    listRef.current?.scrollToOffset({ offset: contentHeight, animated: !isMotionReduced });
   }
 
   function renderReply({ item: reply, index }: ListRenderItemInfo<Reply>): ReactElement {
