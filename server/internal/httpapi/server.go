@@ -4,7 +4,6 @@ package httpapi
 import (
 	"context"
 	"log/slog"
-	"strings"
 	"time"
 
 	"github.com/labstack/echo/v4"
@@ -36,12 +35,17 @@ func NewRouter(server *Server) (*echo.Echo, error) {
 	if err != nil {
 		return nil, err
 	}
+	compressResponses, err := newCompressionMiddleware()
+	if err != nil {
+		return nil, err
+	}
 	router := echo.New()
 	router.HTTPErrorHandler = writeError
 	router.Use(
+		// logRequests writes the error responses, so the compression wraps it.
+		compressResponses,
 		logRequests,
 		middleware.RecoverWithConfig(middleware.RecoverConfig{LogErrorFunc: logPanic, DisableStackAll: true}),
-		middleware.GzipWithConfig(middleware.GzipConfig{Skipper: isStreamingRoute, Level: 1, MinLength: 1024}),
 		// The validator reads the whole body, so the token and the size are checked before it.
 		operations.authenticateRequests(server.Auth),
 		operations.limitBodies,
@@ -49,10 +53,6 @@ func NewRouter(server *Server) (*echo.Echo, error) {
 	)
 	api.RegisterHandlers(router, api.NewStrictHandler(server, nil))
 	return router, nil
-}
-
-func isStreamingRoute(c echo.Context) bool {
-	return strings.HasPrefix(c.Path(), "/media/") || strings.HasPrefix(c.Path(), "/socket.io/")
 }
 
 // logRequests logs the route pattern, never the URL or a header, which can hold personal data.
