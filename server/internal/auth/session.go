@@ -64,24 +64,21 @@ func (s Service) Authenticate(ctx context.Context, token string) (access.Viewer,
 	if err != nil {
 		return access.Viewer{}, errInvalidToken
 	}
-	viewer, err := database.RunInClubTx(ctx, s.DB, claims.ClubID, func(tx *gorm.DB) (access.Viewer, error) {
-		session, err := access.GetByID[model.Session](tx, claims.SessionID)
-		if err != nil {
-			return access.Viewer{}, err
-		}
-		if err := renewSession(tx, session, s.Now()); err != nil {
-			return access.Viewer{}, err
-		}
-		return access.GetViewer(tx, session.UserID)
-	})
+	session, err := access.GetSessionViewer(ctx, s.DB, claims.ClubID, claims.SessionID)
 	if errors.Is(err, access.ErrDenied) {
 		return access.Viewer{}, errSessionRevoked
 	}
-	viewer.SessionID = claims.SessionID
-	return viewer, err
+	if err != nil {
+		return access.Viewer{}, err
+	}
+	if err := s.renewSession(ctx, session); err != nil {
+		return access.Viewer{}, err
+	}
+	return session.Viewer, nil
 }
 
-func renewSession(tx *gorm.DB, session model.Session, now time.Time) error {
+func (s Service) renewSession(ctx context.Context, session access.SessionViewer) error {
+	now := s.Now()
 	if !session.ExpiresAt.After(now) {
 		return errSessionExpired
 	}
@@ -89,8 +86,11 @@ func renewSession(tx *gorm.DB, session model.Session, now time.Time) error {
 	if expiresAt.Sub(session.ExpiresAt) < renewalInterval {
 		return nil
 	}
-	if err := tx.Model(&session).Update("expires_at", expiresAt).Error; err != nil {
-		return fmt.Errorf("renew session %s: %w", session.ID, err)
+	err := database.ExecInClubTx(ctx, s.DB, session.ClubID, func(tx *gorm.DB) error {
+		return tx.Model(&model.Session{ID: session.SessionID}).Update("expires_at", expiresAt).Error
+	})
+	if err != nil {
+		return fmt.Errorf("renew session %s: %w", session.SessionID, err)
 	}
 	return nil
 }

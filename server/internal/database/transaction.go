@@ -2,7 +2,6 @@ package database
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -12,15 +11,18 @@ import (
 // ChangeChannel is the NOTIFY channel that carries the club id of each committed RunInClubWriteTx.
 const ChangeChannel = "club_changes"
 
+// clubIDSetting is the setting that the row-level security policies read.
+const clubIDSetting = "app.club_id"
+
 // RunInClubTx calls run in a transaction that can read and write only the rows of clubID.
 // A transaction that writes a synced table needs RunInClubWriteTx instead.
 func RunInClubTx[T any](ctx context.Context, db *gorm.DB, clubID uuid.UUID, run func(tx *gorm.DB) (T, error)) (T, error) {
-	return runScopedTx(ctx, db, clubID, nil, run)
+	return runScopedTx(ctx, db, clubID, "BEGIN", run)
 }
 
 // RunInClubSnapshotTx is RunInClubTx for reads that must all see the same committed state.
 func RunInClubSnapshotTx[T any](ctx context.Context, db *gorm.DB, clubID uuid.UUID, run func(tx *gorm.DB) (T, error)) (T, error) {
-	return runScopedTx(ctx, db, clubID, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true}, run)
+	return runScopedTx(ctx, db, clubID, "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY", run)
 }
 
 // RunInClubWriteTx is RunInClubTx that first takes the club's change counter.
@@ -59,15 +61,14 @@ func TakeChangeCounter(tx *gorm.DB) error {
 	return nil
 }
 
-func runScopedTx[T any](ctx context.Context, db *gorm.DB, clubID uuid.UUID, options *sql.TxOptions, run func(tx *gorm.DB) (T, error)) (T, error) {
+// runScopedTx sets the club in the round trip of beginStatement.
+func runScopedTx[T any](ctx context.Context, db *gorm.DB, clubID uuid.UUID, beginStatement string, run func(tx *gorm.DB) (T, error)) (T, error) {
+	ctx = context.WithValue(ctx, beginQueryKey{}, fmt.Sprintf("%s; SET LOCAL %s = '%s'", beginStatement, clubIDSetting, clubID))
 	var result T
 	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if err := tx.Exec("SELECT set_config('app.club_id', ?, true)", clubID.String()).Error; err != nil {
-			return fmt.Errorf("set club id %s: %w", clubID, err)
-		}
 		result, err = run(tx)
 		return err
-	}, options)
+	})
 	return result, err
 }
 

@@ -19,9 +19,10 @@ func publishToReaders(tx *gorm.DB, event realtime.Event, message model.Message) 
 
 // publishAboutAthlete sends event to staff and to the family of athleteID.
 func publishAboutAthlete(tx *gorm.DB, event realtime.Event, messageID, athleteID uuid.UUID) error {
-	userIDs, err := access.ListUserIDs(tx, func(viewer access.Viewer) bool { return viewer.CanReadAthlete(athleteID) })
+	readers, err := access.ListAthleteReaders(tx, athleteID)
 	if err != nil {
 		return err
 	}
+	userIDs := access.SelectUserIDs(readers, func(viewer access.Viewer) bool { return viewer.CanReadAthlete(athleteID) })
 	return realtime.Publish(tx, event, realtime.Payload{"id": messageID}, userIDs)
 }

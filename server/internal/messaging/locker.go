@@ -10,7 +10,6 @@ import (
 
 	"splitline/server/api"
 	"splitline/server/internal/access"
-	"splitline/server/internal/database"
 	"splitline/server/internal/model"
 )
 
@@ -53,7 +52,7 @@ func ListLockerMessages(tx *gorm.DB, viewer access.Viewer, athleteID uuid.UUID, 
 	if err != nil {
 		return api.LockerPage{}, fmt.Errorf("list pinned polls of athlete %s: %w", athleteID, err)
 	}
-	page, err := listMessagePage(filterLocker(tx, athleteID).Where("id <> ALL(?)", database.UUIDArray(listMessageIDs(pinned))), cursor)
+	page, err := listMessagePage(filterLocker(tx, athleteID).Where("id <> ALL(?)", listMessageIDs(pinned)), cursor)
 	if err != nil {
 		return api.LockerPage{}, err
 	}

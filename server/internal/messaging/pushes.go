@@ -93,11 +93,18 @@ func loadPushBuilder(tx *gorm.DB, message model.Message) (builder pushBuilder, e
 	if builder.recipients, err = listRecipients(tx, message.ID); err != nil {
 		return builder, err
 	}
-	if builder.viewers, err = access.ListViewers(tx); err != nil {
+	nameQuery := tx.Select("id", "name")
+	if message.RecipientID == nil {
+		builder.viewers, err = access.ListViewers(tx)
+	} else {
+		builder.viewers, err = access.ListAthleteReaders(tx, *message.RecipientID)
+		nameQuery = nameQuery.Where("id IN ?", []uuid.UUID{message.AuthorID, *message.RecipientID})
+	}
+	if err != nil {
 		return builder, err
 	}
 	var users []model.User
-	if err := tx.Select("id", "name").Find(&users).Error; err != nil {
+	if err := nameQuery.Find(&users).Error; err != nil {
 		return builder, fmt.Errorf("list member names: %w", err)
 	}
 	for _, user := range users {

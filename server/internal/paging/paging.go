@@ -70,7 +70,7 @@ func FilterByID(column string, id *uuid.UUID) func(*gorm.DB) *gorm.DB {
 
 func readPage[Row any](query *gorm.DB, pageSize int, formatCursor func(Row) string) (Page[Row], error) {
 	var rows []Row
-	if err := query.Limit(pageSize + 1).Find(&rows).Error; err != nil {
+	if err := query.Clauses(literalLimit(pageSize + 1)).Find(&rows).Error; err != nil {
 		return Page[Row]{}, fmt.Errorf("list %T: %w", rows, err)
 	}
 	if len(rows) <= pageSize {

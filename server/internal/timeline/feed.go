@@ -9,6 +9,7 @@ import (
 
 	"splitline/server/api"
 	"splitline/server/internal/access"
+	"splitline/server/internal/database"
 	"splitline/server/internal/model"
 	"splitline/server/internal/paging"
 )
@@ -62,7 +63,7 @@ func selectPosts(tx *gorm.DB, viewer access.Viewer) *gorm.DB {
 // buildPosts adds the media and the latest replies to rows, in two queries.
 func buildPosts(tx *gorm.DB, viewer access.Viewer, rows []postRow) ([]api.Post, error) {
 	posts := make([]api.Post, len(rows))
-	postIDs := make([]uuid.UUID, len(rows))
+	postIDs := make(database.UUIDArray, len(rows))
 	postsByID := make(map[uuid.UUID]*api.Post, len(rows))
 	for index, row := range rows {
 		posts[index] = api.Post{
@@ -78,7 +79,7 @@ func buildPosts(tx *gorm.DB, viewer access.Viewer, rows []postRow) ([]api.Post, 
 	}
 	err := tx.Raw(`
 		SELECT f.*, a.post_id FROM post_attachments a JOIN media_files f ON f.id = a.media_id
-		WHERE a.post_id IN ? ORDER BY a.position`, postIDs).Scan(&attachments).Error
+		WHERE a.post_id = ANY(?) ORDER BY a.position`, postIDs).Scan(&attachments).Error
 	if err != nil {
 		return nil, fmt.Errorf("list post attachments: %w", err)
 	}
@@ -88,10 +89,10 @@ func buildPosts(tx *gorm.DB, viewer access.Viewer, rows []postRow) ([]api.Post, 
 	}
 
 	var replies []replyRow
-	err = selectReplies(tx, viewer).Where(`id IN (
-		SELECT latest.id FROM posts, LATERAL (
+	err = selectReplies(tx, viewer).Where(`id = ANY(ARRAY(
+		SELECT latest.id FROM unnest(?::uuid[]) AS posts (id), LATERAL (
 			SELECT id FROM replies WHERE post_id = posts.id ORDER BY created_at DESC, id DESC LIMIT ?
-		) latest WHERE posts.id IN ?)`, latestReplyCount, postIDs).Order("created_at, id").Find(&replies).Error
+		) latest))`, postIDs, latestReplyCount).Order("created_at, id").Find(&replies).Error
 	if err != nil {
 		return nil, fmt.Errorf("list latest replies: %w", err)
 	}

@@ -53,12 +53,13 @@ func notifyNewPost(tx *gorm.DB, post api.Post) error {
 
 // pushReport quotes neither the reply nor a name, since a push appears on the lock screen.
 func pushReport(tx *gorm.DB, reply model.Reply, reporterID uuid.UUID) error {
-	recipientIDs, err := access.ListUserIDs(tx, func(member access.Viewer) bool {
-		return member.CanDismissReports(reply.AuthorID) && member.UserID != reporterID
-	})
+	staff, err := access.ListStaff(tx)
 	if err != nil {
 		return err
 	}
+	recipientIDs := access.SelectUserIDs(staff, func(member access.Viewer) bool {
+		return member.CanDismissReports(reply.AuthorID) && member.UserID != reporterID
+	})
 	return push.Enqueue(tx, push.Notification{
 		Category: api.PushCategoryMessages, Screen: api.PushScreenPost, ItemID: reply.PostID, RecipientIDs: recipientIDs,
 		Texts: push.FormatTexts(func(locale api.Locale) push.Text { return pushTextsByLocale[locale].report }),

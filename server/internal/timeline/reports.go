@@ -64,9 +64,9 @@ func DismissReports(tx *gorm.DB, viewer access.Viewer, replyID uuid.UUID) error 
 }
 
 func publishUpdateToStaff(tx *gorm.DB, postID uuid.UUID) error {
-	staffIDs, err := access.ListUserIDs(tx, access.Viewer.IsStaff)
+	staff, err := access.ListStaff(tx)
 	if err != nil {
 		return err
 	}
-	return realtime.Publish(tx, realtime.PostUpdate, realtime.Payload{"id": postID}, staffIDs)
+	return realtime.Publish(tx, realtime.PostUpdate, realtime.Payload{"id": postID}, access.SelectUserIDs(staff, access.Viewer.IsStaff))
 }
