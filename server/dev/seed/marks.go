@@ -57,7 +57,7 @@ func insertMarks(tx *gorm.DB, seeded *Club) error {
 	} else {
 		rows = append(rows, seeded.newBulkMarks(markCountByDataset[seeded.Options.Dataset]-len(rows))...)
 	}
-	if err := database.UpsertRows(tx, rows); err != nil {
+	if err := database.InsertRows(tx, rows); err != nil {
 		return err
 	}
 	_, err := marks.RecomputePRs(tx, rows, nil)

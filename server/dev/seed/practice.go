@@ -48,7 +48,7 @@ func insertAttendance(tx *gorm.DB, seeded *Club) error {
 			rows = append(rows, row)
 		}
 	}
-	return database.UpsertRows(tx, rows)
+	return database.InsertRows(tx, rows)
 }
 
 // generateStatus makes c.Athlete miss the first practice only.

@@ -51,21 +51,35 @@ func TestQueryCountOfEveryOperationDoesNotGrowWithItsRows(t *testing.T) {
 func BenchmarkEveryOperation(b *testing.B) {
 	const sampleCount = 3
 	requests := listEndpointRequests(b)
-	datasets := []seed.Dataset{seed.Demo, seed.Large, seed.Huge}
-	resultsByDataset := map[seed.Dataset][]measurement{}
+	columns := []struct {
+		title      string
+		dataset    seed.Dataset
+		isAnalyzed bool
+		results    []measurement
+	}{
+		{title: "demo", dataset: seed.Demo, isAnalyzed: true},
+		{title: "large", dataset: seed.Large, isAnalyzed: true},
+		{title: "huge, stale statistics", dataset: seed.Huge},
+		{title: "huge", dataset: seed.Huge, isAnalyzed: true},
+	}
 	for b.Loop() {
-		for _, dataset := range datasets {
-			club := newSeededClub(b, dataset)
-			dbtest.GetShared(b).AnalyzeTables(b)
-			resultsByDataset[dataset] = measureRequests(b, club, requests, sampleCount)
+		for index, column := range columns {
+			club := newSeededClub(b, column.dataset)
+			if column.isAnalyzed {
+				dbtest.GetShared(b).AnalyzeTables(b)
+			}
+			columns[index].results = measureRequests(b, club, requests, sampleCount)
 		}
 	}
 
-	lines := []string{"median ms (queries)\tdemo\tlarge\thuge"}
+	lines := []string{"median ms (queries)"}
+	for _, column := range columns {
+		lines[0] += "\t" + column.title
+	}
 	for index, request := range requests {
 		line := request.String()
-		for _, dataset := range datasets {
-			result := resultsByDataset[dataset][index]
+		for _, column := range columns {
+			result := column.results[index]
 			line += fmt.Sprintf("\t%.1f (%d)", result.medianDuration.Seconds()*1000, result.maxQueryCount)
 		}
 		lines = append(lines, line)
