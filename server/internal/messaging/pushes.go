@@ -2,6 +2,7 @@ package messaging
 
 import (
 	"fmt"
+	"maps"
 	"slices"
 	"strings"
 	"time"
@@ -36,6 +37,8 @@ type pushBuilder struct {
 	recipients []api.MessageRecipient
 	viewers    []access.Viewer
 	namesByID  map[uuid.UUID]string
+	// actorIDsByUserID holds the members who act for each user, except the author of message.
+	actorIDsByUserID map[uuid.UUID][]uuid.UUID
 }
 
 // RemindUnread pushes a message again for each athlete who has not read it, and returns their
@@ -89,7 +92,7 @@ func enqueueMessagePush(tx *gorm.DB, message model.Message, hasPoll bool) error 
 }
 
 func loadPushBuilder(tx *gorm.DB, message model.Message) (builder pushBuilder, err error) {
-	builder = pushBuilder{message: message, namesByID: map[uuid.UUID]string{}}
+	builder = pushBuilder{message: message, namesByID: map[uuid.UUID]string{}, actorIDsByUserID: map[uuid.UUID][]uuid.UUID{}}
 	if builder.recipients, err = listRecipients(tx, message.ID); err != nil {
 		return builder, err
 	}
@@ -102,6 +105,14 @@ func loadPushBuilder(tx *gorm.DB, message model.Message) (builder pushBuilder, e
 	}
 	if err != nil {
 		return builder, err
+	}
+	for _, viewer := range builder.viewers {
+		if viewer.UserID == message.AuthorID {
+			continue
+		}
+		for _, userID := range viewer.FamilyIDs() {
+			builder.actorIDsByUserID[userID] = append(builder.actorIDsByUserID[userID], viewer.UserID)
+		}
 	}
 	var users []model.User
 	if err := nameQuery.Find(&users).Error; err != nil {
@@ -116,14 +127,12 @@ func loadPushBuilder(tx *gorm.DB, message model.Message) (builder pushBuilder, e
 // buildNotification addresses the family of athleteID, or the families of all recipients if it is
 // nil. The author is left out.
 func (b pushBuilder) buildNotification(titles titleTemplates, athleteID *uuid.UUID) push.Notification {
-	isAddressed := map[uuid.UUID]bool{}
+	var recipientIDs []uuid.UUID
 	var athleteName string
 	if athleteID != nil {
-		isAddressed[*athleteID], athleteName = true, b.namesByID[*athleteID]
+		recipientIDs, athleteName = b.actorIDsByUserID[*athleteID], b.namesByID[*athleteID]
 	} else {
-		for _, recipient := range b.recipients {
-			isAddressed[recipient.AthleteID] = true
-		}
+		recipientIDs = b.listAllActorIDs()
 	}
 	replacer := strings.NewReplacer("{author}", b.namesByID[b.message.AuthorID], "{athlete}", athleteName)
 	return push.Notification{
@@ -131,9 +140,17 @@ func (b pushBuilder) buildNotification(titles titleTemplates, athleteID *uuid.UU
 		Texts: push.FormatTexts(func(locale api.Locale) push.Text {
 			return push.Text{Title: replacer.Replace(titles[locale]), Body: b.message.Body}
 		}),
-		RecipientIDs: access.SelectUserIDs(b.viewers, func(viewer access.Viewer) bool {
-			return viewer.UserID != b.message.AuthorID &&
-				slices.ContainsFunc(viewer.FamilyIDs(), func(userID uuid.UUID) bool { return isAddressed[userID] })
-		}),
+		RecipientIDs: recipientIDs,
 	}
+}
+
+// listAllActorIDs returns each member who acts for a recipient once.
+func (b pushBuilder) listAllActorIDs() []uuid.UUID {
+	isActor := map[uuid.UUID]bool{}
+	for _, recipient := range b.recipients {
+		for _, actorID := range b.actorIDsByUserID[recipient.AthleteID] {
+			isActor[actorID] = true
+		}
+	}
+	return slices.Collect(maps.Keys(isActor))
 }
