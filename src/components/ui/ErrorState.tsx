@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, isNetworkError } from '@/api/errors';
+import { getErrorMessage, isNetworkError, isUnauthorizedError } from '@/api/errors';
+import { useSessionRenewal } from '@/hooks/useSessionRenewal';
 
 import { EmptyState } from './EmptyState';
 import { Text } from './Text';
@@ -23,6 +24,7 @@ export function ErrorState({
   caption,
 }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
+  const renewSession = useSessionRenewal();
   const isUnreachable = isNetworkError(error);
   return (
     <EmptyState
@@ -30,12 +32,16 @@ export function ErrorState({
       icon={isUnreachable ? 'offline' : 'alert'}
       title={title}
       message={isUnreachable ? t('common.unreachableMessage') : getErrorMessage(error)}
-      action={{
-        label: t('common.tryAgain'),
-        icon: 'retry',
-        onPress: onRetry,
-        isSubmitting: isRetrying,
-      }}
+      action={
+        isUnauthorizedError(error)
+          ? { label: t('sync.signInAgain'), icon: 'arrowForward', onPress: renewSession }
+          : {
+              label: t('common.tryAgain'),
+              icon: 'retry',
+              onPress: onRetry,
+              isSubmitting: isRetrying,
+            }
+      }
     >
       {caption ? (
         <Text variant="bodySmall" color="textSecondary" align="center">
