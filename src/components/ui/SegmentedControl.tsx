@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SegmentedControlProps<Value extends string> {
   /** Names the group for screen readers. */
@@ -18,6 +19,7 @@ interface SegmentedControlProps<Value extends string> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A label wraps between words only; at a large font size it shrinks to fit. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -27,6 +29,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -50,6 +53,9 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant="label"
                 align="center"
+                maxFontSizeMultiplier={1.3}
+                numberOfLines={option.label.split(' ').length}
+                adjustsFontSizeToFit={isLargeText}
                 color={isSelected ? 'onAccent' : 'textSecondary'}
               >
                 {option.label}

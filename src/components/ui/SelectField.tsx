@@ -61,7 +61,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     gap: 6,
     minHeight: 56,
-    paddingHorizontal: 10,
+    paddingLeft: 10,
+    paddingRight: 8,
     paddingVertical: 6,
     borderRadius: RADII.control,
     borderWidth: 1,
@@ -69,5 +70,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   invalid: { borderColor: colors.danger },
-  texts: { flex: 1, paddingLeft: 2 },
+  texts: { flex: 1, marginLeft: 2, marginRight: -4 },
 }));

@@ -2,7 +2,6 @@ import type { en } from '../en';
 
 export const common: typeof en.common = {
   add: 'Agregar',
-  all: 'Todos',
   back: 'Atrás',
   cancel: 'Cancelar',
   choose: 'Elegir',
