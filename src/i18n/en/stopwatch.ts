@@ -38,7 +38,7 @@ export const stopwatch = {
     storedOnPhone: 'Saved on this phone',
     storageFailed:
       'This phone can’t store the times right now. Keep the app open and free up some space.',
-    empty: 'Lap records a time for anyone. Assign it to a runner later.',
+    empty: 'Tap Lap to record a time, and assign it to a runner later.',
     noAthlete: 'No athlete',
     assign: 'Assign',
     split: 'Split {{time}}',

@@ -40,7 +40,7 @@ export const stopwatch: typeof en.stopwatch = {
     storedOnPhone: 'Guardado en este teléfono',
     storageFailed:
       'Este teléfono no puede guardar los tiempos ahora. Deja la app abierta y libera espacio.',
-    empty: 'Vuelta toma el tiempo de cualquiera. Asígnalo a un atleta después.',
+    empty: 'Toca Vuelta para tomar un tiempo y asígnalo después a un atleta.',
     noAthlete: 'Sin atleta',
     assign: 'Asignar',
     split: 'Parcial {{time}}',

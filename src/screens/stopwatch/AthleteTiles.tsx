@@ -7,6 +7,7 @@ import type { Member } from '@/api/schema';
 import { Icon } from '@/components/ui/Icon';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { EMPTY_VALUE } from '@/lib/markFormat';
 import { getFirstName } from '@/lib/names';
 import { formatHandTime, formatLapTime } from '@/lib/stopwatch/timeFormat';
@@ -32,12 +33,15 @@ export function AthleteTiles({
 }: AthleteTilesProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTablet = useIsTablet();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   // In a grid that scrolls, a touch down can be the start of a scroll and must not record a time.
   const isScrollable = contentHeight > viewportHeight + 1;
   const currentLaps = listCurrentLaps(watch);
-  const timed = athletes.filter(({ id }) => currentLaps.some((lap) => lap.athleteId === id)).length;
+  const timedCount = athletes.filter(({ id }) =>
+    currentLaps.some((lap) => lap.athleteId === id),
+  ).length;
   const isShort = isCompact || athletes.length > MAX_TALL_TILE_COUNT;
 
   function renderTile({ id, name }: Member): ReactElement {
@@ -53,7 +57,12 @@ export function AthleteTiles({
           trigger={isScrollable ? 'release' : 'touchDown'}
           isDisabled={lap !== undefined || !isWatchRunning(watch)}
           onTrigger={(touchedAtMs) => onTime(touchedAtMs, id)}
-          style={[styles.tile, isShort && styles.shortTile, lap && styles.timedTile]}
+          style={[
+            styles.tile,
+            isTablet && styles.tabletTile,
+            isShort && styles.shortTile,
+            lap && styles.timedTile,
+          ]}
         >
           <View style={styles.nameRow}>
             <Text
@@ -71,7 +80,7 @@ export function AthleteTiles({
                 {formatLapTime(lap.ms)}
               </Text>
             ) : (
-              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
                 {previousLap
                   ? t('stopwatch.tiles.last', { time: formatHandTime(previousLap.ms) })
                   : EMPTY_VALUE}
@@ -87,7 +96,7 @@ export function AthleteTiles({
     <View style={styles.section}>
       <SectionHeader
         title={t('stopwatch.tiles.title')}
-        caption={t('stopwatch.tiles.timedCount', { timed, total: athletes.length })}
+        caption={t('stopwatch.tiles.timedCount', { timed: timedCount, total: athletes.length })}
       />
       <ScrollView
         scrollEnabled={isScrollable}
@@ -118,6 +127,7 @@ const useStyles = createStyleHook(({ colors, hues }) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.surfaceRaised,
   },
+  tabletTile: { minHeight: 112, paddingHorizontal: 14 },
   shortTile: { minHeight: 60 },
   timedTile: { borderColor: colors.accent, backgroundColor: hues.accent.tint },
   nameRow: { flexDirection: 'row', alignItems: 'center' },

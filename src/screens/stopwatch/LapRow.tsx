@@ -38,7 +38,7 @@ export const LapRow = memo(function LapRow({
       </Text>
       <Text variant="numeralS">{formatLapTime(lap.ms)}</Text>
       <View style={styles.texts}>
-        <Text color={athlete ? 'text' : 'textSecondary'} numberOfLines={1}>
+        <Text color={athlete ? 'text' : 'textSecondary'} numberOfLines={2}>
           {athlete?.name ?? t('stopwatch.laps.noAthlete')}
         </Text>
         <Text variant="caption" color="textSecondary">

@@ -87,8 +87,10 @@ export function LegList({ laps, athleteIdsByLeg, onAssign }: LegListProps): Reac
       <ListCard>
         {RELAY_LEGS.map(renderLeg)}
         {laps.length > 0 && (
-          <View style={styles.total}>
-            <Text variant="bodySemibold">{t('stopwatch.legs.total', { count: laps.length })}</Text>
+          <View accessible style={styles.total}>
+            <Text variant="bodySemibold" style={styles.totalLabel}>
+              {t('stopwatch.legs.total', { count: laps.length })}
+            </Text>
             <Text testID="relay-total" variant="numeral" color="relays">
               {formatLapTime(sumLapsMs(laps))}
             </Text>
@@ -108,17 +110,17 @@ export function LegList({ laps, athleteIdsByLeg, onAssign }: LegListProps): Reac
 const useStyles = createStyleHook(({ colors, hues }) => ({
   splitHeading: { paddingRight: 12 },
   legNumber: {
-    width: 36,
-    height: 36,
+    minWidth: 36,
+    minHeight: 36,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.smallTile,
     backgroundColor: hues.relays.tint,
   },
+  totalLabel: { flex: 1 },
   total: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     minHeight: 52,
     paddingHorizontal: 14,
     backgroundColor: colors.surfaceRaised,

@@ -1,26 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { HeroCard } from '@/components/ui/HeroCard';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useWatchLabels } from '@/hooks/useWatchLabels';
 import { isWatchRunning, type Watch } from '@/lib/stopwatch/watch';
-import { useTheme } from '@/theme/ThemeContext';
-import { TEXT_STYLES } from '@/theme/typography';
 
+import { RelayTrack } from './RelayTrack';
 import { TimerDigits } from './TimerDigits';
+import { useHeroScale } from './useHeroScale';
 import { WatchHeading } from './WatchHeading';
-
-const TABLET_SCALE = 1.35;
-
-// Counterclockwise from the finish line, in a 324 x 180 view box.
-const LEG_SHAPES = [
-  { path: 'M236 167a77 77 0 0 0 0 -154', x: 312, y: 90 },
-  { path: 'M226 13H98', x: 162, y: 13 },
-  { path: 'M88 13a77 77 0 0 0 0 154', x: 12, y: 90 },
-  { path: 'M98 167H226', x: 162, y: 167 },
-];
 
 /** A short screen has no room for the track, and shows the digits alone. */
 export function RelayHero({
@@ -31,78 +20,24 @@ export function RelayHero({
   isCompact: boolean;
 }): ReactElement {
   const { formatWorkout } = useWatchLabels();
-  const scale = useIsTablet() ? TABLET_SCALE : 1;
+  const isTablet = useIsTablet();
+  const scale = useHeroScale();
+  const hasTrack = isTablet || !isCompact;
   return (
-    <HeroCard hue="relays" contentStyle={styles.content}>
+    <HeroCard hue="relays" style={isTablet && styles.tall} contentStyle={styles.content}>
       <WatchHeading watch={watch} overline={formatWorkout(watch)} hue="relays" />
-      <View style={!isCompact && [styles.infield, { height: 180 * scale }]}>
-        {!isCompact && (
+      <View style={hasTrack && styles.infield}>
+        {hasTrack && (
           <RelayTrack completedLegCount={watch.laps.length} isRunning={isWatchRunning(watch)} />
         )}
-        <TimerDigits watch={watch} fontSize={isCompact ? 54 : 60 * scale} />
+        <TimerDigits watch={watch} fontSize={hasTrack ? 60 * scale : 54} />
       </View>
     </HeroCard>
   );
 }
 
-function RelayTrack({
-  completedLegCount,
-  isRunning,
-}: {
-  completedLegCount: number;
-  isRunning: boolean;
-}): ReactElement {
-  const { colors } = useTheme();
-
-  function getLegColor(index: number): string {
-    if (index < completedLegCount) return colors.relays;
-    return isRunning && index === completedLegCount ? colors.text : colors.controlBorder;
-  }
-
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 324 180" fill="none">
-        <Rect
-          x={12}
-          y={13}
-          width={300}
-          height={154}
-          rx={77}
-          stroke={colors.border}
-          strokeWidth={23}
-        />
-        <Rect
-          x={12}
-          y={13}
-          width={300}
-          height={154}
-          rx={77}
-          stroke={colors.surfaceRaised}
-          strokeWidth={21}
-        />
-        <Line x1={231} y1={154} x2={231} y2={180} stroke={colors.text} strokeWidth={3} />
-        {LEG_SHAPES.map(({ path, x, y }, index) => (
-          <G key={path}>
-            <Path d={path} stroke={getLegColor(index)} strokeWidth={4} strokeLinecap="round" />
-            <Circle cx={x} cy={y} r={12} fill={getLegColor(index)} />
-            <SvgText
-              x={x}
-              y={y + 4.5}
-              fill={colors.surface}
-              fontSize={13}
-              fontFamily={TEXT_STYLES.numeral.fontFamily}
-              textAnchor="middle"
-            >
-              {index + 1}
-            </SvgText>
-          </G>
-        ))}
-      </Svg>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
+  tall: { flexGrow: 1 },
   content: { gap: 4, paddingVertical: 8 },
-  infield: { justifyContent: 'center' },
+  infield: { flexGrow: 1, justifyContent: 'center', minHeight: 180 },
 });

@@ -9,12 +9,14 @@ import { createStyleHook } from '@/theme/createStyleHook';
 import { RADII } from '@/theme/layout';
 
 import { TimerDigits } from './TimerDigits';
+import { useHeroScale } from './useHeroScale';
 import { WatchHeading } from './WatchHeading';
 
 export function RepsHero({ watch, isCompact }: { watch: Watch; isCompact: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const fullFontSize = useIsTablet() ? 120 : 76;
+  const isTablet = useIsTablet();
+  const fullFontSize = 76 * useHeroScale();
   const number = getRepNumber(watch);
   const total = watch.plannedRepCount && Math.max(watch.plannedRepCount, number);
   const rep = total ? t('stopwatch.repOfTotal', { number, total }) : t('stopwatch.rep', { number });
@@ -22,9 +24,11 @@ export function RepsHero({ watch, isCompact }: { watch: Watch; isCompact: boolea
     ? `${t('stopwatch.distance', { meters: watch.distanceMeters })} · ${rep}`
     : rep;
   return (
-    <HeroCard hue="sprints" contentStyle={styles.content}>
+    <HeroCard hue="sprints" style={isTablet && styles.tall} contentStyle={styles.content}>
       <WatchHeading watch={watch} overline={overline} hue="sprints" />
-      <TimerDigits watch={watch} fontSize={isCompact ? 54 : fullFontSize} />
+      <View style={styles.digits}>
+        <TimerDigits watch={watch} fontSize={isCompact && !isTablet ? 54 : fullFontSize} />
+      </View>
       {total ? (
         <View style={styles.segments}>
           {Array.from({ length: total }, (_, index) => (
@@ -44,6 +48,8 @@ export function RepsHero({ watch, isCompact }: { watch: Watch; isCompact: boolea
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  tall: { flexGrow: 1 },
+  digits: { flexGrow: 1, justifyContent: 'center' },
   content: { paddingTop: 8, paddingBottom: 4 },
   segments: { flexDirection: 'row', gap: 3, paddingBottom: 8 },
   segment: { flex: 1, height: 5, borderRadius: RADII.pill, backgroundColor: colors.border },

@@ -5,7 +5,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { useIsLandscapePhone, useIsTablet } from '@/hooks/useIsTablet';
 import { createStyleHook } from '@/theme/createStyleHook';
-import { PHONE_GUTTER } from '@/theme/layout';
+import { PHONE_GUTTER, TABLET_GUTTER } from '@/theme/layout';
+
+const SIDE_PANEL_EDGES = { top: 'maximum', right: 'additive', bottom: 'additive' } as const;
 
 interface StopwatchLayoutProps {
   header: ReactNode;
@@ -30,27 +32,40 @@ export function StopwatchLayout({
 }: StopwatchLayoutProps): ReactElement {
   const styles = useStyles();
   const isTablet = useIsTablet();
-  const hasSidePanel = useIsLandscapePhone();
+  const isLandscapePhone = useIsLandscapePhone();
+  const hasSidePanel = isTablet || isLandscapePhone;
+  const lapPanel = (
+    <View style={[styles.fill, isLapSpaceReserved && styles.reservedLapPanel]}>{laps}</View>
+  );
   return (
     <View style={styles.screen}>
       <ScreenLayout isScrollable={false} isFullWidth={isTablet} footer={!hasSidePanel && controls}>
         <View style={styles.header}>
           {header}
-          {!hasSidePanel && watchChips}
+          {!isLandscapePhone && watchChips}
         </View>
-        <View style={[styles.panels, isTablet && styles.sideBySide]}>
-          <View style={[styles.timingPanel, isTablet && styles.fill]}>
-            {!hasSidePanel && hero}
+        <View style={styles.panels}>
+          <View style={[styles.timingPanel, isTablet && styles.tabletTimingPanel]}>
+            {!isLandscapePhone && hero}
             {tiles}
           </View>
-          <View style={[styles.fill, isLapSpaceReserved && styles.reservedLapPanel]}>{laps}</View>
+          {!isTablet && lapPanel}
         </View>
       </ScreenLayout>
       {hasSidePanel && (
-        <SafeAreaView edges={['top', 'right', 'bottom']} style={styles.sidePanel}>
-          {watchChips}
-          {hero}
-          <View style={styles.sideControls}>{controls}</View>
+        <SafeAreaView
+          edges={SIDE_PANEL_EDGES}
+          style={[styles.sidePanel, isTablet && styles.tabletGutter]}
+        >
+          {isTablet ? (
+            lapPanel
+          ) : (
+            <>
+              {watchChips}
+              {hero}
+            </>
+          )}
+          <View style={[styles.sideControls, isLandscapePhone && styles.fill]}>{controls}</View>
         </SafeAreaView>
       )}
     </View>
@@ -60,11 +75,12 @@ export function StopwatchLayout({
 const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   header: { gap: 8, paddingBottom: 10 },
-  panels: { flex: 1, rowGap: 10, columnGap: 16 },
-  sideBySide: { flexDirection: 'row' },
+  panels: { flex: 1, gap: 10 },
   timingPanel: { flexShrink: 1, gap: 10 },
+  tabletTimingPanel: { flex: 1, paddingBottom: 8 },
   fill: { flex: 1 },
   reservedLapPanel: { minHeight: '25%' },
   sidePanel: { width: '45%', gap: 8, paddingVertical: 8, paddingRight: PHONE_GUTTER },
-  sideControls: { flex: 1, justifyContent: 'flex-end', gap: 8 },
+  tabletGutter: { paddingRight: TABLET_GUTTER },
+  sideControls: { justifyContent: 'flex-end', gap: 8 },
 }));

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import type { StopwatchSession } from '@/api/schema';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { MetricTile } from '@/components/ui/MetricTile';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -14,8 +13,6 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useMember } from '@/hooks/useMembers';
 import { useStopwatchSessions } from '@/hooks/useRecords';
 import { useWatchLabels } from '@/hooks/useWatchLabels';
-import { buildRepTable } from '@/lib/stopwatch/repTable';
-import { formatLapTime } from '@/lib/stopwatch/timeFormat';
 import type { ScreenProps } from '@/navigation/types';
 import { deleteRow, saveRow } from '@/services/syncedData';
 import { showErrorToast, showToast } from '@/stores/toastStore';
@@ -23,7 +20,8 @@ import { BLOCK_GAP } from '@/theme/layout';
 
 import { LapList } from './LapList';
 import { LegList } from './LegList';
-import { RepTableCard } from './RepTableCard';
+import { RelaySummary } from './RelaySummary';
+import { RepSummary } from './RepSummary';
 import type { LapSource } from './useLapEditor';
 
 export function StopwatchSessionScreen({ route }: ScreenProps<'StopwatchSession'>): ReactElement {
@@ -81,6 +79,7 @@ function SessionView({ session }: { session: StopwatchSession }): ReactElement {
       actions={
         <IconButton
           icon="deleteOutline"
+          hue="danger"
           label={t('stopwatch.session.delete')}
           onPress={() => deleteSession().catch(showErrorToast)}
         />
@@ -88,6 +87,7 @@ function SessionView({ session }: { session: StopwatchSession }): ReactElement {
     >
       {session.mode === 'relay' ? (
         <>
+          <RelaySummary laps={session.laps} />
           <LegList
             laps={session.laps}
             onAssign={(leg, athleteId) =>
@@ -105,7 +105,7 @@ function SessionView({ session }: { session: StopwatchSession }): ReactElement {
           source={{ ...session, updateLaps }}
           header={
             <View style={styles.header}>
-              <RepSummary session={session} />
+              <RepSummary laps={session.laps} />
               <SectionHeader title={t('stopwatch.laps.title')} caption={timedBy} />
             </View>
           }
@@ -115,38 +115,4 @@ function SessionView({ session }: { session: StopwatchSession }): ReactElement {
   );
 }
 
-function RepSummary({ session }: { session: StopwatchSession }): ReactElement | null {
-  const { t } = useTranslation();
-  const table = buildRepTable(session.laps);
-  if (table.rows.length === 0) return null;
-  return (
-    <>
-      <View style={styles.metrics}>
-        <MetricTile
-          value={String(table.rows.length)}
-          label={t('stopwatch.session.runners')}
-          icon="run"
-          hue="sprints"
-        />
-        <MetricTile
-          value={String(table.repNumbers.length)}
-          label={t('stopwatch.session.reps')}
-          icon="repeat"
-          hue="jumps"
-        />
-        <MetricTile
-          value={formatLapTime(Math.min(...table.rows.map((row) => row.bestMs)))}
-          label={t('stopwatch.session.fastest')}
-          icon="timer"
-          hue="accent"
-        />
-      </View>
-      <RepTableCard table={table} />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  header: { gap: BLOCK_GAP },
-  metrics: { flexDirection: 'row', gap: 8 },
-});
+const styles = StyleSheet.create({ header: { gap: BLOCK_GAP } });

@@ -133,6 +133,7 @@ const useStyles = createStyleHook(({ colors, hues }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: 12,
     borderRadius: 35,
     backgroundColor: colors.accent,
   },
