@@ -14,7 +14,7 @@ import {
 import { expect, test } from '../support/test';
 
 const LONG_JUMP = { en: 'Long jump', es: 'Salto de longitud' };
-const EMPTY_SEASON = { name: '2015', startsOn: '2015-03-01', endsOn: '2015-08-31' };
+const EMPTY_SEASON = { name: '2050', startsOn: '2050-03-01', endsOn: '2050-08-31' };
 
 for (const locale of LOCALES) {
   test(`marks entry in ${locale}`, async ({ signIn }) => {
@@ -151,7 +151,8 @@ for (const locale of LOCALES) {
     await hideResource(club, 'marks', 'athlete');
     await device.relaunchApp();
     await device.openTab('Progress');
-    await expect(page.getByTestId('record-row')).toHaveCount(0);
+    await expect(device.getText(t('progress.attendance'), { exact: true })).toBeVisible();
+    await expect(device.page.getByTestId('record-row')).toHaveCount(0);
     await captureScreen(device, 'progress-attendance-only');
   });
 }

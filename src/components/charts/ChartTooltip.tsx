@@ -28,7 +28,7 @@ export function ChartTooltip({ point, discipline, size }: ChartTooltipProps): Re
   const { mark, event } = point.entry;
   const offset = getPointOffset(point, size);
   const maxLeft = size.width + PLOT_INSETS.right - WIDTH;
-  const left = Math.max(-PLOT_INSETS.left, Math.min(offset.left - WIDTH / 2, maxLeft));
+  const left = Math.min(Math.max(offset.left - WIDTH / 2, -HALO_SIZE / 2), maxLeft);
   const fitsAbove = offset.top + PLOT_INSETS.top >= HEIGHT + POINT_GAP;
   const verticalPosition = fitsAbove
     ? { bottom: size.height - offset.top + POINT_GAP }

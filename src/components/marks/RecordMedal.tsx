@@ -30,10 +30,14 @@ export function RecordMedal({ hue = 'personalRecord', icon }: RecordMedalProps):
     scale.set(withSpring(1, { duration: DURATIONS_MS.medal, dampingRatio: 0.55 }));
   }, [scale]);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const stripeColor = icon ? colors[hue] : colors.personalRecordFill;
   const stripes = STRIPE_WIDTHS.map((width, index) => (
     <View
       key={index}
-      style={[styles.stripe, { width, backgroundColor: index === 1 ? border : tint }]}
+      style={[
+        styles.stripe,
+        { width, backgroundColor: stripeColor, opacity: index === 1 ? 0.5 : 0.25 },
+      ]}
     />
   ));
 

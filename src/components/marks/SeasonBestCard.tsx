@@ -1,12 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  type StyleProp,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useMarkLabels } from '@/hooks/useMarkLabels';
 import { formatMark, joinDetails } from '@/lib/markFormat';
@@ -25,18 +19,13 @@ import { Text } from '../ui/Text';
 interface SeasonBestCardProps {
   summary: SeasonSummary;
   onSelectMark?: (markId: string | undefined) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** The season of one athlete in one discipline: best mark, improvement and chart. */
-export function SeasonBestCard({
-  summary,
-  onSelectMark,
-  style,
-}: SeasonBestCardProps): ReactElement {
+export function SeasonBestCard({ summary, onSelectMark }: SeasonBestCardProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
-  const { formatDiscipline } = useMarkLabels();
+  const { formatDiscipline, formatEventDay, formatEventTitle } = useMarkLabels();
   const { discipline, entries, first, best, improvementPercent } = summary;
   const { record, bestOfficial } = findRecords(summary);
   const recordDetails = joinDetails(
@@ -54,7 +43,7 @@ export function SeasonBestCard({
     <HeroCard
       testID="season-best"
       hue={discipline.group}
-      style={style}
+      style={isWide && styles.wideRing}
       contentStyle={isWide && styles.wideContent}
     >
       <View style={isWide && styles.wideFigures}>
@@ -62,17 +51,29 @@ export function SeasonBestCard({
           {joinDetails(formatDiscipline(discipline), t('marks.seasonBest'))}
         </Text>
         <View style={isWide ? styles.figureColumn : styles.figureRow}>
-          <View style={styles.best}>
+          <View style={isWide ? styles.wideBest : styles.best}>
             <MarkNumeral
               mark={best.mark}
               discipline={discipline}
               variant={isWide ? 'numeralDisplay' : 'numeralL'}
             />
-            <RecordStatusBadge status={best.recordStatus} />
+            <View style={styles.source}>
+              <RecordStatusBadge status={best.recordStatus} />
+              {isWide && (
+                <Text
+                  variant="caption"
+                  color="textSecondary"
+                  numberOfLines={2}
+                  style={styles.sourceText}
+                >
+                  {joinDetails(formatEventDay(best.event), formatEventTitle(best.event))}
+                </Text>
+              )}
+            </View>
           </View>
           <View style={!isWide && styles.trailingImprovement}>
             <ImprovementLabel isLarge percent={improvementPercent} />
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" align={isWide ? 'left' : 'right'}>
               {describeImprovement()}
             </Text>
           </View>
@@ -98,11 +99,21 @@ export function SeasonBestCard({
 }
 
 const styles = StyleSheet.create({
-  figureRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  figureRow: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
   figureColumn: { flexGrow: 1, justifyContent: 'space-between' },
-  best: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  trailingImprovement: { alignItems: 'flex-end', marginLeft: 'auto' },
+  best: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  wideBest: { gap: 2 },
+  source: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  sourceText: { flex: 1 },
+  trailingImprovement: { flex: 1, minWidth: 104, alignItems: 'flex-end' },
+  wideRing: { flexGrow: 1 },
   wideContent: { flexDirection: 'row', padding: 0 },
-  wideFigures: { width: 232, gap: 6, padding: 16 },
+  wideFigures: { width: 240, gap: 6, padding: 16 },
   wideChart: { flex: 1, paddingHorizontal: 16, paddingBottom: 12 },
 });

@@ -2,38 +2,40 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { RADII } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeContext';
 
+import { SeasonOverview } from './SeasonOverview';
 import { Card } from '../ui/Card';
 import { HeroCard } from '../ui/HeroCard';
 import { SkeletonBlock, SkeletonRows } from '../ui/Skeleton';
 
 const AXIS_LABEL_COUNT = 4;
 
-/** The geometry of a row of `tileCount` tiles above a SeasonBestCard and a list. */
+/** The geometry of a SeasonOverview with `tileCount` tiles above a list. */
 export function SeasonSkeleton({ tileCount }: { tileCount: number }): ReactElement {
+  const isTablet = useIsTablet();
+  const tiles = Array.from({ length: tileCount }, (_, index) => (
+    <Card key={index} style={styles.tile}>
+      <SkeletonBlock width="35%" height={10} />
+      <SkeletonBlock width="70%" height={14} />
+    </Card>
+  ));
+  const card = (
+    <HeroCard hue="neutral" contentStyle={[styles.card, isTablet && styles.row]}>
+      <View style={styles.figures}>
+        <SkeletonBlock width="65%" height={12} />
+        <SkeletonBlock width="55%" height={36} />
+      </View>
+      <ChartSkeleton />
+    </HeroCard>
+  );
   return (
     <>
-      <View style={styles.tiles}>
-        {Array.from({ length: tileCount }, (_, index) => (
-          <Card key={index} style={styles.tile}>
-            <SkeletonBlock width="35%" height={10} />
-            <SkeletonBlock width="70%" height={14} />
-          </Card>
-        ))}
-      </View>
-      <HeroCard hue="neutral" contentStyle={styles.card}>
-        <SkeletonBlock width="45%" height={12} />
-        <View style={styles.row}>
-          <SkeletonBlock width="38%" height={36} />
-          <SkeletonBlock width="22%" height={22} />
-        </View>
-        <ChartSkeleton />
-        <SkeletonBlock width="55%" height={10} />
-      </HeroCard>
-      <SkeletonBlock width="30%" height={12} />
-      <SkeletonRows rowCount={2} />
+      <SeasonOverview tiles={tiles} card={card} />
+      <SkeletonBlock width={120} height={12} />
+      <SkeletonRows rowCount={isTablet ? 6 : 3} />
     </>
   );
 }
@@ -57,11 +59,11 @@ function ChartSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: 8 },
-  tile: { flex: 1, gap: 6, padding: 12, borderRadius: RADII.control },
+  tile: { flex: 1, justifyContent: 'center', gap: 6, padding: 12, borderRadius: RADII.control },
   card: { gap: 12 },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
-  chart: { flexDirection: 'row', gap: 20, paddingRight: 18 },
+  figures: { width: 220, gap: 12 },
+  chart: { flexGrow: 1, flexDirection: 'row', gap: 20, paddingRight: 18 },
   valueAxis: { justifyContent: 'space-between', paddingBottom: 18 },
   plot: { flex: 1, gap: 12 },
 });

@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  type StyleProp,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import type { Discipline, Member } from '@/api/schema';
 import { useMarkLabels } from '@/hooks/useMarkLabels';
 
+import { FieldPair } from './FieldPair';
 import { GroupIconTile } from '../GroupIconTile';
 import { Avatar } from '../ui/Avatar';
 import { IconTile } from '../ui/IconTile';
@@ -18,9 +13,9 @@ import { SelectField } from '../ui/SelectField';
 
 const ICON_SIZE = 30;
 const CHARACTER_WIDTH = 8.6;
-// The width of a field's padding, icon and chevron, and of both fields' with the screen's gutters.
-const FIELD_FRAME_WIDTH = 82;
-const FRAME_WIDTH = 2 * FIELD_FRAME_WIDTH + 40;
+// The width of a field's padding, icon and chevron, with its share of the screen's gutters.
+const FIELD_FRAME_WIDTH = 96;
+const MAX_FIELD_FRACTION = 0.58;
 
 interface SubjectFieldsProps {
   athlete: Member | undefined;
@@ -31,11 +26,7 @@ interface SubjectFieldsProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function getFieldStyle(value: string): ViewStyle {
-  return { flex: FIELD_FRAME_WIDTH + value.length * CHARACTER_WIDTH };
-}
-
-/** The athlete and discipline SelectFields, sized by their names. Long names displace the icons. */
+/** The athlete and discipline SelectFields. Long names displace the icons. */
 export function SubjectFields({
   athlete,
   discipline,
@@ -45,10 +36,15 @@ export function SubjectFields({
 }: SubjectFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDiscipline } = useMarkLabels();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const athleteName = athlete?.name ?? placeholders.athlete;
   const disciplineName = discipline ? formatDiscipline(discipline) : placeholders.discipline;
-  const hasIcons = (athleteName + disciplineName).length * CHARACTER_WIDTH + FRAME_WIDTH <= width;
+  const estimateWidth = (name: string): number =>
+    FIELD_FRAME_WIDTH + name.length * CHARACTER_WIDTH * fontScale;
+  const fieldWidths = [estimateWidth(athleteName), estimateWidth(disciplineName)] as const;
+  const hasIcons =
+    fieldWidths[0] + fieldWidths[1] <= width &&
+    Math.max(...fieldWidths) <= width * MAX_FIELD_FRACTION;
   const athleteIcon = athlete ? (
     <Avatar name={athlete.name} hue={athlete.group} size={ICON_SIZE} />
   ) : (
@@ -61,25 +57,25 @@ export function SubjectFields({
   );
 
   return (
-    <View style={[styles.row, style]}>
+    <FieldPair growingIndex={fieldWidths[0] >= fieldWidths[1] ? 0 : 1} style={style}>
       <SelectField
         label={t('marks.athlete')}
         value={athleteName}
         leading={hasIcons && athleteIcon}
         onPress={() => onPress('athlete')}
-        style={getFieldStyle(athleteName)}
+        style={styles.field}
       />
       <SelectField
         label={t('marks.discipline')}
         value={disciplineName}
         leading={hasIcons && disciplineIcon}
         onPress={() => onPress('discipline')}
-        style={getFieldStyle(disciplineName)}
+        style={styles.field}
       />
-    </View>
+    </FieldPair>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
+  field: { flexGrow: 1 },
 });

@@ -27,7 +27,7 @@ export const almanac = {
     timing: 'Timing',
     hand: 'Hand',
     automatic: 'Automatic',
-    margin: 'vs. previous best',
+    margin: 'vs. previous PR',
     record: 'Record',
     handTimed: 'hand timed',
     windAided: 'wind aided',

@@ -29,7 +29,7 @@ export const almanac: typeof en.almanac = {
     timing: 'Crono',
     hand: 'Manual',
     automatic: 'Automático',
-    margin: 'vs. mejor anterior',
+    margin: 'vs. RP anterior',
     record: 'Récord',
     handTimed: 'manual',
     windAided: 'con viento',

@@ -12,7 +12,7 @@ export const leaderboards: typeof en.leaderboards = {
   hiddenMessage: 'Tu club no la muestra a tu rol. Si la necesitas, habla con un administrador.',
   attendance: {
     tab: 'Asistencia',
-    caption: 'Prácticas con asistencia',
+    caption: 'Asistencias a prácticas',
     source_one: '{{count}} práctica',
     source_other: '{{count}} prácticas',
     unranked: 'Aún sin puesto. Hace falta una práctica en esta temporada.',

@@ -19,7 +19,7 @@ export const marks: typeof en.marks = {
   bestOfficial: 'Mejor oficial {{mark}}',
   improvement: 'Mejora',
   betterThan: 'mejor que {{mark}}',
-  firstIsBest: 'lidera la primera',
+  firstIsBest: 'aún sin mejora',
   needsTwoMarks: 'requiere dos marcas',
   markCount_one: '{{count}} marca',
   markCount_other: '{{count}} marcas',
@@ -75,7 +75,7 @@ export const marks: typeof en.marks = {
   },
   saved: {
     message: 'Marca guardada',
-    removed: 'Marca quitada',
+    removed: 'Marca eliminada',
     headlines: {
       record: 'Nuevo récord personal',
       earlierRecord: 'Récord personal en su día',
@@ -89,7 +89,7 @@ export const marks: typeof en.marks = {
     recordGap: 'Respecto al RP',
     seasonGain: 'Mejora',
     provisional: 'Guardada en este teléfono. El RP se confirma al sincronizar.',
-    nextAthlete: 'Siguiente atleta',
+    nextAthlete: 'Otro atleta',
   },
   disciplineEditor: {
     title: 'Nueva prueba',

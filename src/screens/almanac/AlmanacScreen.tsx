@@ -115,7 +115,7 @@ export function AlmanacScreen(): ReactElement {
       {!isLandscapePhone && viewControl}
       <SyncedDataBoundary
         errorTitle={t('almanac.loadFailed')}
-        skeleton={<SeasonSkeleton tileCount={2} />}
+        skeleton={<SeasonSkeleton tileCount={isTablet ? 3 : 2} />}
       >
         {renderContent()}
       </SyncedDataBoundary>

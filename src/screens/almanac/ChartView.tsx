@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { LatestMarks } from '@/components/marks/LatestMarks';
 import { OtherDisciplines } from '@/components/marks/OtherDisciplines';
 import { SeasonBestCard } from '@/components/marks/SeasonBestCard';
+import { useScrollToTop } from '@/components/ui/useScrollToTop';
 import { BLOCK_GAP } from '@/theme/layout';
 
 import { DisciplineRanking } from './DisciplineRanking';
@@ -14,13 +15,13 @@ import type { Almanac } from './useAlmanac';
 /** One athlete's season chart, or the club's ranking in one discipline. */
 export function ChartView({ almanac }: { almanac: Almanac }): ReactElement {
   const navigation = useNavigation();
-  const scrollRef = useRef<ScrollView>(null);
+  const [scrollRef, scrollToTop] = useScrollToTop();
   const { athlete, athleteSummaries, disciplineSummaries } = almanac.subject;
   const [summary] = disciplineSummaries;
 
   function selectDiscipline(disciplineId: string): void {
     almanac.selectSubject({ disciplineId });
-    scrollRef.current?.scrollTo({ y: 0 });
+    scrollToTop();
   }
 
   return (

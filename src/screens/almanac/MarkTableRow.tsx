@@ -20,6 +20,7 @@ import { COMPACT_COLUMNS, TABLE_ROW_STYLE, WIDE_COLUMNS } from './tableColumns';
 interface CellsProps {
   row: MarkRow;
   labels: MarkLabels;
+  isLargeText: boolean;
 }
 
 interface MarkTableRowProps extends CellsProps {
@@ -57,40 +58,41 @@ function CellText(props: {
   return <Text {...props} numberOfLines={1} style={useStyles().text} />;
 }
 
-function CompactCells({ row, labels }: CellsProps): ReactElement {
+function CompactCells({ row, labels, isLargeText }: CellsProps): ReactElement {
   const styles = useStyles();
   const { athlete, discipline, event, mark } = row;
+  const badge = <RecordStatusBadge status={row.recordStatus} />;
   return (
-    <>
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <View style={COMPACT_COLUMNS.athlete.style}>
-            <CellText variant="bodySemibold">{athlete.name}</CellText>
-            <PendingIcon rowId={mark.id} />
-          </View>
-          <View style={COMPACT_COLUMNS.date.style}>
-            <CellText variant="bodySmall" color="textSecondary">
-              {labels.formatEventDay(event)}
-            </CellText>
-          </View>
+    <View style={styles.lines}>
+      <View style={styles.line}>
+        <View style={COMPACT_COLUMNS.athlete.style}>
+          <CellText variant="bodySemibold">{athlete.name}</CellText>
+          <PendingIcon rowId={mark.id} />
         </View>
-        <View style={styles.line}>
-          <ColorDot color={discipline.group} size={7} />
-          <CellText variant="caption" color="textSecondary">
-            {joinDetails(
-              labels.formatDiscipline(discipline),
-              mark.wind !== undefined && formatWind(mark.wind),
-            )}
+        <View style={COMPACT_COLUMNS.date.style}>
+          <CellText variant="bodySmall" color="textSecondary">
+            {labels.formatEventDay(event)}
           </CellText>
         </View>
+        <View style={COMPACT_COLUMNS.mark.style}>
+          {!isLargeText && badge}
+          <Text variant="numeralS" style={styles.trailing}>
+            {formatMark(mark, discipline)}
+          </Text>
+        </View>
       </View>
-      <View style={COMPACT_COLUMNS.mark.style}>
-        <RecordStatusBadge status={row.recordStatus} />
-        <Text variant="numeralS" style={styles.trailing}>
-          {formatMark(mark, discipline)}
-        </Text>
+      <View style={styles.line}>
+        <ColorDot color={discipline.group} size={7} />
+        <CellText variant="caption" color="textSecondary">
+          {joinDetails(
+            labels.formatDiscipline(discipline),
+            mark.wind !== undefined && formatWind(mark.wind),
+            labels.formatEventTitle(event),
+          )}
+        </CellText>
+        {isLargeText && <View style={styles.trailing}>{badge}</View>}
       </View>
-    </>
+    </View>
   );
 }
 

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useIsLandscapePhone } from '@/hooks/useIsTablet';
 import { useMarkLabels } from '@/hooks/useMarkLabels';
 import type { MarkRow } from '@/lib/markTable';
@@ -38,6 +40,8 @@ export function MarksTable({
   const navigation = useNavigation();
   const labels = useMarkLabels();
   const hasFooter = !useIsLandscapePhone();
+  const isMotionReduced = useReducedMotion();
+  const isLargeText = useIsLargeText();
   const listRef = useRef<FlatList<MarkRow>>(null);
   const { rows, filter, sort } = table;
   const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
@@ -55,8 +59,12 @@ export function MarksTable({
   }, [filter, sort]);
   useEffect(() => {
     if (selectedIndex >= 0)
-      listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
-  }, [selectedIndex]);
+      listRef.current?.scrollToIndex({
+        index: selectedIndex,
+        viewPosition: 0.5,
+        animated: !isMotionReduced,
+      });
+  }, [selectedIndex, isMotionReduced]);
 
   return (
     <Card style={styles.card}>
@@ -77,6 +85,7 @@ export function MarksTable({
             labels={labels}
             height={rowHeight}
             isWide={isWide}
+            isLargeText={isLargeText}
             isSelected={index === selectedIndex}
             onOpen={openMark}
           />

@@ -36,7 +36,7 @@ export function SeasonStatistics({ summary }: { summary: SeasonSummary }): React
   ] as const;
 
   return (
-    <View style={styles.column}>
+    <>
       {statistics.map(({ icon, hue, value, label }) => (
         <Card key={hue} accessible style={styles.tile}>
           <IconTile icon={icon} hue={hue} size={42} />
@@ -48,12 +48,11 @@ export function SeasonStatistics({ summary }: { summary: SeasonSummary }): React
           </View>
         </Card>
       ))}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { width: 208, gap: 8 },
   tile: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 6 },
   texts: { flex: 1 },
 });

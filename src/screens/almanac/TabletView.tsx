@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SeasonBestCard } from '@/components/marks/SeasonBestCard';
+import { SeasonOverview } from '@/components/marks/SeasonOverview';
 import { Text } from '@/components/ui/Text';
-import { BLOCK_GAP } from '@/theme/layout';
 
 import { DisciplineRanking } from './DisciplineRanking';
 import { MarkFilters } from './MarkFilters';
@@ -28,10 +28,10 @@ export function TabletView({
   return (
     <View style={styles.view}>
       {discipline && athlete && summary && (
-        <View style={styles.overview}>
-          <SeasonBestCard summary={summary} onSelectMark={setSelectedMarkId} style={styles.card} />
-          <SeasonStatistics summary={summary} />
-        </View>
+        <SeasonOverview
+          card={<SeasonBestCard summary={summary} onSelectMark={setSelectedMarkId} />}
+          tiles={<SeasonStatistics summary={summary} />}
+        />
       )}
       {discipline && !athlete && <DisciplineRanking almanac={almanac} />}
       <View style={styles.toolbar}>
@@ -49,8 +49,6 @@ export function TabletView({
 
 const styles = StyleSheet.create({
   view: { flex: 1, gap: 4 },
-  overview: { flexDirection: 'row', gap: BLOCK_GAP },
-  card: { flex: 1 },
   toolbar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 24 },
   filters: { flexShrink: 1 },
 });

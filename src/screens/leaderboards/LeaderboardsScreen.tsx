@@ -13,9 +13,9 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useSelectedAthlete } from '@/hooks/useSelectedAthlete';
 import { useViewer } from '@/hooks/useViewer';
 import { listVisibleLeaderboards } from '@/lib/leaderboards';
-import { RADII } from '@/theme/layout';
 
 import { OwnRank } from './OwnRank';
+import { PodiumSkeleton } from './Podium';
 import { Ranking } from './Ranking';
 import { useLeaderboard } from './useLeaderboard';
 
@@ -71,7 +71,7 @@ function LeaderboardTabs({ kinds, defaultKind }: LeaderboardTabsProps): ReactEle
         errorTitle={t('leaderboards.loadFailed')}
         skeleton={
           <>
-            <SkeletonBlock height={212} radius={RADII.hero} />
+            <PodiumSkeleton />
             <SkeletonBlock width="25%" height={18} />
             <SkeletonRows rowCount={6} />
           </>

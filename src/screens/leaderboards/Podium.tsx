@@ -5,6 +5,7 @@ import type { LeaderboardEntry, LeaderboardKind } from '@/api/schema';
 import { Avatar } from '@/components/ui/Avatar';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { formatLeaderboardValue, formatOrdinal } from '@/lib/leaderboards';
@@ -34,6 +35,23 @@ export function Podium({ kind, entries }: PodiumProps): ReactElement {
           </View>
         );
       })}
+    </HeroCard>
+  );
+}
+
+export function PodiumSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <HeroCard hue="neutral" contentStyle={styles.podium}>
+      {ENTRY_INDEXES_LEFT_TO_RIGHT.map((entryIndex) => (
+        <View key={entryIndex} style={[styles.column, styles.entry]}>
+          <View style={styles.skeletonAthlete}>
+            <SkeletonBlock width={60} height={60} radius={RADII.pill} />
+            <SkeletonBlock width="70%" height={12} />
+          </View>
+          <View style={[styles.step, { minHeight: STEP_HEIGHTS_BY_RANK[entryIndex + 1] }]} />
+        </View>
+      ))}
     </HeroCard>
   );
 }
@@ -91,6 +109,7 @@ const useStyles = createStyleHook(({ colors, hues }) => ({
   },
   column: { flex: 1, maxWidth: 170 },
   entry: { gap: 6 },
+  skeletonAthlete: { alignItems: 'center', gap: 12, paddingBottom: 4 },
   ring: {
     alignSelf: 'center',
     padding: 2,

@@ -5,6 +5,7 @@ import type { LeaderboardEntry, LeaderboardKind } from '@/api/schema';
 import { Avatar } from '@/components/ui/Avatar';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { formatLeaderboardValue } from '@/lib/leaderboards';
 import { createStyleHook } from '@/theme/createStyleHook';
 
@@ -18,6 +19,7 @@ interface RankRowProps {
 
 export function RankRow({ kind, entry, leadingValue, isOwn }: RankRowProps): ReactElement {
   const styles = useStyles();
+  const hasBar = !useIsLargeText();
   return (
     <View accessible role="listitem" style={[styles.row, isOwn && styles.ownRow]}>
       <Text
@@ -32,13 +34,14 @@ export function RankRow({ kind, entry, leadingValue, isOwn }: RankRowProps): Rea
       <Text variant="bodySemibold" numberOfLines={2} style={styles.name}>
         {entry.name}
       </Text>
-      <View aria-hidden style={styles.bar}>
+      {hasBar && (
         <ProgressBar
           fraction={leadingValue > 0 ? entry.value / leadingValue : 0}
           color={entry.group}
           height={5}
+          style={styles.bar}
         />
-      </View>
+      )}
       <Text
         variant="numeralS"
         align="right"

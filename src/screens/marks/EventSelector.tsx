@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { FieldPair } from '@/components/marks/FieldPair';
 import { Button } from '@/components/ui/Button';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -72,16 +73,23 @@ export function EventSelector({
   }
 
   return (
-    <View style={styles.row}>
-      <SegmentedControl
-        isContentSized
-        label={t('marks.meetOrPractice')}
-        options={EVENT_KINDS.map((value) => ({ value, label: t(`common.eventKinds.${value}`) }))}
-        value={kind}
-        onChange={choice.selectKind}
-        style={styles.kinds}
-      />
-      <SelectField testID="mark-event" {...getFieldTexts()} onPress={onOpen} style={styles.field} />
+    <>
+      <FieldPair growingIndex={0}>
+        <SegmentedControl
+          isContentSized
+          label={t('marks.meetOrPractice')}
+          options={EVENT_KINDS.map((value) => ({ value, label: t(`common.eventKinds.${value}`) }))}
+          value={kind}
+          onChange={choice.selectKind}
+          style={styles.field}
+        />
+        <SelectField
+          testID="mark-event"
+          {...getFieldTexts()}
+          onPress={onOpen}
+          style={styles.field}
+        />
+      </FieldPair>
       <OptionSheet
         isOpen={isOpen}
         onClose={onClose}
@@ -96,12 +104,8 @@ export function EventSelector({
           )
         }
       />
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
-  kinds: { minWidth: '49%', maxWidth: '65%' },
-  field: { flex: 1 },
-});
+const styles = StyleSheet.create({ field: { flexGrow: 1 } });

@@ -23,6 +23,8 @@ import { useEntryLayout } from './useEntryLayout';
 import { type MarkTarget, useMarkDraft } from './useMarkDraft';
 import { useMarkWriter } from './useMarkWriter';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface MarkFormProps {
   target: MarkTarget;
   editedMark: Mark | undefined;
@@ -59,7 +61,7 @@ export function MarkForm({ target, editedMark }: MarkFormProps): ReactElement {
   }
 
   const fields = (
-    <View style={[styles.column, layout.isSideBySide && styles.fill]}>
+    <View style={[styles.column, layout.isSideBySide ? styles.fill : styles.tall]}>
       <MarkSelectors
         draft={draft}
         athleteSeries={athleteSeries}
@@ -103,16 +105,22 @@ export function MarkForm({ target, editedMark }: MarkFormProps): ReactElement {
         }
         footer={!layout.isSideBySide && controls}
       >
-        <View style={layout.isSideBySide && styles.row}>
-          {fields}
-          {layout.isSideBySide && controls}
-        </View>
+        {layout.isSideBySide ? (
+          <View style={styles.row}>
+            {fields}
+            {controls}
+          </View>
+        ) : (
+          fields
+        )}
       </ScreenLayout>
       {discipline && measurement && (
         <ConfirmSheet
           isOpen={openSheet === 'confirmation'}
           onClose={() => setOpenSheet(undefined)}
-          title={t('marks.entry.implausibleTitle', { mark: formatMark(measurement, discipline) })}
+          title={t('marks.entry.implausibleTitle', {
+            mark: formatMark(measurement, discipline).replaceAll(' ', NO_BREAK_SPACE),
+          })}
           message={t('marks.entry.implausibleMessage', {
             discipline: formatDiscipline(discipline),
           })}
@@ -136,4 +144,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 16 },
   column: { gap: 8 },
   fill: { flex: 1 },
+  tall: { flexGrow: 1 },
 });

@@ -31,9 +31,12 @@ interface MarkValueCardProps {
 }
 
 function chooseVariant(characterCount: number, isCompact: boolean): TextVariant {
-  if (characterCount <= 5 && !isCompact) return 'numeralDisplay';
-  if (characterCount <= (isCompact ? 5 : 7)) return 'numeralL';
-  return characterCount <= (isCompact ? 8 : 9) ? 'display' : 'title';
+  if (isCompact) {
+    if (characterCount <= 5) return 'numeralL';
+    return characterCount <= 8 ? 'display' : 'title';
+  }
+  if (characterCount <= 7) return 'timer';
+  return characterCount <= 9 ? 'numeralDisplay' : 'numeralL';
 }
 
 export function MarkValueCard({
@@ -66,13 +69,20 @@ export function MarkValueCard({
     return needsMinutes && !input.time.includes(':') ? t('marks.entry.minutesHint') : undefined;
   }
 
+  const notationControl = discipline && (
+    <NotationControl unit={discipline.unit} notation={notation} onChange={draft.changeNotation} />
+  );
+
   return (
-    <HeroCard hue={hue} contentStyle={styles.card}>
+    <HeroCard hue={hue} style={styles.ring} contentStyle={styles.card}>
       <View style={[styles.value, isCompact && styles.compactValue]}>
         {!isCompact && (
-          <Text variant="overline" color={hue}>
-            {getHeading()}
-          </Text>
+          <View style={styles.headingRow}>
+            <Text variant="overline" color={hue}>
+              {getHeading()}
+            </Text>
+            {notationControl}
+          </View>
         )}
         <View style={styles.valueRow}>
           <View style={[styles.fields, !isCompact && styles.tallFields]}>
@@ -88,13 +98,7 @@ export function MarkValueCard({
               />
             ))}
           </View>
-          {discipline && (
-            <NotationControl
-              unit={discipline.unit}
-              notation={notation}
-              onChange={draft.changeNotation}
-            />
-          )}
+          {isCompact && notationControl}
         </View>
         {error ? (
           <InlineError message={translateErrorCode(error)} />
@@ -125,12 +129,26 @@ export function MarkValueCard({
 }
 
 const styles = StyleSheet.create({
+  ring: { flexGrow: 1 },
   card: { padding: 0 },
-  value: { gap: 2, padding: 14 },
-  compactValue: { paddingVertical: 6 },
+  value: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  compactValue: { justifyContent: 'center', gap: 2, paddingVertical: 6 },
+  headingRow: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 50,
+  },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   fields: { flex: 1, flexDirection: 'row', gap: 6 },
-  tallFields: { minHeight: 64 },
+  // The margins remove the empty space that the line has above and below its digits.
+  tallFields: { minHeight: 80, marginVertical: -8 },
   captions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -60,7 +60,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 14,
-    paddingVertical: 10,
+    paddingVertical: 8,
   },
   compactRow: { paddingVertical: 4 },
   labels: { flex: 1 },

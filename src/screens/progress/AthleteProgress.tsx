@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,16 +7,15 @@ import { ExportRow } from '@/components/ExportRow';
 import { LatestMarks } from '@/components/marks/LatestMarks';
 import { OtherDisciplines } from '@/components/marks/OtherDisciplines';
 import { SeasonBestCard } from '@/components/marks/SeasonBestCard';
+import { SeasonOverview } from '@/components/marks/SeasonOverview';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCard } from '@/components/ui/ListCard';
-import { MetricTile } from '@/components/ui/MetricTile';
+import { useScrollToTop } from '@/components/ui/useScrollToTop';
 import { useExport } from '@/hooks/useExport';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import type { SeasonSelection } from '@/hooks/useSelectedSeason';
 import { useViewer } from '@/hooks/useViewer';
-import { formatAttendedRatio } from '@/lib/attendanceSummary';
-import { formatImprovement } from '@/lib/markFormat';
-import { computeMeanImprovement, countRecords } from '@/lib/markSeries';
 import { getFirstName } from '@/lib/names';
 import { shareSeasonReport } from '@/services/exports';
 import { syncNow } from '@/services/syncedData';
@@ -25,6 +24,7 @@ import { BLOCK_GAP } from '@/theme/layout';
 import { AttendanceCard } from './AttendanceCard';
 import { PersonalRecordList } from './PersonalRecordList';
 import { RecentWorkouts } from './RecentWorkouts';
+import { SeasonMetrics } from './SeasonMetrics';
 import { useProgress } from './useProgress';
 
 interface AthleteProgressProps {
@@ -36,14 +36,16 @@ export function AthleteProgress({ athlete, selection }: AthleteProgressProps): R
   const { t } = useTranslation();
   const { canSee } = useViewer();
   const { runExport } = useExport();
-  const scrollRef = useRef<ScrollView>(null);
+  const isTablet = useIsTablet();
+  const [scrollRef, scrollToTop] = useScrollToTop();
   const refreshControl = useRefreshControl(syncNow);
   const progress = useProgress(athlete.id, selection.range);
-  const { summaries, chartedSummary, attendance } = progress;
+  const { allSeries, summaries, chartedSummary, attendance } = progress;
+  const columnStyle = [styles.sections, isTablet && styles.fill];
 
   function chartDiscipline(disciplineId: string): void {
     progress.selectDiscipline(disciplineId);
-    scrollRef.current?.scrollTo({ y: 0 });
+    scrollToTop();
   }
 
   return (
@@ -54,36 +56,10 @@ export function AthleteProgress({ athlete, selection }: AthleteProgressProps): R
       contentContainerStyle={styles.content}
     >
       {chartedSummary && (
-        <>
-          <View style={styles.metrics}>
-            <MetricTile
-              value={String(countRecords(summaries))}
-              label={t('progress.recordCount')}
-              icon="star"
-              hue="personalRecord"
-            />
-            <MetricTile
-              value={formatImprovement(computeMeanImprovement(summaries))}
-              label={t('progress.meanImprovement')}
-              icon="trendingUp"
-              hue="accent"
-            />
-            {attendance && (
-              <MetricTile
-                value={formatAttendedRatio(attendance)}
-                label={t('progress.practices')}
-                icon="checkAll"
-                hue="distance"
-              />
-            )}
-          </View>
-          <SeasonBestCard summary={chartedSummary} />
-          <OtherDisciplines
-            summaries={summaries.filter((summary) => summary !== chartedSummary)}
-            onSelect={chartDiscipline}
-          />
-          <LatestMarks summary={chartedSummary} />
-        </>
+        <SeasonOverview
+          tiles={<SeasonMetrics summaries={summaries} attendance={attendance} />}
+          card={<SeasonBestCard summary={chartedSummary} />}
+        />
       )}
       {!chartedSummary && canSee('marks') && (
         <EmptyState
@@ -92,23 +68,40 @@ export function AthleteProgress({ athlete, selection }: AthleteProgressProps): R
           message={t('progress.emptyMessage', { name: getFirstName(athlete.name) })}
         />
       )}
-      <PersonalRecordList allSeries={progress.allSeries} />
-      {canSee('marks') && <RecentWorkouts athleteId={athlete.id} range={selection.range} />}
-      {attendance && <AttendanceCard summary={attendance} />}
-      {chartedSummary && (
-        <ListCard>
-          <ExportRow
-            kind="seasonReport"
-            subtitle={t('dataExport.seasonReportHint')}
-            onPress={() => runExport((context) => shareSeasonReport(summaries, selection, context))}
-          />
-        </ListCard>
-      )}
+      <View style={[styles.sections, isTablet && styles.sideBySide]}>
+        {allSeries.length > 0 && (
+          <View style={columnStyle}>
+            <OtherDisciplines
+              summaries={summaries.filter((summary) => summary !== chartedSummary)}
+              onSelect={chartDiscipline}
+            />
+            {chartedSummary && <LatestMarks summary={chartedSummary} />}
+            <PersonalRecordList allSeries={allSeries} />
+          </View>
+        )}
+        <View style={columnStyle}>
+          {attendance && <AttendanceCard summary={attendance} />}
+          {canSee('marks') && <RecentWorkouts athleteId={athlete.id} range={selection.range} />}
+          {chartedSummary && (
+            <ListCard>
+              <ExportRow
+                kind="seasonReport"
+                subtitle={t('dataExport.seasonReportHint')}
+                onPress={() =>
+                  runExport((context) => shareSeasonReport(summaries, selection, context))
+                }
+              />
+            </ListCard>
+          )}
+        </View>
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: BLOCK_GAP, paddingBottom: BLOCK_GAP },
-  metrics: { flexDirection: 'row', gap: 8 },
+  sections: { gap: BLOCK_GAP },
+  sideBySide: { flexDirection: 'row' },
+  fill: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { SeasonPicker } from '@/components/SeasonPicker';
 import { SyncedDataBoundary } from '@/components/SyncedDataBoundary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useSelectedAthlete } from '@/hooks/useSelectedAthlete';
 import { useSelectedSeason } from '@/hooks/useSelectedSeason';
 import { useViewer } from '@/hooks/useViewer';
@@ -17,6 +18,7 @@ import { ChildPicker } from './ChildPicker';
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation();
   const { user, canSee } = useViewer();
+  const isTablet = useIsTablet();
   const athlete = useSelectedAthlete();
   const selection = useSelectedSeason();
 
@@ -37,6 +39,7 @@ export function ProgressScreen(): ReactElement {
   return (
     <ScreenLayout
       isScrollable={false}
+      isFullWidth={isTablet && canSee('marks')}
       title={t('common.tabs.Progress')}
       overline={<SeasonPicker hasAllTime selection={selection} />}
       actions={athlete && athlete.id !== user.id && <ChildPicker athlete={athlete} />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { StopwatchSession } from '@/api/schema';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -70,6 +71,9 @@ function WorkoutRow({ session }: { session: StopwatchSession }): ReactElement {
     <ListRow
       testID="workout-row"
       title={formatWorkout(session)}
+      leading={
+        reps ? <IconTile icon="timer" hue="sprints" /> : <IconTile icon="relay" hue="relays" />
+      }
       subtitle={joinDetails(
         formatRelativeDay(session.startedAt),
         statistics && t('progress.average', { time: formatLapTime(statistics.averageMs) }),
