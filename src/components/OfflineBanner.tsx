@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDeferredSyncState } from '@/hooks/useDeferredSyncState';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useSessionRenewal } from '@/hooks/useSessionRenewal';
-import { selectPendingCount, useConnectionState, useFailedCount } from '@/hooks/useSyncStatus';
+import { useConnectionState } from '@/hooks/useSyncStatus';
+import { useUnsentCounts } from '@/hooks/useUnsentChanges';
 import { joinDetails } from '@/lib/markFormat';
-import { useSlotEditCount } from '@/stores/slotEditStore';
 import { PHONE_GUTTER, RADII, TABLET_GUTTER } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeContext';
 
@@ -31,14 +30,13 @@ export function OfflineBanner(): ReactElement | null {
   const renewSession = useSessionRenewal();
   const isTablet = useIsTablet();
   const connection = useConnectionState();
-  const pendingCount = useDeferredSyncState(selectPendingCount) + useSlotEditCount('waiting');
-  const failedCount = useFailedCount();
+  const { failedCount, waitingCount } = useUnsentCounts();
   if (connection === 'online' && failedCount === 0) return null;
 
   const hue = failedCount > 0 ? 'danger' : 'warning';
   const parts = [
     connection !== 'online' && t(`sync.connection.${connection}`),
-    connection !== 'online' && pendingCount > 0 && t('sync.waitingCount', { count: pendingCount }),
+    connection !== 'online' && waitingCount > 0 && t('sync.waitingCount', { count: waitingCount }),
     failedCount > 0 && t('sync.failedCount', { count: failedCount }),
   ];
   return (

@@ -4,7 +4,6 @@ import { useSyncExternalStore } from 'react';
 import { memoizeByIdentity } from '@/lib/memoize';
 import type { LoadedScope, PendingChange, SyncState } from '@/lib/sync/types';
 import { useAuthStore } from '@/stores/authStore';
-import { useSlotEditCount } from '@/stores/slotEditStore';
 import { useSyncStore } from '@/stores/syncStore';
 
 export type RequiredScope = Exclude<LoadedScope, 'none'>;
@@ -24,13 +23,9 @@ export function selectPendingCount(state: SyncState): number {
   return collectRowIds(state.pendingChanges).size;
 }
 
-/** Includes the sign-up sheets with unsent edits, as useFailedCount does. */
+/** Counts rows of the synced tables only. useUnsentCounts covers every queue. */
 export function usePendingCount(): number {
-  return useSyncStore(selectPendingCount) + useSlotEditCount('waiting');
-}
-
-export function useFailedCount(): number {
-  return useSyncStore((state) => state.failedChanges.length) + useSlotEditCount('failed');
+  return useSyncStore(selectPendingCount);
 }
 
 /** `failed` means that the phone lacks the rows of `scope` and the last pull failed. */

@@ -21,7 +21,7 @@ export const more = {
   reportCount_one: '{{count}} reported reply',
   reportCount_other: '{{count}} reported replies',
   failedCount: '{{failedCount}} failed',
-  pendingCount: '{{pendingCount}} waiting',
+  waitingCount: '{{waitingCount}} waiting',
   syncStatus: 'Sync status',
   switchClub: 'Switch club',
   settings: 'Settings',

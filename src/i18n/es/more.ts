@@ -26,7 +26,7 @@ export const more: typeof en.more = {
   reportCount_one: '{{count}} reporte',
   reportCount_other: '{{count}} reportes',
   failedCount: '{{failedCount}} con error',
-  pendingCount: '{{pendingCount}} en espera',
+  waitingCount: '{{waitingCount}} en espera',
   syncStatus: 'Sincronización',
   switchClub: 'Cambiar de club',
   settings: 'Ajustes',

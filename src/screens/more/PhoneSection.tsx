@@ -9,7 +9,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { useFailedCount, usePendingCount } from '@/hooks/useSyncStatus';
+import { useUnsentCounts } from '@/hooks/useUnsentChanges';
 import { useViewer } from '@/hooks/useViewer';
 import { switchClub } from '@/services/session';
 import { useAuthStore } from '@/stores/authStore';
@@ -17,11 +17,10 @@ import { showErrorToast } from '@/stores/toastStore';
 
 function SyncBadge(): ReactElement | null {
   const { t } = useTranslation();
-  const failedCount = useFailedCount();
-  const pendingCount = usePendingCount();
+  const { failedCount, waitingCount } = useUnsentCounts();
   if (failedCount > 0) return <Badge hue="danger" label={t('more.failedCount', { failedCount })} />;
-  return pendingCount > 0 ? (
-    <Badge hue="warning" label={t('more.pendingCount', { pendingCount })} />
+  return waitingCount > 0 ? (
+    <Badge hue="warning" label={t('more.waitingCount', { waitingCount })} />
   ) : null;
 }
 

@@ -1,16 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import type { UnsentChange } from '@/hooks/useUnsentChanges';
 import { translateErrorCode } from '@/i18n/translateErrorCode';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { RADII } from '@/theme/layout';
 
-import { isRowChange, type UnsentChange } from './unsentChanges';
 import { useChangeDescription } from './useChangeDescription';
 
 interface FailedChangeCardProps {
@@ -25,7 +29,10 @@ export function FailedChangeCard({
   onDiscard,
 }: FailedChangeCardProps): ReactElement {
   const { t } = useTranslation();
-  const { title, caption } = useChangeDescription(change);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { title, caption, body } = useChangeDescription(change);
+  const isPost = change.queue === 'uploads' && change.entry.target.type === 'post';
   const reason =
     change.failureCode === 'access_denied'
       ? t('sync.notAllowed')
@@ -36,11 +43,22 @@ export function FailedChangeCard({
         title={title}
         subtitle={caption}
         leading={<IconTile icon="alert" hue="danger" size={40} />}
+        trailing={
+          isPost && (
+            <IconButton
+              icon="edit"
+              label={t('common.edit')}
+              onPress={() => navigation.navigate('PostCompose', { uploadId: change.id })}
+            />
+          )
+        }
       />
       <View style={styles.details}>
-        {isRowChange(change) && change.table === 'notes' && (
-          <Text selectable>{change.payload.body}</Text>
-        )}
+        {body ? (
+          <Text selectable variant="bodySmall" style={styles.body}>
+            {body}
+          </Text>
+        ) : null}
         <Text
           variant="bodySmall"
           color="textSecondary"
@@ -59,7 +77,8 @@ export function FailedChangeCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
   card: { paddingHorizontal: 0, paddingTop: 6, marginBottom: 8 },
   details: { gap: 10, paddingHorizontal: 14 },
-});
+  body: { padding: 10, borderRadius: RADII.smallTile, backgroundColor: colors.surfaceRaised },
+}));

@@ -10,25 +10,15 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextButton } from '@/components/ui/TextButton';
 import { useSessionRenewal } from '@/hooks/useSessionRenewal';
 import { useConnectionState } from '@/hooks/useSyncStatus';
-import { syncNow } from '@/services/syncedData';
+import { type UnsentChange, useUnsentChanges } from '@/hooks/useUnsentChanges';
 import { useSyncStore } from '@/stores/syncStore';
 import { showErrorToast } from '@/stores/toastStore';
 
+import { discardFailedChange, flushQueues, retryChanges } from './changeActions';
 import { FailedChangeCard } from './FailedChangeCard';
 import { LastSyncCaption } from './LastSyncCaption';
 import { PendingChangeRow } from './PendingChangeRow';
 import { SyncSummaryCard } from './SyncSummaryCard';
-import {
-  discardChange,
-  getChangeId,
-  retryChanges,
-  type UnsentChange,
-  useUnsentChanges,
-} from './unsentChanges';
-
-async function syncAndReportFailure(): Promise<void> {
-  if (!(await syncNow())) showErrorToast(useSyncStore.getState().syncError);
-}
 
 export function SyncStatusScreen(): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +30,7 @@ export function SyncStatusScreen(): ReactElement {
   ].filter(({ data }) => data.length > 0);
 
   function confirmDiscard(): void {
-    if (discardedChange) discardChange(discardedChange).catch(showErrorToast);
+    if (discardedChange) discardFailedChange(discardedChange).catch(showErrorToast);
     setDiscardedChange(null);
   }
 
@@ -48,7 +38,7 @@ export function SyncStatusScreen(): ReactElement {
     <ScreenLayout title={t('more.syncStatus')} isScrollable={false} footer={<SyncAction />}>
       <SectionList
         sections={sections}
-        keyExtractor={getChangeId}
+        keyExtractor={(change) => change.id}
         stickySectionHeadersEnabled={false}
         showsVerticalScrollIndicator={false}
         ListHeaderComponent={SyncSummaryCard}
@@ -110,7 +100,7 @@ function SyncAction(): ReactElement {
       label={t('sync.syncNow')}
       icon="sync"
       isSubmitting={isSyncing}
-      onPress={syncAndReportFailure}
+      onPress={() => flushQueues().catch(showErrorToast)}
     />
   );
 }

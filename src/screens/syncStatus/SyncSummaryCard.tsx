@@ -6,10 +6,9 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
-import { useConnectionState, useFailedCount, usePendingCount } from '@/hooks/useSyncStatus';
-import { useAnnotationStore } from '@/stores/annotationStore';
+import { useConnectionState } from '@/hooks/useSyncStatus';
+import { useUnsentCounts } from '@/hooks/useUnsentChanges';
 import { useSyncStore } from '@/stores/syncStore';
-import { useUploadStore } from '@/stores/uploadStore';
 import type { Hue } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
 
@@ -23,19 +22,16 @@ interface Summary {
 export function SyncSummaryCard(): ReactElement {
   const { t } = useTranslation();
   const connection = useConnectionState();
-  const pendingCount = usePendingCount();
-  const failedCount = useFailedCount();
+  const { failedCount, waitingCount } = useUnsentCounts();
   const nextRetryAtMs = useSyncStore((state) => state.nextRetryAtMs);
-  const uploadCount = useUploadStore((state) => state.uploads.length);
-  const annotationCount = useAnnotationStore((state) => state.changes.length);
 
   function getSummary(): Summary {
     const caption = t('sync.safeOnPhone');
-    if (pendingCount > 0)
+    if (waitingCount > 0)
       return {
         hue: 'warning',
         icon: 'upload',
-        title: t('sync.waitingCount', { count: pendingCount }),
+        title: t('sync.waitingCount', { count: waitingCount }),
         caption,
       };
     if (failedCount > 0)
@@ -45,17 +41,10 @@ export function SyncSummaryCard(): ReactElement {
         title: t('sync.failedCount', { count: failedCount }),
         caption,
       };
-    if (uploadCount + annotationCount > 0)
-      return {
-        hue: 'warning',
-        icon: 'upload',
-        title: t('sync.waitingCount', { count: uploadCount + annotationCount }),
-        caption: t('sync.unsentMedia'),
-      };
     if (connection !== 'online')
       return {
         hue: 'warning',
-        icon: 'offline',
+        icon: connection === 'expired' ? 'lock' : 'offline',
         title: t('sync.nothingWaiting'),
         caption: t('sync.showingSavedData'),
       };

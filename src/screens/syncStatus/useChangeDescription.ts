@@ -1,20 +1,33 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { WritableTable } from '@/api/schema';
+import { getClipQuery } from '@/api/clips';
+import type { Clip, WritableTable } from '@/api/schema';
 import { useDisciplinesById } from '@/hooks/useClubData';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useEventsById, useEventTitleFormatter } from '@/hooks/useEvents';
 import { useLocale } from '@/hooks/useLocale';
 import { useMembersById } from '@/hooks/useMembers';
+import type { UnsentChange } from '@/hooks/useUnsentChanges';
 import { getDisciplineName } from '@/lib/disciplines';
+import type { AnnotationChange } from '@/lib/film/clips';
 import { formatMark, joinDetails } from '@/lib/markFormat';
 import type { PendingChange } from '@/lib/sync/types';
+import type { PendingUpload } from '@/lib/uploads';
+import type { QueuedSlotEdits } from '@/stores/slotEditStore';
+import { findUpload } from '@/stores/uploadStore';
 import type { Hue } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
 
-import { isRowChange, type UnsentChange } from './unsentChanges';
+interface ChangeDescription {
+  title: string;
+  caption: string;
+  /** The text that the user typed for a note or a post. */
+  body?: string;
+  tile: { icon: IconName; hue: Hue };
+}
 
-const TABLE_TILES: Record<WritableTable, { icon: IconName; hue: Hue }> = {
+const TABLE_TILES: Record<WritableTable, ChangeDescription['tile']> = {
   events: { icon: 'calendar', hue: 'throws' },
   attendance: { icon: 'checkAll', hue: 'distance' },
   marks: { icon: 'ruler', hue: 'sprints' },
@@ -22,20 +35,21 @@ const TABLE_TILES: Record<WritableTable, { icon: IconName; hue: Hue }> = {
   stopwatchSessions: { icon: 'timer', hue: 'relays' },
 };
 
-interface ChangeDescription {
-  title: string;
-  caption: string;
-  tile: { icon: IconName; hue: Hue };
-}
-
 export function useChangeDescription(change: UnsentChange): ChangeDescription {
   const { t } = useTranslation();
   const locale = useLocale();
+  const queryClient = useQueryClient();
   const { formatInstant, formatRelativeDay } = useDateFormatter();
   const formatEventTitle = useEventTitleFormatter();
   const members = useMembersById();
   const events = useEventsById();
   const disciplines = useDisciplinesById();
+
+  function formatChangeTime(instant: string): string {
+    const day = formatRelativeDay(instant);
+    const time = formatInstant(instant, 'time');
+    return day === t('common.today') ? time : `${day}, ${time}`;
+  }
 
   function listTitleParts({ table, payload }: PendingChange): (string | undefined)[] {
     switch (table) {
@@ -61,24 +75,68 @@ export function useChangeDescription(change: UnsentChange): ChangeDescription {
     }
   }
 
-  if (!isRowChange(change)) {
-    const event = events.get(change.eventId);
-    const { savedSlots, removedSlotIds } = change.edits;
+  function describeRowChange(entry: PendingChange): ChangeDescription {
+    const kind = t(`sync.${entry.op === 'delete' ? 'deletions' : 'edits'}.${entry.table}`);
+    return {
+      title: joinDetails(...listTitleParts(entry)) || kind,
+      caption: joinDetails(kind, formatChangeTime(entry.changedAt)),
+      body: entry.table === 'notes' ? entry.payload.body : undefined,
+      tile: TABLE_TILES[entry.table],
+    };
+  }
+
+  function describeSlotEdits({ eventId, edits }: QueuedSlotEdits): ChangeDescription {
+    const event = events.get(eventId);
+    const count = edits.savedSlots.length + edits.removedSlotIds.length;
     return {
       title: event
         ? joinDetails(formatEventTitle(event), formatInstant(event.startsAt, 'day'))
         : t('sync.edits.events'),
-      caption: t('sync.slotEdits', { count: savedSlots.length + removedSlotIds.length }),
+      caption: t('sync.slotEdits', { count }),
       tile: { icon: 'list', hue: 'throws' },
     };
   }
 
-  const kind = t(`sync.${change.op === 'delete' ? 'deletions' : 'edits'}.${change.table}`);
-  const day = formatRelativeDay(change.changedAt);
-  const time = formatInstant(change.changedAt, 'time');
-  return {
-    title: joinDetails(...listTitleParts(change)) || kind,
-    caption: `${kind} · ${day === t('common.today') ? time : `${day}, ${time}`}`,
-    tile: TABLE_TILES[change.table],
-  };
+  function describeUpload({ target, files, createdAt }: PendingUpload): ChangeDescription {
+    const time = formatChangeTime(createdAt);
+    if (target.type === 'clip')
+      return {
+        title: target.title,
+        caption: joinDetails(t('film.clip'), time),
+        tile: { icon: 'film', hue: 'relays' },
+      };
+    return {
+      title: t(target.isAnnouncement ? 'sync.announcement' : 'sync.post'),
+      caption: joinDetails(
+        files.length > 0 ? t('sync.fileCount', { count: files.length }) : t('common.tabs.Timeline'),
+        time,
+      ),
+      body: target.body,
+      tile: { icon: target.isAnnouncement ? 'announcement' : 'timeline', hue: 'hurdles' },
+    };
+  }
+
+  function describeAnnotation({ op, clipId, annotation }: AnnotationChange): ChangeDescription {
+    const uploadTarget = findUpload(clipId)?.target;
+    const clip =
+      uploadTarget?.type === 'clip'
+        ? uploadTarget
+        : queryClient.getQueryData<Clip>(getClipQuery(clipId).queryKey);
+    return {
+      title: joinDetails(clip?.title, t(`film.shapes.${annotation.shape}`)),
+      caption: t(op === 'delete' ? 'sync.deletions.annotations' : 'sync.edits.annotations'),
+      tile: { icon: 'lineTool', hue: 'personalRecord' },
+    };
+  }
+
+  switch (change.queue) {
+    case 'rows':
+      return describeRowChange(change.entry);
+    case 'slotEdits':
+      return describeSlotEdits(change.entry);
+    case 'uploads':
+      return describeUpload(change.entry);
+    case 'annotations':
+      return describeAnnotation(change.entry);
+  }
 }
