@@ -16,8 +16,7 @@ export const auth: typeof en.auth = {
   passwordHint: 'Al menos {{length}} caracteres.',
   activation: {
     title: 'Activa tu cuenta',
-    message:
-      'Escribe el código de tu invitación o el que te dio tu entrenador y elige una contraseña.',
+    message: 'Escribe el código que recibiste y elige una contraseña.',
     code: 'Código de activación',
     submit: 'Activar y entrar',
   },
@@ -26,7 +25,7 @@ export const auth: typeof en.auth = {
     submit: 'Enviarme un código',
     sentTitle: 'Revisa tu correo',
     sentMessage:
-      'Si {{email}} tiene cuenta en este club, el código va en camino. Sirve durante una hora.',
+      'Si este club tiene una cuenta con {{email}}, el código va en camino. Vence en una hora.',
     code: 'Código del correo',
     save: 'Guardar y entrar',
   },
@@ -38,7 +37,7 @@ export const auth: typeof en.auth = {
   },
   clubPicker: {
     title: 'Elige un club',
-    subtitle: 'Puedes cambiar cuando quieras desde Más.',
+    subtitle: 'Puedes cambiar de club en Más.',
     addClub: 'Entrar a otro club',
   },
   errors: {

@@ -40,12 +40,15 @@ export function ActivationScreen({ route }: ScreenProps<'Activation'>): ReactEle
     <ScreenLayout
       title={t(isReset ? 'auth.reset.sentTitle' : 'auth.activation.title')}
       footer={
-        <PrimaryButton
-          label={t(isReset ? 'auth.reset.save' : 'auth.activation.submit')}
-          icon="arrowForward"
-          isSubmitting={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <>
+          <InlineError message={form.submitError} />
+          <PrimaryButton
+            label={t(isReset ? 'auth.reset.save' : 'auth.activation.submit')}
+            icon="arrowForward"
+            isSubmitting={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
       }
     >
       {isReset ? (
@@ -78,7 +81,6 @@ export function ActivationScreen({ route }: ScreenProps<'Activation'>): ReactEle
         label={t('auth.newPassword')}
         onSubmitEditing={form.submitForm}
       />
-      <InlineError message={form.submitError} />
     </ScreenLayout>
   );
 }

@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import type { Hue } from '@/theme/colors';
-import { PHONE_GUTTER } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeContext';
 
 const WIDTH = 184;
 const HEIGHT = 220;
-// In a shorter window, the full-size lanes would run through the tagline.
-const FULL_SIZE_MIN_WINDOW_HEIGHT = 800;
 const BEND_X = 170;
 const BEND_Y = 50;
 const LANE_LINE_RADII = [48, 72, 96, 120, 144, 168];
@@ -22,9 +19,8 @@ const RUNNERS: { hue: Hue; radius: number; angleDegrees: number }[] = [
 ];
 
 /** The bend of a track with five runners, in the top right corner of its parent. */
-export function LaneArt(): ReactElement {
+export function LaneArt({ scale }: { scale: number }): ReactElement {
   const { colors, hues } = useTheme();
-  const scale = useWindowDimensions().height < FULL_SIZE_MIN_WINDOW_HEIGHT ? 0.7 : 1;
   return (
     <View aria-hidden style={styles.corner}>
       <Svg
@@ -33,11 +29,25 @@ export function LaneArt(): ReactElement {
         viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
         fill="none"
       >
+        <Defs>
+          {/* The lines fade in, because the safe area cuts them off below the status bar. */}
+          <LinearGradient
+            id="laneLine"
+            gradientUnits="userSpaceOnUse"
+            x1={0}
+            y1={0}
+            x2={0}
+            y2={BEND_Y}
+          >
+            <Stop offset={0} stopColor={colors.text} stopOpacity={0} />
+            <Stop offset={1} stopColor={colors.text} stopOpacity={0.14} />
+          </LinearGradient>
+        </Defs>
         {LANE_LINE_RADII.map((radius) => (
           <Path
             key={radius}
             d={`M${BEND_X - radius} 0V${BEND_Y}a${radius} ${radius} 0 0 0 ${radius} ${radius}H${WIDTH}`}
-            stroke={colors.border}
+            stroke="url(#laneLine)"
             strokeWidth={1.5}
           />
         ))}
@@ -62,5 +72,5 @@ export function LaneArt(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: 0, right: -PHONE_GUTTER, pointerEvents: 'none' },
+  corner: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
 });

@@ -3,27 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { ClubPickerSheet } from '@/components/ClubPickerSheet';
-import { IconButton } from '@/components/ui/IconButton';
 import { InlineError } from '@/components/ui/InlineError';
-import { Logo } from '@/components/ui/Logo';
 import { PrimaryButton } from '@/components/ui/PrimaryButton';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useLocale } from '@/hooks/useLocale';
 import { SessionContext } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/types';
 import { updateSettings } from '@/stores/settingsStore';
 import { showErrorToast } from '@/stores/toastStore';
+import { BLOCK_GAP } from '@/theme/layout';
 
 import { AccountFields } from './AccountFields';
-import { LaneArt } from './LaneArt';
+import { BrandPanel } from './BrandPanel';
 import { PasswordField } from './PasswordField';
 import { useSignInForm } from './useSignInForm';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { form, clubPicker } = useSignInForm(route.params);
+  const isTablet = useIsTablet();
   const passwordRef = useRef<TextInput>(null);
   const isSignedIn = useContext(SessionContext) !== undefined;
   const otherLocale = useLocale() === 'en' ? 'es' : 'en';
@@ -31,55 +32,47 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
   const hasWrongCredentials = form.submitErrorCode === 'invalid_credentials';
 
   return (
-    <ScreenLayout>
-      <View style={styles.brand}>
-        <LaneArt />
-        {isSignedIn && (
-          <IconButton icon="back" label={t('common.back')} onPress={navigation.goBack} />
-        )}
-        <View style={styles.logo}>
-          <Logo size={76} />
-        </View>
-        <Text role="heading" variant="numeralL">
-          Splitline
-        </Text>
-        <Text color="textSecondary">{t('auth.tagline')}</Text>
-      </View>
-      <AccountFields form={form} onSubmitEditing={() => passwordRef.current?.focus()} />
-      <PasswordField
-        ref={passwordRef}
-        form={form}
-        name="password"
-        label={t('auth.password')}
-        error={hasWrongCredentials ? form.submitError : undefined}
-        onSubmitEditing={form.submitForm}
-      />
-      {!hasWrongCredentials && <InlineError message={form.submitError} />}
-      <View style={styles.actions}>
-        <PrimaryButton
-          label={t('auth.signIn')}
-          icon="arrowForward"
-          isSubmitting={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-        <View style={styles.links}>
-          <TextButton
-            label={t('auth.haveCode')}
-            onPress={() => navigation.navigate('Activation', account)}
+    <ScreenLayout isFullWidth={isTablet}>
+      <View style={[styles.panels, isTablet && styles.tabletPanels]}>
+        <BrandPanel onBack={isSignedIn ? navigation.goBack : undefined} />
+        <View style={[styles.form, isTablet && styles.tabletForm]}>
+          <AccountFields form={form} onSubmitEditing={() => passwordRef.current?.focus()} />
+          <PasswordField
+            ref={passwordRef}
+            form={form}
+            name="password"
+            label={t('auth.password')}
+            error={hasWrongCredentials ? form.submitError : undefined}
+            onSubmitEditing={form.submitForm}
           />
-          <TextButton
-            label={t('auth.forgotPassword')}
-            onPress={() => navigation.navigate('ForgotPassword', account)}
-          />
+          {!hasWrongCredentials && <InlineError message={form.submitError} />}
+          <View style={styles.actions}>
+            <PrimaryButton
+              label={t('auth.signIn')}
+              icon="arrowForward"
+              isSubmitting={form.isSubmitting}
+              onPress={form.submitForm}
+            />
+            <View style={styles.links}>
+              <TextButton
+                label={t('auth.haveCode')}
+                onPress={() => navigation.navigate('Activation', account)}
+              />
+              <TextButton
+                label={t('auth.forgotPassword')}
+                onPress={() => navigation.navigate('ForgotPassword', account)}
+              />
+            </View>
+            <Text variant="bodySmall" color="textSecondary" align="center">
+              {t('auth.noAccount')}
+            </Text>
+            <TextButton
+              icon="language"
+              label={t(`common.languages.${otherLocale}`)}
+              onPress={() => updateSettings({ language: otherLocale }).catch(showErrorToast)}
+            />
+          </View>
         </View>
-        <Text variant="bodySmall" color="textSecondary" align="center">
-          {t('auth.noAccount')}
-        </Text>
-        <TextButton
-          icon="language"
-          label={t(`common.languages.${otherLocale}`)}
-          onPress={() => updateSettings({ language: otherLocale }).catch(showErrorToast)}
-        />
       </View>
       <ClubPickerSheet {...clubPicker} subtitle={t('auth.clubPicker.subtitle')} />
     </ScreenLayout>
@@ -87,8 +80,10 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
 }
 
 const styles = StyleSheet.create({
-  brand: { flexGrow: 1, gap: 6, paddingBottom: 8 },
-  logo: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: 12 },
-  actions: { flexGrow: 1, paddingTop: 8 },
+  panels: { flexGrow: 1, gap: 20 },
+  tabletPanels: { flexDirection: 'row', paddingVertical: 8 },
+  form: { gap: BLOCK_GAP },
+  tabletForm: { width: 400, justifyContent: 'center', marginHorizontal: '4%' },
+  actions: { paddingTop: 8 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: 12 },
 });
