@@ -6,7 +6,7 @@ import { useSeasons } from '@/hooks/useClubData';
 import { useLocale } from '@/hooks/useLocale';
 import { ALL_TIME_ID, type SeasonSelection } from '@/hooks/useSelectedSeason';
 import { formatSeasonName } from '@/i18n/formatSeasonName';
-import { formatCalendarDate } from '@/lib/dates';
+import { formatDateRange } from '@/lib/dates';
 
 import { Icon } from './ui/Icon';
 import { OptionSheet, type SheetOption } from './ui/OptionSheet';
@@ -31,9 +31,7 @@ export function SeasonPicker({ selection, hasAllTime = false }: SeasonPickerProp
   const options: SheetOption[] = seasons.map((season) => ({
     value: season.id,
     label: formatSeasonName(season, t),
-    caption: [season.startsOn, season.endsOn]
-      .map((date) => formatCalendarDate(date, 'dayAndYear', locale))
-      .join(' – '),
+    caption: formatDateRange(season.startsOn, season.endsOn, locale),
   }));
   if (hasAllTime) options.push({ value: ALL_TIME_ID, label: t('marks.allTime') });
 

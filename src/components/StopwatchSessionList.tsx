@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import type { StopwatchSession } from '@/api/schema';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useEventStopwatchSessions } from '@/hooks/useRecords';
-import { useIsRowPending } from '@/hooks/useSyncStatus';
 import { useWatchLabels } from '@/hooks/useWatchLabels';
 import { buildRepTable } from '@/lib/stopwatch/repTable';
 import { formatLapTime } from '@/lib/stopwatch/timeFormat';
 import { RELAY_LEGS, sumLapsMs } from '@/lib/stopwatch/watch';
 
-import { Icon } from './ui/Icon';
+import { PendingIcon } from './PendingIcon';
 import { IconTile } from './ui/IconTile';
 import { ListCard } from './ui/ListCard';
 import { ListRow } from './ui/ListRow';
@@ -40,7 +39,6 @@ function SessionRow({ session }: { session: StopwatchSession }): ReactElement {
   const navigation = useNavigation();
   const { formatInstant } = useDateFormatter();
   const { formatWorkout } = useWatchLabels();
-  const isPending = useIsRowPending(session.id);
   const isRelay = session.mode === 'relay';
 
   function formatSummary({ laps }: StopwatchSession): string {
@@ -57,7 +55,7 @@ function SessionRow({ session }: { session: StopwatchSession }): ReactElement {
       title={formatWorkout(session)}
       subtitle={`${formatInstant(session.startedAt, 'time')} · ${formatSummary(session)}`}
       leading={<IconTile icon={isRelay ? 'relay' : 'timer'} hue={isRelay ? 'relays' : 'sprints'} />}
-      trailing={isPending && <Icon name="uploadOutline" size={16} color="textSecondary" />}
+      trailing={<PendingIcon rowId={session.id} />}
       onPress={() => navigation.navigate('StopwatchSession', { sessionId: session.id })}
     />
   );

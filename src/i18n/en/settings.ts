@@ -6,7 +6,6 @@ export const settings = {
   dark: 'Dark',
   light: 'Light',
   privacy: 'Privacy',
-  guardianOf: 'Guardian of {{names}}',
   signOut: 'Sign out',
   signOutTitle: 'Sign out of this phone?',
   signOutMessage:

@@ -1,7 +1,7 @@
 import type { en } from '../en';
 
 export const more: typeof en.more = {
-  clubCode: 'Código del club {{code}}',
+  clubCode: 'Código {{code}}',
   sections: { club: 'Gestión del club', family: 'Mis hijos', phone: 'Este teléfono' },
   filmRoom: { title: 'Sala de video', subtitle: 'Compara clips' },
   timeline: { title: 'Novedades', subtitle: 'Del club' },
@@ -10,9 +10,9 @@ export const more: typeof en.more = {
   rosterImport: { title: 'Importar lista', subtitle: 'Desde un archivo CSV o Excel' },
   resultsImport: {
     title: 'Importar resultados',
-    subtitle: 'Desde el cronometraje o una hoja de cálculo',
+    subtitle: 'Del cronometraje o de un Excel',
   },
-  dataExport: { title: 'Exportar', subtitle: 'Hojas de cálculo e informes de temporada' },
+  dataExport: { title: 'Exportar', subtitle: 'Hojas de cálculo e informes' },
   visibility: { title: 'Visibilidad', subtitle: 'Quién puede ver qué' },
   addMeet: { title: 'Agregar competencia', subtitle: 'Hora, lugar y turnos' },
   clubSettings: { title: 'Ajustes del club', subtitle: 'Nombre, zona horaria y temporadas' },

@@ -4,8 +4,8 @@ export const notifications: typeof en.notifications = {
   title: 'Notificaciones',
   channelName: 'Novedades del club',
   categories: {
-    announcements: { title: 'Anuncios', caption: 'Noticias del club y cambios de horario' },
-    results: { title: 'Resultados', caption: 'Nuevas marcas y récords personales' },
+    announcements: { title: 'Anuncios', caption: 'Noticias y cambios de horario' },
+    results: { title: 'Resultados', caption: 'Marcas y récords personales' },
     messages: { title: 'Mensajes', caption: 'Notas, encuestas y clips' },
   },
   offTitle: 'Las notificaciones están desactivadas en este teléfono',

@@ -8,7 +8,6 @@ export const settings: typeof en.settings = {
   dark: 'Oscura',
   light: 'Clara',
   privacy: 'Privacidad',
-  guardianOf: 'Tutor de {{names}}',
   signOut: 'Cerrar sesión',
   signOutTitle: '¿Cerrar sesión en este teléfono?',
   signOutMessage:

@@ -1,7 +1,13 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { getCapacityQuery } from '@/api/renders';
 import { getReportedRepliesQuery } from '@/api/timeline';
@@ -9,49 +15,47 @@ import { ListCard } from '@/components/ui/ListCard';
 import { useSelectedSeason } from '@/hooks/useSelectedSeason';
 import { useViewer } from '@/hooks/useViewer';
 import { formatSeasonName } from '@/i18n/formatSeasonName';
+import { countFreeSlots } from '@/lib/film/clips';
 import { listVisibleLeaderboards } from '@/lib/leaderboards';
 
 import { MenuRow, MenuTile } from './MenuItems';
 
+// In a narrower window, or with a larger font, a tile would break its title inside a word.
+const MIN_WIDTH_FOR_TILES = 360;
+
 /** The club-wide screens that the viewer may see and has no tab for. */
-export function ClubShortcuts(): ReactElement | null {
+export function ClubShortcuts({ style }: { style: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const { isStaff, canSee } = useViewer();
   const { season } = useSelectedSeason();
-  const seasonName = season && formatSeasonName(season, t);
+  const hasFilmRoom = isStaff && canSee('clips');
   const hasLeaderboards = listVisibleLeaderboards(canSee).length > 0;
+  const capacity = useQuery({ ...getCapacityQuery(), enabled: hasFilmRoom }).data;
+  const reports = useInfiniteQuery({ ...getReportedRepliesQuery(), enabled: isStaff }).data;
+  if (!isStaff && !hasLeaderboards) return null;
 
-  if (isStaff) {
-    return (
-      <View style={styles.tiles}>
-        {canSee('clips') && <FilmRoomTile />}
-        <TimelineTile />
-        {hasLeaderboards && <MenuTile entryKey="leaderboards" subtitle={seasonName} />}
-      </View>
-    );
-  }
-  if (!hasLeaderboards) return null;
+  const hasTiles = isStaff && width / fontScale >= MIN_WIDTH_FOR_TILES;
+  const Container = hasTiles ? View : ListCard;
+  const MenuItem = hasTiles ? MenuTile : MenuRow;
   return (
-    <ListCard>
-      <MenuRow entryKey="leaderboards" subtitle={seasonName} />
-    </ListCard>
-  );
-}
-
-function FilmRoomTile(): ReactElement {
-  const { t } = useTranslation();
-  const { data: capacity } = useQuery(getCapacityQuery());
-  const subtitle =
-    capacity &&
-    t('more.freeSlotCount', { count: Math.max(0, capacity.renderSlots - capacity.runningCount) });
-  return <MenuTile entryKey="filmRoom" subtitle={subtitle} />;
-}
-
-function TimelineTile(): ReactElement {
-  const { t } = useTranslation();
-  const count = useInfiniteQuery(getReportedRepliesQuery()).data?.length;
-  return (
-    <MenuTile entryKey="timeline" subtitle={count ? t('more.reportCount', { count }) : undefined} />
+    <Container style={[hasTiles && styles.tiles, style]}>
+      {hasFilmRoom && (
+        <MenuItem
+          entryKey="filmRoom"
+          subtitle={capacity && t('more.freeSlotCount', { count: countFreeSlots(capacity) })}
+        />
+      )}
+      {isStaff && (
+        <MenuItem
+          entryKey="timeline"
+          subtitle={reports?.length ? t('more.reportCount', { count: reports.length }) : undefined}
+        />
+      )}
+      {hasLeaderboards && (
+        <MenuItem entryKey="leaderboards" subtitle={season && formatSeasonName(season, t)} />
+      )}
+    </Container>
   );
 }
 

@@ -1,65 +1,62 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { deletionReceiptsQuery } from '@/api/childData';
-import { ListCard } from '@/components/ui/ListCard';
+import { ProfileCard } from '@/components/ProfileCard';
+import { Badge } from '@/components/ui/Badge';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { Section } from '@/components/ui/Section';
-import { useMembers } from '@/hooks/useMembers';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useViewer } from '@/hooks/useViewer';
-import { getFirstName } from '@/lib/names';
+import { BLOCK_GAP } from '@/theme/layout';
 
+import { ChildrenSection } from './ChildrenSection';
+import { ClubAdminSection } from './ClubAdminSection';
 import { ClubShortcuts } from './ClubShortcuts';
-import { MenuRow } from './MenuItems';
 import { PhoneSection } from './PhoneSection';
-import { ProfileCard } from './ProfileCard';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
-  const { user, club, isAdmin, isStaff, children, canSee } = useViewer();
-  const memberCount = useMembers().filter((member) => !member.isArchived).length;
-  const hasChildren = children.length > 0;
-  // A receipt stays reachable after the deletion of a staff member's only child.
-  const { data: receipts = [] } = useQuery({
-    ...deletionReceiptsQuery,
-    enabled: isStaff && !hasChildren,
-  });
+  const { user, club, isAdmin, isStaff } = useViewer();
+  const hasTwoColumns = useIsTablet() && isStaff;
+  const rowStyle = [styles.blocks, hasTwoColumns && styles.row];
+  const columnStyle = hasTwoColumns && styles.column;
   return (
-    <ScreenLayout title={t('common.tabs.More')} overline={club.name}>
-      <ProfileCard />
-      <ClubShortcuts />
-      {(hasChildren || receipts.length > 0 || user.role === 'guardian') && (
-        <Section
-          title={t('more.sections.family')}
-          caption={children.map(({ name }) => getFirstName(name)).join(', ')}
-        >
-          <ListCard>
-            {isStaff && hasChildren && <MenuRow entryKey="childLocker" />}
-            {isStaff && hasChildren && (canSee('marks') || canSee('attendance')) && (
-              <MenuRow entryKey="childProgress" />
-            )}
-            <MenuRow entryKey="childData" />
-          </ListCard>
-        </Section>
-      )}
-      {isStaff && (
-        <Section title={t('more.sections.club')}>
-          <ListCard>
-            <MenuRow
-              entryKey="members"
-              subtitle={memberCount > 1 ? t('more.memberCount', { memberCount }) : undefined}
-            />
-            <MenuRow entryKey="rosterImport" />
-            <MenuRow entryKey="visibility" />
-            <MenuRow entryKey="addMeet" />
-            {canSee('marks') && <MenuRow entryKey="resultsImport" />}
-            <MenuRow entryKey="dataExport" />
-            {isAdmin && <MenuRow entryKey="clubSettings" />}
-          </ListCard>
-        </Section>
-      )}
-      <PhoneSection />
+    <ScreenLayout title={t('common.tabs.More')} overline={club.name} isFullWidth={hasTwoColumns}>
+      <View style={rowStyle}>
+        <View style={columnStyle}>
+          <ProfileCard
+            caption={t('more.clubCode', { code: club.code })}
+            trailing={
+              <Badge
+                label={t(`common.roles.${user.role}`)}
+                hue="sprints"
+                icon={isAdmin ? 'admin' : undefined}
+              />
+            }
+            style={styles.profile}
+          />
+        </View>
+        <ClubShortcuts style={columnStyle} />
+      </View>
+      {!hasTwoColumns && <ChildrenSection />}
+      <View style={rowStyle}>
+        {isStaff && (
+          <View style={columnStyle}>
+            <ClubAdminSection />
+          </View>
+        )}
+        <View style={[styles.blocks, columnStyle]}>
+          {hasTwoColumns && <ChildrenSection />}
+          <PhoneSection />
+        </View>
+      </View>
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  blocks: { gap: BLOCK_GAP },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  profile: { flexGrow: 1 },
+});

@@ -18,10 +18,10 @@ export const MENU_ENTRIES = {
   dataExport: { icon: 'share', hue: 'relays', screen: 'DataExport' },
   visibility: { icon: 'eye', hue: 'jumps', screen: 'Visibility' },
   addMeet: { icon: 'flag', hue: 'throws', screen: 'EventEditor', params: { kind: 'meet' } },
-  clubSettings: { icon: 'admin', hue: 'accent', screen: 'ClubSettings' },
+  clubSettings: { icon: 'options', hue: 'accent', screen: 'ClubSettings' },
   childLocker: { icon: 'locker', hue: 'jumps', screen: 'ChildLocker' },
   childProgress: { icon: 'chart', hue: 'sprints', screen: 'ChildProgress' },
-  childData: { icon: 'lock', hue: 'distance', screen: 'ChildData' },
+  childData: { icon: 'admin', hue: 'sprints', screen: 'ChildData' },
 } satisfies { [Key in keyof typeof en.more]?: Destination & { icon: IconName; hue: Hue } };
 
 export type MenuEntryKey = keyof typeof MENU_ENTRIES;

@@ -19,7 +19,7 @@ import { showErrorToast } from '@/stores/toastStore';
 
 const CATEGORY_TILES = {
   announcements: { icon: 'announcement', hue: 'hurdles' },
-  results: { icon: 'medal', hue: 'personalRecord' },
+  results: { icon: 'star', hue: 'personalRecord' },
   messages: { icon: 'messages', hue: 'jumps' },
 } as const;
 

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProfileCard } from '@/components/ProfileCard';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconTile } from '@/components/ui/IconTile';
@@ -12,22 +13,25 @@ import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { useViewer } from '@/hooks/useViewer';
+import { getFirstName } from '@/lib/names';
 import type { ScreenProps } from '@/navigation/types';
 import { signOut } from '@/services/session';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { showErrorToast } from '@/stores/toastStore';
 
-import { AccountCard } from './AccountCard';
 import { NotificationSection } from './NotificationSection';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
-  const { user } = useViewer();
+  const { user, club, isStaff, children } = useViewer();
   const settings = useSettingsStore();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const names = children.map((child) => getFirstName(child.name)).join(', ');
+  const roleText =
+    names && !isStaff ? t('members.guardianOf', { names }) : t(`common.roles.${user.role}`);
   return (
     <ScreenLayout title={t('settings.title')}>
-      <AccountCard />
+      <ProfileCard caption={`${roleText} · ${club.name}`} />
       <Section title={t('settings.language')}>
         <SegmentedControl
           label={t('settings.language')}
@@ -55,7 +59,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <NotificationSection />
       <Section title={t('settings.privacy')}>
         <ListCard>
-          {user.role !== 'athlete' && (
+          {(user.role === 'guardian' || children.length > 0) && (
             <ListRow
               title={t('more.childData.title')}
               subtitle={t('more.childData.subtitle')}
