@@ -1,5 +1,7 @@
 import { captureScreen, LOCALES } from '../support/captureScreen';
 import { createClub } from '../support/club';
+import { closeSheet } from '../support/clubScreens';
+import { holdRequests } from '../support/holdRequests';
 import { expect, test } from '../support/test';
 
 for (const locale of LOCALES) {
@@ -9,9 +11,21 @@ for (const locale of LOCALES) {
     const confirmationField = device.getField(
       t('childData.deletion.confirm', { name: 'Maya Okafor' }),
     );
+    const failRequests = await holdRequests(device, '/children/*/data');
     await device.openFromMore(t('childData.title'));
+    await captureScreen(device, 'child-data-loading');
+    failRequests();
+    await expect(device.getText(t('childData.loadFailed'))).toBeVisible();
+    await captureScreen(device, 'child-data-error');
+
+    await device.context.unrouteAll();
+    await device.getButton(t('common.tryAgain')).click();
     await expect(confirmationField).toBeVisible();
     await captureScreen(device, 'child-data');
+
+    await device.getButton(/^Maya Okafor/).click();
+    await captureScreen(device, 'child-data-profile');
+    await closeSheet(device);
 
     await device.getButton(t('childData.kinds.marks')).click();
     await captureScreen(device, 'child-data-records');
@@ -29,9 +43,18 @@ for (const locale of LOCALES) {
 
     await device.getButton(t('childData.deletion.submit', { name: 'Maya' })).click();
     await expect(device.getText(t('childData.receipt.heading'))).toBeVisible();
+    await captureScreen(device, 'child-data-receipt');
+    await device.goBack();
+
+    await device.openFromMore(t('childData.title'));
+    await device
+      .getField(t('childData.deletion.confirm', { name: 'Theo Okafor' }))
+      .fill('Theo Okafor');
+    await device.getButton(t('childData.deletion.submit', { name: 'Theo' })).click();
+    await expect(device.getText(t('childData.receipt.heading'))).toBeVisible();
     await device.goBack();
     await device.openFromMore(t('childData.title'));
-    await device.getButton(t('childData.receipt.number', { number: '' })).click();
-    await captureScreen(device, 'child-data-receipt');
+    await expect(device.getText(t('childData.noChildrenTitle'))).toBeVisible();
+    await captureScreen(device, 'child-data-no-children');
   });
 }

@@ -51,7 +51,7 @@ export const childData = {
     siblings_other: 'Your other children’s data isn’t affected.',
     confirm: 'Type {{name}} to confirm',
     submit: 'Delete {{name}}’s data',
-    disabledReason: 'To delete, first type {{name}}’s full name.',
+    disabledReason: 'To delete, type their name at the end of this page.',
   },
   receipt: {
     title: 'Deletion receipt',

@@ -15,8 +15,8 @@ export const dataExport = {
     'Better is up. Gold dot: current PR. Ring: earlier PR. h: hand timed. w: wind aided.',
   recordCard: 'PR card',
   shareImage: 'Share image',
-  notice:
-    'Spreadsheets open in Excel, Numbers and Google Sheets. They hold children’s names, so share them with care.',
+  formatNote: 'Spreadsheets open in Excel, Numbers and Google Sheets.',
+  privacyNote: 'Exports hold children’s names, so share them with care.',
   columns: {
     meet: 'Meet',
     type: 'Type',

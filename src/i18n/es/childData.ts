@@ -2,7 +2,7 @@ import type { en } from '../en';
 
 export const childData: typeof en.childData = {
   title: 'Datos del menor',
-  heldBy: 'Guardados por {{club}}',
+  heldBy: 'En {{club}}',
   recordUnit_one: 'registro',
   recordUnit_other: 'registros',
   recordCount_one: '{{count}} registro',
@@ -25,7 +25,7 @@ export const childData: typeof en.childData = {
     clipShares: 'Acceso a otros clips',
     reactions: 'Reacciones',
     readReceipts: 'Confirmaciones de lectura',
-    signups: 'Inscripciones',
+    signups: 'Turnos',
     reports: 'Respuestas reportadas',
     devices: 'Teléfonos con sesión',
   },
@@ -54,12 +54,12 @@ export const childData: typeof en.childData = {
     siblings_other: 'Los datos de tus otros hijos no cambian.',
     confirm: 'Escribe {{name}} para confirmar',
     submit: 'Eliminar datos de {{name}}',
-    disabledReason: 'Para eliminar, escribe el nombre completo de {{name}}.',
+    disabledReason: 'Para eliminar, escribe su nombre al final de la página.',
   },
   receipt: {
     title: 'Comprobante',
     listTitle: 'Comprobantes de eliminación',
-    number: 'Comprobante {{number}}',
+    number: 'N.º {{number}}',
     heading: 'Datos eliminados',
     requestedBy: 'Solicitado por {{name}}',
     deactivated:

@@ -17,8 +17,8 @@ export const dataExport: typeof en.dataExport = {
     'Más arriba es mejor. Punto dorado: RP actual. Aro: RP anterior. h: tiempo manual. w: con viento.',
   recordCard: 'Tarjeta de RP',
   shareImage: 'Compartir imagen',
-  notice:
-    'Las hojas se abren en Excel, Numbers y Google Sheets. Incluyen nombres de menores, así que compártelas con cuidado.',
+  formatNote: 'Las hojas se abren en Excel, Numbers y Google Sheets.',
+  privacyNote: 'Estos archivos incluyen nombres de menores, así que compártelos con cuidado.',
   columns: {
     meet: 'Competencia',
     type: 'Tipo',

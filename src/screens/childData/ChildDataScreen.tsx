@@ -82,7 +82,7 @@ function SelectedChildData({
             <InlineError message={deletion.error} />
             {!deletion.isConfirmed && (
               <Text variant="caption" color="textSecondary" align="center">
-                {t('childData.deletion.disabledReason', { name: firstName })}
+                {t('childData.deletion.disabledReason')}
               </Text>
             )}
             <PrimaryButton

@@ -10,7 +10,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useViewer } from '@/hooks/useViewer';
 
 import { DeletionCard } from './DeletionCard';
-import { RecordCountCard, sumCounts } from './RecordCountCard';
+import { RecordCountCard } from './RecordCountCard';
+import { sumCounts } from './recordKinds';
 import type { ChildDeletion } from './useChildDeletion';
 import { useRecordFormatter } from './useRecordFormatter';
 

@@ -4,53 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { getChildDataQuery } from '@/api/childData';
-import type { ChildRecord } from '@/api/schema';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconTile } from '@/components/ui/IconTile';
 import { ListCardCell } from '@/components/ui/ListCardCell';
-import { ListRow } from '@/components/ui/ListRow';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { joinDetails } from '@/lib/markFormat';
 import { getFirstName } from '@/lib/names';
 import type { ScreenProps } from '@/navigation/types';
 import { BLOCK_GAP } from '@/theme/layout';
 
+import { ChildRecordRow } from './ChildRecordRow';
 import { KIND_ICONS } from './recordKinds';
-import { useRecordFormatter } from './useRecordFormatter';
 
-export function ChildRecordsScreen({
-  navigation,
-  route,
-}: ScreenProps<'ChildRecords'>): ReactElement {
+export function ChildRecordsScreen({ route }: ScreenProps<'ChildRecords'>): ReactElement {
   const { t } = useTranslation();
   const { athleteId, kind } = route.params;
-  const { formatInstant } = useDateFormatter();
-  const { formatRecord } = useRecordFormatter();
   const query = useQuery({ ...getChildDataQuery(athleteId), refetchOnMount: false });
   const records = query.data?.groups.find((group) => group.kind === kind)?.records ?? [];
-
-  function renderRecord(childRecord: ChildRecord, index: number): ReactElement {
-    const { occurredAt, clipId } = childRecord;
-    const clip = query.data?.clips.find(({ id }) => id === clipId);
-    const { record, context } = formatRecord(kind, childRecord);
-    return (
-      <ListCardCell isFirst={index === 0} isLast={index === records.length - 1}>
-        <ListRow
-          title={record}
-          subtitle={joinDetails(
-            occurredAt && formatInstant(occurredAt, 'dayAndYear'),
-            context,
-            clipId && !clip ? t('childData.showsAnotherAthlete') : undefined,
-          )}
-          leading={<IconTile {...KIND_ICONS[kind]} size={32} />}
-          onPress={clip && (() => navigation.navigate('ChildClip', { athleteId, clip }))}
-        />
-      </ListCardCell>
-    );
-  }
 
   return (
     <ScreenLayout
@@ -66,17 +37,21 @@ export function ChildRecordsScreen({
         errorTitle={t('childData.loadFailed')}
         skeleton={<SkeletonRows rowCount={8} />}
       >
-        {({ profile }) => (
+        {(data) => (
           <FlatList
             data={records}
-            renderItem={({ item, index }) => renderRecord(item, index)}
+            renderItem={({ item, index }) => (
+              <ListCardCell isFirst={index === 0} isLast={index === records.length - 1}>
+                <ChildRecordRow data={data} kind={kind} childRecord={item} />
+              </ListCardCell>
+            )}
             initialNumToRender={16}
             contentContainerStyle={styles.list}
             ListEmptyComponent={
               <EmptyState
                 {...KIND_ICONS[kind]}
                 title={t('childData.noRecordsTitle')}
-                message={t('childData.noRecordsMessage', { name: getFirstName(profile.name) })}
+                message={t('childData.noRecordsMessage', { name: getFirstName(data.profile.name) })}
               />
             }
           />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { type Footnote, FootnoteCard } from '@/components/FootnoteCard';
 import { IconTile } from '@/components/ui/IconTile';
 import { PrimaryButton } from '@/components/ui/PrimaryButton';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { Text } from '@/components/ui/Text';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useMember } from '@/hooks/useMembers';
 import { useViewer } from '@/hooks/useViewer';
@@ -26,13 +26,14 @@ export function DeletionReceiptScreen({ route }: ScreenProps<'DeletionReceipt'>)
     formatInstant(receipt.createdAt, 'dayAndYear'),
     formatInstant(receipt.createdAt, 'time'),
   );
-  const notes = [
-    joinDetails(
-      requester && t('childData.receipt.requestedBy', { name: requester.name }),
-      club.name,
-    ),
-    t('childData.receipt.deactivated'),
-    t('childData.receipt.limits'),
+  const requesterNote = joinDetails(
+    requester && t('childData.receipt.requestedBy', { name: requester.name }),
+    club.name,
+  );
+  const notes: Footnote[] = [
+    { icon: 'personOutline', text: requesterNote },
+    { icon: 'lockOutline', text: t('childData.receipt.deactivated') },
+    { icon: 'info', text: t('childData.receipt.limits') },
   ];
 
   function shareReceipt(): void {
@@ -46,7 +47,7 @@ export function DeletionReceiptScreen({ route }: ScreenProps<'DeletionReceipt'>)
       '',
       ...countLines,
       '',
-      ...notes,
+      ...notes.map((note) => note.text),
     ].join('\n');
     getPlatformServices().fileSharer.shareMessage(text).catch(showErrorToast);
   }
@@ -66,11 +67,7 @@ export function DeletionReceiptScreen({ route }: ScreenProps<'DeletionReceipt'>)
         leading={<IconTile icon="checkCircle" hue="accent" size={44} />}
         counts={receipt.counts.filter(({ count }) => count > 0)}
       />
-      {notes.map((note) => (
-        <Text key={note} variant="bodySmall" color="textSecondary">
-          {note}
-        </Text>
-      ))}
+      <FootnoteCard footnotes={notes} />
     </ScreenLayout>
   );
 }

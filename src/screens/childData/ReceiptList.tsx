@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { joinDetails } from '@/lib/markFormat';
 
-import { sumCounts } from './RecordCountCard';
+import { sumCounts } from './recordKinds';
 
 export function ReceiptList({ receipts }: { receipts: DeletionReceipt[] }): ReactElement | null {
   const { t } = useTranslation();

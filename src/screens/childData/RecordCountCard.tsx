@@ -9,9 +9,10 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { Hue } from '@/theme/colors';
 
-import { KIND_ICONS } from './recordKinds';
+import { KIND_ICONS, sumCounts } from './recordKinds';
 
 const COLLAPSED_ROW_COUNT = 5;
 
@@ -25,37 +26,47 @@ interface RecordCountCardProps {
   onOpenKind?: (kind: ChildRecordKind) => void;
 }
 
-export function sumCounts(counts: DeletedRecordCount[]): number {
-  return counts.reduce((total, { count }) => total + count, 0);
-}
-
 export function RecordCountCard({
   hue,
+  title,
+  subtitle,
+  leading,
   counts,
   onOpenHeader,
   onOpenKind,
-  ...header
 }: RecordCountCardProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(onOpenKind === undefined);
   const total = sumCounts(counts);
+  const header = (
+    <>
+      {leading}
+      <View style={styles.titles}>
+        <Text variant="heading">{title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {subtitle}
+        </Text>
+      </View>
+      <View>
+        <Text variant="numeral" align="right">
+          {total}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="right">
+          {t('childData.recordUnit', { count: total })}
+        </Text>
+      </View>
+    </>
+  );
   return (
     <HeroCard hue={hue} contentStyle={styles.content}>
-      <ListRow
-        {...header}
-        hasChevron={false}
-        onPress={onOpenHeader}
-        trailing={
-          <View>
-            <Text variant="numeral" align="right">
-              {total}
-            </Text>
-            <Text variant="caption" color="textSecondary" align="right">
-              {t('childData.recordUnit', { count: total })}
-            </Text>
-          </View>
-        }
-      />
+      {onOpenHeader ? (
+        <Touchable onPress={onOpenHeader} style={styles.header}>
+          {header}
+          <Icon name="chevronRight" size={18} color="textSecondary" />
+        </Touchable>
+      ) : (
+        <View style={styles.header}>{header}</View>
+      )}
       {counts.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map(({ kind, count }) => (
         <Fragment key={kind}>
           <Divider />
@@ -89,4 +100,14 @@ export function RecordCountCard({
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: 0 } });
+const styles = StyleSheet.create({
+  content: { padding: 0 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+  },
+  titles: { flex: 1 },
+});

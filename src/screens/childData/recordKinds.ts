@@ -1,4 +1,4 @@
-import type { ChildRecordKind } from '@/api/schema';
+import type { ChildRecordKind, DeletedRecordCount } from '@/api/schema';
 import type { Hue } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
 
@@ -17,3 +17,7 @@ export const KIND_ICONS: Record<ChildRecordKind, { icon: IconName; hue: Hue }> =
   reports: { icon: 'warning', hue: 'warning' },
   devices: { icon: 'phone', hue: 'neutral' },
 };
+
+export function sumCounts(counts: DeletedRecordCount[]): number {
+  return counts.reduce((total, { count }) => total + count, 0);
+}

@@ -5,6 +5,7 @@ import { useExport } from '@/hooks/useExport';
 import { useViewer } from '@/hooks/useViewer';
 import { getCalendarDate, getTimeOfDay } from '@/lib/dates';
 import { formatCsv } from '@/lib/export/csv';
+import { formatWind, joinDetails } from '@/lib/markFormat';
 import { shareCsv } from '@/services/exports';
 
 import { useRecordFormatter } from './useRecordFormatter';
@@ -27,12 +28,13 @@ export function useChildDataExport(): (data: ChildData) => void {
     ]);
     const recordRows = data.groups.flatMap(({ kind, records }) =>
       records.map((childRecord) => {
-        const { occurredAt } = childRecord;
-        const { record, context } = formatRecord(kind, childRecord);
+        const { occurredAt, wind } = childRecord;
+        const { record, result, context } = formatRecord(kind, childRecord);
+        const windText = wind !== undefined && t('marks.windReading', { wind: formatWind(wind) });
         const date =
           occurredAt &&
           `${getCalendarDate(occurredAt, timeZone)} ${getTimeOfDay(occurredAt, timeZone)}`;
-        return [t(`childData.kinds.${kind}`), date, record, context];
+        return [t(`childData.kinds.${kind}`), date, joinDetails(record, result, windText), context];
       }),
     );
     return formatCsv([

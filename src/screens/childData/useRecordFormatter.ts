@@ -10,16 +10,18 @@ import type {
 import { useDisciplinesById } from '@/hooks/useClubData';
 import { useLocale } from '@/hooks/useLocale';
 import { getDisciplineName } from '@/lib/disciplines';
-import { formatMark, formatSeconds, formatWind, joinDetails } from '@/lib/markFormat';
+import { formatMark, formatSeconds } from '@/lib/markFormat';
 
 interface RecordText {
   record: string;
+  /** The time or the distance of a mark. */
+  result?: string;
   context?: string;
 }
 
 interface RecordFormatter {
   formatRecord: (kind: ChildRecordKind, record: ChildRecord) => RecordText;
-  formatProfile: (data: ChildData) => Required<RecordText>[];
+  formatProfile: (data: ChildData) => RecordText[];
 }
 
 /** Gives the screens and the export the same wording. */
@@ -28,16 +30,13 @@ export function useRecordFormatter(): RecordFormatter {
   const locale = useLocale();
   const disciplinesById = useDisciplinesById();
 
-  function formatMarkRecord({ disciplineId = '', value = 0, ...mark }: ChildRecord): string {
+  function formatMarkRecord({ disciplineId = '', value = 0, ...mark }: ChildRecord): RecordText {
     const discipline = disciplinesById.get(disciplineId);
-    if (!discipline) return String(value);
-    const wind =
-      mark.wind === undefined ? undefined : t('marks.windReading', { wind: formatWind(mark.wind) });
-    return joinDetails(
-      getDisciplineName(discipline, locale),
-      formatMark({ ...mark, value }, discipline),
-      wind,
-    );
+    if (!discipline) return { record: String(value) };
+    return {
+      record: getDisciplineName(discipline, locale),
+      result: formatMark({ ...mark, value }, discipline),
+    };
   }
 
   function formatRecord(kind: ChildRecordKind, record: ChildRecord): RecordText {
@@ -46,7 +45,7 @@ export function useRecordFormatter(): RecordFormatter {
     const postText = title || t('childData.mediaPost');
     switch (kind) {
       case 'marks':
-        return { record: formatMarkRecord(record), context: eventTitle };
+        return { ...formatMarkRecord(record), context: eventTitle };
       case 'attendance':
         return {
           record: t(`practice.statuses.${detail as AttendanceStatus}`),
@@ -70,7 +69,7 @@ export function useRecordFormatter(): RecordFormatter {
     }
   }
 
-  function formatProfile({ profile, guardianNames }: ChildData): Required<RecordText>[] {
+  function formatProfile({ profile, guardianNames }: ChildData): RecordText[] {
     return [
       { context: t('childData.profile.name'), record: profile.name },
       { context: t('childData.profile.email'), record: profile.email ?? t('common.none') },

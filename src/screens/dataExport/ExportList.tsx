@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AthleteSheet } from '@/components/AthleteSheet';
 import { ExportRow } from '@/components/ExportRow';
+import { FootnoteCard } from '@/components/FootnoteCard';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { useExport } from '@/hooks/useExport';
 import type { SeasonSelection } from '@/hooks/useSelectedSeason';
 import { useViewer } from '@/hooks/useViewer';
@@ -77,9 +77,12 @@ export function ExportList({ selection }: { selection: SeasonSelection }): React
           </ListCard>
         </Section>
       )}
-      <Text variant="bodySmall" color="textSecondary">
-        {t('dataExport.notice')}
-      </Text>
+      <FootnoteCard
+        footnotes={[
+          { icon: 'documentOutline', text: t('dataExport.formatNote') },
+          { icon: 'lockOutline', text: t('dataExport.privacyNote') },
+        ]}
+      />
       <AthleteSheet
         isOpen={isAthleteSheetOpen}
         onClose={() => setIsAthleteSheetOpen(false)}
