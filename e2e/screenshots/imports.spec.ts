@@ -1,6 +1,7 @@
 import { captureScreen, LOCALES } from '../support/captureScreen';
 import { createClub } from '../support/club';
 import type { Device } from '../support/Device';
+import { holdRequests } from '../support/holdRequests';
 import { getImportRows, pickDocuments, readRosterFixture } from '../support/imports';
 import { expect, test } from '../support/test';
 
@@ -94,13 +95,17 @@ for (const locale of LOCALES) {
     await device.openFromMore(t('more.resultsImport.title'));
     await captureScreen(device, 'import-results-start');
 
-    await device.goOffline();
+    const failPreview = await holdRequests(device, '/mark-imports/preview');
     await pickDocuments(device, t('resultsImport.introduction.choose'), {
       '005-1-02.lif': HEAT,
       'program.pdf': '%PDF-1.7',
     });
+    await captureScreen(device, 'import-results-loading');
+    await device.goOffline();
+    failPreview();
     await expect(device.getText(t('rosterImport.file.sendFailed'))).toBeVisible();
     await captureScreen(device, 'import-results-offline');
+    await device.context.unrouteAll();
     await device.goOnline();
     await expect(device.getText(t('rosterImport.file.unreadable'))).toBeVisible();
     await captureScreen(device, 'import-results-unreadable');

@@ -20,8 +20,10 @@ export const members = {
   guardianOf: 'Guardian of {{names}}',
   noChildren: 'Guardian · No child linked',
   archived: 'Archived',
+  emptyMessage:
+    'Import your roster from a spreadsheet, or add athletes and their guardians one at a time.',
   noMatchesTitle: 'Nobody matches',
-  noMatchesMessage: 'Check the spelling, or look under another filter.',
+  noMatchesMessage: 'Check the spelling, or try another filter.',
   detailTitle: 'Member',
   missingTitle: 'Member not found',
   missingMessage: 'They were removed, or haven’t synced to this phone yet.',
@@ -49,9 +51,9 @@ export const members = {
   code: {
     show: 'Show code',
     title: 'Activation code',
-    expiry: 'Works once, until {{date}}. Replaces any code shown before.',
+    expiry: 'Works once, until {{date}}.\nReplaces any code shown before.',
     instructions:
-      'In Splitline they tap “I have an activation code” and enter it with club code {{clubCode}} and {{email}}.',
+      'In Splitline they tap “I have an activation code” and enter it with these details.',
     sharedMessage:
       'Join {{clubName}} on Splitline. Open the app, tap “I have an activation code” and enter:\nClub code: {{clubCode}}\nEmail: {{email}}\nActivation code: {{code}}',
     copy: 'Copy',
@@ -78,7 +80,7 @@ export const members = {
     open: 'Archive member',
     title: 'Archive {{name}}?',
     message:
-      'They’re signed out at once and leave roll call and the leaderboards. Their history stays, and you can restore them at any time.',
+      'They’re signed out at once, leave roll call and the leaderboards, and give up their upcoming sign-up slots. Their history stays, and you can restore them at any time.',
     confirm: 'Archive',
     done: '{{name}} was archived',
     restore: 'Restore member',

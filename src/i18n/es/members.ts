@@ -22,8 +22,9 @@ export const members: typeof en.members = {
   guardianOf: 'Tutor de {{names}}',
   noChildren: 'Tutor · Sin hijos vinculados',
   archived: 'Archivado',
-  noMatchesTitle: 'Nadie coincide',
-  noMatchesMessage: 'Revisa cómo se escribe o prueba con otro filtro.',
+  emptyMessage: 'Importa tu lista desde una hoja de cálculo o agrega a cada atleta con su tutor.',
+  noMatchesTitle: 'Sin resultados',
+  noMatchesMessage: 'Revisa el nombre o prueba otro filtro.',
   detailTitle: 'Miembro',
   missingTitle: 'No encontramos a esta persona',
   missingMessage: 'Se eliminó o todavía no se ha sincronizado con este teléfono.',
@@ -40,8 +41,8 @@ export const members: typeof en.members = {
   },
   invite: {
     title: 'Enviar invitaciones',
-    waiting_one: '{{count}} persona aún no activa su cuenta',
-    waiting_other: '{{count}} personas aún no activan su cuenta',
+    waiting_one: '{{count}} cuenta sin activar',
+    waiting_other: '{{count}} cuentas sin activar',
     message:
       'Cada persona recibe un correo en su idioma con un código para crear su contraseña. Reemplaza cualquier invitación anterior.',
     send_one: 'Enviar {{count}} invitación',
@@ -54,9 +55,9 @@ export const members: typeof en.members = {
   code: {
     show: 'Ver código',
     title: 'Código de activación',
-    expiry: 'Sirve una vez, hasta el {{date}}. Reemplaza al que se mostró antes.',
+    expiry: 'Sirve una vez, hasta el {{date}}.\nReemplaza al que se mostró antes.',
     instructions:
-      'En Splitline debe tocar “Tengo un código de activación” y escribirlo junto con el código del club {{clubCode}} y {{email}}.',
+      'En Splitline debe tocar “Tengo un código de activación” y escribirlo junto con estos datos.',
     sharedMessage:
       'Únete a {{clubName}} en Splitline. Abre la app, toca “Tengo un código de activación” y escribe:\nCódigo del club: {{clubCode}}\nCorreo: {{email}}\nCódigo de activación: {{code}}',
     copy: 'Copiar',
@@ -83,7 +84,7 @@ export const members: typeof en.members = {
     open: 'Archivar miembro',
     title: '¿Archivar a {{name}}?',
     message:
-      'Su sesión se cierra de inmediato y sale de la asistencia y la clasificación. Su historial se conserva y puedes restaurar su cuenta cuando quieras.',
+      'Su sesión se cierra de inmediato, deja de aparecer en la asistencia y la clasificación, y se liberan sus próximos turnos. Su historial se conserva y puedes restaurar su cuenta cuando quieras.',
     confirm: 'Archivar',
     done: 'Se archivó a {{name}}',
     restore: 'Restaurar miembro',

@@ -2,9 +2,8 @@ import type { en } from '../en';
 
 export const resultsImport: typeof en.resultsImport = {
   introduction: {
-    title: 'Toda la competencia de una vez',
-    message:
-      'Elige los archivos del cronometraje o tu hoja de cálculo. Verás cada marca y RP antes de guardar.',
+    title: 'Importa una competencia',
+    message: 'Elige los archivos del cronometraje o tu hoja de cálculo. Revisarás cada marca.',
     choose: 'Elegir archivos',
   },
   tips: {
@@ -38,7 +37,7 @@ export const resultsImport: typeof en.resultsImport = {
     questions: 'Preguntas',
     invalid: 'Por corregir',
     matches: 'Coincidencias',
-    ready: 'Listas',
+    ready: 'Listas para importar',
     unanswered: 'Esperan una respuesta',
     recorded: 'Ya registradas',
     skipped: 'Omitidas',
@@ -72,8 +71,8 @@ export const resultsImport: typeof en.resultsImport = {
     candidates_one: 'Quizás {{name}}',
     candidates_other: '{{count}} opciones posibles',
     source: '“{{text}}” en el archivo',
-    skip_one: 'Omitir 1 resultado',
-    skip_other: 'Omitir {{count}} resultados',
+    skip_one: 'Omitir 1 fila',
+    skip_other: 'Omitir {{count}} filas',
     skipped: 'Se omite',
     addDiscipline: 'Nueva prueba',
   },

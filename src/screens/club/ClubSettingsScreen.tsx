@@ -34,6 +34,7 @@ export function ClubSettingsScreen(): ReactElement {
       showToast({ message: t('club.saved') });
     },
   });
+  const isTimeZoneChanged = form.values.timeZone !== club.timeZone;
 
   return (
     <ScreenLayout
@@ -60,13 +61,8 @@ export function ClubSettingsScreen(): ReactElement {
         label={t('club.timeZone')}
         options={timeZoneOptions}
       />
-      <Text
-        variant="caption"
-        color={form.values.timeZone === club.timeZone ? 'textSecondary' : 'warning'}
-      >
-        {t(
-          form.values.timeZone === club.timeZone ? 'club.timeZoneHint' : 'club.timeZoneChangeHint',
-        )}
+      <Text variant="caption" color={isTimeZoneChanged ? 'warning' : 'textSecondary'}>
+        {t(isTimeZoneChanged ? 'club.timeZoneChangeHint' : 'club.timeZoneHint')}
       </Text>
       <SeasonsSection />
       <Section title={t('club.operatorSection')}>

@@ -5,6 +5,7 @@ import type { Season, SeasonInput } from '@/api/schema';
 import { FormDateTimeField } from '@/components/ui/FormDateTimeField';
 import { useSheetDiscardGuard } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { IconTile } from '@/components/ui/IconTile';
 import { InlineError } from '@/components/ui/InlineError';
 import { PrimaryButton } from '@/components/ui/PrimaryButton';
 import { Text } from '@/components/ui/Text';
@@ -56,8 +57,15 @@ export function SeasonForm({ season, onSaved }: SeasonFormProps): ReactElement {
         name="startsOn"
         mode="date"
         label={t('club.seasons.startsOn')}
+        leading={<IconTile icon="calendar" hue="sprints" />}
       />
-      <FormDateTimeField form={form} name="endsOn" mode="date" label={t('club.seasons.endsOn')} />
+      <FormDateTimeField
+        form={form}
+        name="endsOn"
+        mode="date"
+        label={t('club.seasons.endsOn')}
+        leading={<IconTile icon="flag" hue="throws" />}
+      />
       {shortensLatestSeason && (
         <Text variant="bodySmall" color="warning">
           {t('club.seasons.shortens', {

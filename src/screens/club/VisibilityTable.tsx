@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useViewer } from '@/hooks/useViewer';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { RADII } from '@/theme/layout';
@@ -30,12 +31,14 @@ export function VisibilityTable({ matrix }: { matrix: VisibilityMatrix }): React
   const { t } = useTranslation();
   const styles = useStyles();
   const { isAdmin } = useViewer();
+  const isTablet = useIsTablet();
+  const roleColumnStyle = [styles.roleColumn, isTablet && styles.tabletRoleColumn];
 
   function renderCell(resource: VisibilityResource, role: MatrixRole): ReactElement {
     const isVisible = matrix.isVisible(resource, role);
     const isLocked = role === 'coach' && !isAdmin;
     return (
-      <View key={role} style={styles.roleColumn}>
+      <View key={role} style={roleColumnStyle}>
         <Touchable
           role="switch"
           aria-label={`${t(`club.visibility.resources.${resource}`)}: ${t(`common.roles.${role}`)}`}
@@ -62,23 +65,20 @@ export function VisibilityTable({ matrix }: { matrix: VisibilityMatrix }): React
           {t('club.visibility.section')}
         </Text>
         {MATRIX_ROLES.map((role) => (
-          <Text
-            key={role}
-            variant="label"
-            align="center"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.roleColumn}
-          >
-            {t(`club.visibility.columns.${role}`)}
-          </Text>
+          <View key={role} style={roleColumnStyle}>
+            <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+              {t(isTablet ? `common.roles.${role}` : `club.visibility.columns.${role}`)}
+            </Text>
+          </View>
         ))}
       </View>
       {MATRIX_RESOURCES.map((resource) => (
         <View key={resource} style={styles.row}>
-          <View style={styles.resourceColumn}>
-            <IconTile {...RESOURCE_TILES[resource]} size={32} />
-            <Text variant="bodySemibold">{t(`club.visibility.resources.${resource}`)}</Text>
+          <View style={[styles.resourceColumn, isTablet && styles.tabletResourceColumn]}>
+            <IconTile {...RESOURCE_TILES[resource]} size={isTablet ? 44 : 32} />
+            <Text variant="bodySemibold" numberOfLines={1} adjustsFontSizeToFit>
+              {t(`club.visibility.resources.${resource}`)}
+            </Text>
           </View>
           {MATRIX_ROLES.map((role) => renderCell(resource, role))}
         </View>
@@ -92,6 +92,8 @@ const useStyles = createStyleHook(({ colors, hues }) => ({
   header: { backgroundColor: colors.surfaceRaised },
   resourceColumn: { flex: 1, gap: 4 },
   roleColumn: { width: 65, alignItems: 'center' },
+  tabletResourceColumn: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  tabletRoleColumn: { width: 120 },
   cell: {
     width: 52,
     height: 52,

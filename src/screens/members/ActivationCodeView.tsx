@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import type { ActivationCode, Member } from '@/api/schema';
+import { FootnoteCard } from '@/components/FootnoteCard';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { HeroCard } from '@/components/ui/HeroCard';
@@ -25,13 +26,13 @@ export function ActivationCodeView({ member, activation }: ActivationCodeViewPro
   const { t } = useTranslation();
   const { club } = useViewer();
   const { formatInstant } = useDateFormatter();
-  const credentials = {
+  const message = t('members.code.sharedMessage', {
     clubName: club.name,
     clubCode: club.code,
     email: member.email,
     code: activation.code,
-  };
-  const message = t('members.code.sharedMessage', { ...credentials, lng: member.locale });
+    lng: member.locale,
+  });
   const copying = useMutation({ mutationFn: () => setStringAsync(message) });
   const sharing = useMutation({
     mutationFn: () => getPlatformServices().fileSharer.shareMessage(message),
@@ -55,7 +56,13 @@ export function ActivationCodeView({ member, activation }: ActivationCodeViewPro
           {t('members.code.expiry', { date: formatInstant(activation.expiresAt, 'day') })}
         </Text>
       </HeroCard>
-      <Text color="textSecondary">{t('members.code.instructions', credentials)}</Text>
+      <FootnoteCard
+        footnotes={[
+          { icon: 'phone', text: t('members.code.instructions') },
+          { icon: 'flagOutline', text: `${t('auth.clubCode')}: ${club.code}` },
+          { icon: 'mail', text: member.email ?? '' },
+        ]}
+      />
       <InlineError message={error && getErrorMessage(error)} />
       <ButtonRow>
         <Button

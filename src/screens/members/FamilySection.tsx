@@ -17,6 +17,7 @@ import { useViewer } from '@/hooks/useViewer';
 import { isStaffMember, type RosterEntry } from '@/lib/roster';
 import { setGuardianLinked } from '@/services/clubAdministration';
 import { showErrorToast, showToast } from '@/stores/toastStore';
+import { useTheme } from '@/theme/ThemeContext';
 
 interface LinkChange {
   relativeId: string;
@@ -30,6 +31,7 @@ export function FamilySection({
   entry: RosterEntry;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const { isAdmin } = useViewer();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -97,7 +99,7 @@ export function FamilySection({
             title={t(`members.${relation}.link`)}
             titleColor="accent"
             leading={<IconTile icon="link" hue="accent" />}
-            trailing={linking.isPending && <ActivityIndicator />}
+            trailing={linking.isPending && <ActivityIndicator color={colors.accent} />}
             onPress={() => setIsPickerOpen(true)}
           />
         )}

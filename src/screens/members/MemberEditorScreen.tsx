@@ -1,8 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import type { Locale, Role } from '@/api/schema';
 import { GroupIconTile } from '@/components/GroupIconTile';
+import { RoleIconTile } from '@/components/RoleIconTile';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FormOptionField } from '@/components/ui/FormOptionField';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -19,8 +21,6 @@ import {
   buildMemberInput,
   buildNewMemberInput,
   createMemberFormValues,
-  MAX_EMAIL_LENGTH,
-  MAX_NAME_LENGTH,
   memberSchema,
 } from '@/lib/memberForm';
 import { TRAINING_GROUPS } from '@/lib/trainingGroups';
@@ -29,20 +29,10 @@ import { createId } from '@/platform/createId';
 import { createMember, updateMember } from '@/services/clubAdministration';
 import { showToast } from '@/stores/toastStore';
 
+import { EMAIL_INPUT, NAME_INPUT } from './memberInputs';
+
 const ROLES: Role[] = ['athlete', 'guardian', 'coach', 'admin'];
 const LOCALES: Locale[] = ['en', 'es'];
-const NAME_INPUT = {
-  autoCapitalize: 'words',
-  autoComplete: 'off',
-  autoCorrect: false,
-  maxLength: MAX_NAME_LENGTH,
-} as const;
-const EMAIL_INPUT = {
-  ...NAME_INPUT,
-  autoCapitalize: 'none',
-  inputMode: 'email',
-  maxLength: MAX_EMAIL_LENGTH,
-} as const;
 
 export function MemberEditorScreen({
   navigation,
@@ -73,6 +63,20 @@ export function MemberEditorScreen({
     },
   });
   const isAthlete = form.values.role === 'athlete';
+  const nameRef = useRef<TextInput>(null);
+  const emailRef = useRef<TextInput>(null);
+  const guardianNameRef = useRef<TextInput>(null);
+  const guardianEmailRef = useRef<TextInput>(null);
+
+  /** The form is taller than a small phone, and focusing a field scrolls its error into view. */
+  async function submitAndFocusError(): Promise<void> {
+    const errors = await form.validateForm();
+    if (errors.name) nameRef.current?.focus();
+    else if (errors.email) emailRef.current?.focus();
+    else if (errors.guardianName) guardianNameRef.current?.focus();
+    else if (errors.guardianEmail) guardianEmailRef.current?.focus();
+    await form.submitForm();
+  }
 
   function getEmailHint(): string | undefined {
     if (member?.email && member.email !== form.values.email)
@@ -91,7 +95,7 @@ export function MemberEditorScreen({
             label={t('common.save')}
             icon="check"
             isSubmitting={form.isSubmitting}
-            onPress={form.submitForm}
+            onPress={submitAndFocusError}
           />
         </>
       }
@@ -105,15 +109,25 @@ export function MemberEditorScreen({
             value: role,
             label: t(`common.roles.${role}`),
             caption: t(`members.editor.roleCaptions.${role}`),
+            leading: <RoleIconTile role={role} />,
           }))}
         />
       )}
-      <FormTextField {...NAME_INPUT} form={form} name="name" label={t('members.editor.name')} />
+      <FormTextField
+        {...NAME_INPUT}
+        form={form}
+        name="name"
+        ref={nameRef}
+        icon="personOutline"
+        label={t('members.editor.name')}
+      />
       {canEditAccount && (
         <FormTextField
           {...EMAIL_INPUT}
           form={form}
           name="email"
+          ref={emailRef}
+          icon="mail"
           label={t('members.email')}
           hint={getEmailHint()}
         />
@@ -142,7 +156,11 @@ export function MemberEditorScreen({
           form={form}
           name="locale"
           label={t('members.editor.language')}
-          options={LOCALES.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
+          options={LOCALES.map((value) => ({
+            value,
+            label: t(`common.languages.${value}`),
+            leading: <IconTile icon="language" hue="relays" />,
+          }))}
         />
       ) : (
         <Text variant="bodySmall" color="textSecondary">
@@ -155,12 +173,16 @@ export function MemberEditorScreen({
             {...NAME_INPUT}
             form={form}
             name="guardianName"
+            ref={guardianNameRef}
+            icon="personOutline"
             label={t('members.editor.guardianName')}
           />
           <FormTextField
             {...EMAIL_INPUT}
             form={form}
             name="guardianEmail"
+            ref={guardianEmailRef}
+            icon="mail"
             label={t('members.editor.guardianEmail')}
             hint={t('members.editor.guardianHint')}
           />

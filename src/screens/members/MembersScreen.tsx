@@ -13,10 +13,11 @@ import { PrimaryButton } from '@/components/ui/PrimaryButton';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SkeletonRows } from '@/components/ui/Skeleton';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { useLoadStatus } from '@/hooks/useSyncStatus';
 import type { RosterEntry } from '@/lib/roster';
 import type { ScreenProps } from '@/navigation/types';
-import { BLOCK_GAP } from '@/theme/layout';
+import { BLOCK_GAP, RADII } from '@/theme/layout';
 
 import { InviteAllCard } from './InviteAllCard';
 import { MemberRow } from './MemberRow';
@@ -25,9 +26,14 @@ import { type MemberSection, useMemberList } from './useMemberList';
 export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElement {
   const { t } = useTranslation();
   const list = useMemberList();
+  const hasLoadFailed = useLoadStatus('today') === 'failed';
   const activeCount = list.filterCounts.find(({ filter }) => filter === 'all')?.count;
   const hasInviteCard =
     list.query === '' && (list.filter === 'all' || list.filter === 'notActivated');
+  const hasEmptyState =
+    list.query === '' &&
+    list.filter === 'all' &&
+    !list.filterCounts.some(({ filter }) => filter === 'athletes');
 
   function clearFilters(): void {
     list.setQuery('');
@@ -37,24 +43,28 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
   return (
     <ScreenLayout
       title={t('members.title')}
-      overline={activeCount ? t('members.peopleCount', { count: activeCount }) : undefined}
+      overline={
+        activeCount ? t('members.peopleCount', { count: activeCount }) : t('more.sections.club')
+      }
       isScrollable={false}
       footer={
-        <ButtonRow>
-          <Button
-            label={t('members.import')}
-            icon="documentOutline"
-            onPress={() => navigation.navigate('RosterImport')}
-          />
-          <PrimaryButton
-            label={t('members.add')}
-            icon="addMember"
-            onPress={() => navigation.navigate('MemberEditor')}
-          />
-        </ButtonRow>
+        !hasLoadFailed && (
+          <ButtonRow>
+            <Button
+              label={t('members.import')}
+              icon="documentOutline"
+              onPress={() => navigation.navigate('RosterImport')}
+            />
+            <PrimaryButton
+              label={t('members.add')}
+              icon="addMember"
+              onPress={() => navigation.navigate('MemberEditor')}
+            />
+          </ButtonRow>
+        )
       }
     >
-      <SyncedDataBoundary scope="today" skeleton={<SkeletonRows rowCount={8} />}>
+      <SyncedDataBoundary scope="today" skeleton={<MembersSkeleton />}>
         <View style={styles.controls}>
           <SearchField
             label={t('members.search')}
@@ -80,6 +90,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
           stickySectionHeadersEnabled={false}
           initialNumToRender={16}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           contentContainerStyle={styles.listContent}
           ListHeaderComponent={hasInviteCard ? <InviteAllCard /> : null}
           renderSectionHeader={({ section }) => (
@@ -93,6 +104,17 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
               <MemberRow entry={item} />
             </ListCardCell>
           )}
+          ListFooterComponentStyle={styles.listContent}
+          ListFooterComponent={
+            hasEmptyState ? (
+              <EmptyState
+                icon="run"
+                hue="sprints"
+                title={t('practice.noAthletes')}
+                message={t('members.emptyMessage')}
+              />
+            ) : null
+          }
           ListEmptyComponent={
             <EmptyState
               icon="search"
@@ -108,8 +130,23 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
   );
 }
 
+function MembersSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonBlock height={52} />
+      <View style={styles.skeletonChips}>
+        {[48, 104, 112].map((width) => (
+          <SkeletonBlock key={width} width={width} height={36} radius={RADII.pill} />
+        ))}
+      </View>
+      <SkeletonRows rowCount={8} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   controls: { gap: 6, marginBottom: 4 },
   listContent: { flexGrow: 1 },
+  skeletonChips: { flexDirection: 'row', gap: 8 },
   sectionGap: { height: BLOCK_GAP },
 });

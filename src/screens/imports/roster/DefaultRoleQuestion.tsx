@@ -2,20 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Role } from '@/api/schema';
+import { RoleIconTile } from '@/components/RoleIconTile';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextButton } from '@/components/ui/TextButton';
 import { useViewer } from '@/hooks/useViewer';
 import { listImportableRoles } from '@/lib/rosterImport';
-
-const ROLE_ICONS = {
-  athlete: 'run',
-  guardian: 'members',
-  coach: 'stopwatch',
-  admin: 'admin',
-} as const;
 
 interface DefaultRoleQuestionProps {
   onSelect: (role: Role) => void;
@@ -41,7 +34,7 @@ export function DefaultRoleQuestion({
           <ListRow
             key={role}
             title={t(`rosterImport.defaultRole.options.${role}`)}
-            leading={<IconTile icon={ROLE_ICONS[role]} hue="distance" />}
+            leading={<RoleIconTile role={role} />}
             onPress={() => onSelect(role)}
           />
         ))}

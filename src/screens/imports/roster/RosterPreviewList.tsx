@@ -75,6 +75,11 @@ function RosterPreviewHeader({ draft, preview }: RosterPreviewListProps): ReactE
   const { defaultRole, hasParentEmails = false } = draft.choices;
   const readyCount = countRosterRows(rows, 'new', 'updated');
   const errorCount = countRosterRows(rows, 'invalid');
+  const hasAthleteEmails = rows.some(
+    (row) =>
+      row.role === 'athlete' &&
+      (row.isParentEmail || (row.email !== null && row.status !== 'unchanged')),
+  );
   return (
     <>
       <FileSummaryCard
@@ -109,11 +114,7 @@ function RosterPreviewHeader({ draft, preview }: RosterPreviewListProps): ReactE
           onSelect={(role) => draft.changeChoices({ defaultRole: role })}
         />
       )}
-      {rows.some(
-        (row) =>
-          row.role === 'athlete' &&
-          (row.isParentEmail || (row.email !== null && row.status !== 'unchanged')),
-      ) && (
+      {hasAthleteEmails && (
         <ListCard>
           <SwitchRow
             title={t('rosterImport.parentEmails.title')}

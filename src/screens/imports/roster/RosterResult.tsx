@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { RosterImportResult } from '@/api/schema';
 import { Badge } from '@/components/ui/Badge';
@@ -42,6 +43,7 @@ export function RosterResult({ result }: { result: RosterImportResult }): ReactE
           icon="mail"
           isSubmitting={invitation.isPending}
           onPress={invitation.mutate}
+          style={styles.inviteButton}
         />
       )}
       {invitation.data && (
@@ -54,3 +56,5 @@ export function RosterResult({ result }: { result: RosterImportResult }): ReactE
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ inviteButton: { minWidth: 242 } });

@@ -9,13 +9,11 @@ import { ListCard } from '@/components/ui/ListCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useForm } from '@/hooks/useForm';
 import { rosterRowSchema, type RosterRowValues } from '@/lib/rosterImport';
+import { EMAIL_INPUT, NAME_INPUT } from '@/screens/members/memberInputs';
 
 import { RowFormActions } from '../RowFormActions';
 import { RoleChips } from './RoleChips';
 import { RosterRowErrors } from './RosterPreviewRow';
-
-const NAME_INPUT = { autoCapitalize: 'words', autoCorrect: false } as const;
-const EMAIL_INPUT = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } as const;
 
 interface RosterRowFormProps {
   row: RosterRow;
