@@ -1,7 +1,8 @@
+import { captureQueryStates } from '../support/captureQueryStates';
 import { captureScreen, LOCALES } from '../support/captureScreen';
 import { createClub } from '../support/club';
 import { closeSheet } from '../support/clubScreens';
-import { holdRequests } from '../support/holdRequests';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/test';
 
 for (const locale of LOCALES) {
@@ -11,15 +12,11 @@ for (const locale of LOCALES) {
     const confirmationField = device.getField(
       t('childData.deletion.confirm', { name: 'Maya Okafor' }),
     );
-    const failRequests = await holdRequests(device, '/children/*/data');
-    await device.openFromMore(t('childData.title'));
-    await captureScreen(device, 'child-data-loading');
-    failRequests();
-    await expect(device.getText(t('childData.loadFailed'))).toBeVisible();
-    await captureScreen(device, 'child-data-error');
-
-    await device.context.unrouteAll();
-    await device.getButton(t('common.tryAgain')).click();
+    await captureQueryStates(device, {
+      name: 'child-data',
+      url: `${API_URL}/children/*/data`,
+      openScreen: () => device.openFromMore(t('childData.title')),
+    });
     await expect(confirmationField).toBeVisible();
     await captureScreen(device, 'child-data');
 

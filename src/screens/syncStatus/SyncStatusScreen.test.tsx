@@ -9,7 +9,8 @@ import type { AnnotationChange } from '@/lib/film/clips';
 import { INITIAL_SYNC_STATE, type PendingChange } from '@/lib/sync/types';
 import type { PendingUpload } from '@/lib/uploads';
 import { enqueueSlotEdits, startSlotEditQueue } from '@/services/slotEditQueue';
-import { discardUpload, retryUpload } from '@/services/uploads/uploads';
+import { syncNow } from '@/services/syncedData';
+import { discardUpload, retryUpload, skipUploadBackoff } from '@/services/uploads/uploads';
 import { useAnnotationStore } from '@/stores/annotationStore';
 import { useSlotEditStore } from '@/stores/slotEditStore';
 import { useSyncStore } from '@/stores/syncStore';
@@ -107,6 +108,14 @@ test('the banner reports a refused upload while the phone is online', async () =
   useUploadStore.setState({ uploads: [REFUSED_UPLOAD] });
   await renderWithBanner();
   expect(screen.getByTestId('offline-banner')).toHaveTextContent(/1 change failed/);
+});
+
+test('Sync now ends the backoff of a waiting upload', async () => {
+  jest.mocked(syncNow).mockResolvedValue(true);
+  useUploadStore.setState({ uploads: [CLIP_UPLOAD] });
+  await renderWithBanner();
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Sync now' })));
+  expect(skipUploadBackoff).toHaveBeenCalledTimes(1);
 });
 
 test('Retry sends a refused upload again', async () => {

@@ -2,12 +2,13 @@ import type { UnsentChange } from '@/hooks/useUnsentChanges';
 import { flushAnnotationChanges } from '@/services/annotations/annotations';
 import { discardSlotEdits, retrySlotEdits } from '@/services/slotEditQueue';
 import { discardFailedChanges, retryFailedChanges, syncNow } from '@/services/syncedData';
-import { discardUpload, retryUpload } from '@/services/uploads/uploads';
+import { discardUpload, retryUpload, skipUploadBackoff } from '@/services/uploads/uploads';
 import { useSyncStore } from '@/stores/syncStore';
 
 /** Sends the waiting changes of every queue without their backoff. Slot edits follow each sync. */
 export async function flushQueues(): Promise<void> {
   if (!(await syncNow())) throw useSyncStore.getState().syncError;
+  skipUploadBackoff();
   await flushAnnotationChanges();
 }
 
