@@ -27,7 +27,8 @@ const staleFlagsQuery = `
 			)) AS value_rank
 			FROM (
 				SELECT id, event_id, value, created_at, is_pr, true AS is_stored FROM marks
-				WHERE athlete_id = series.athlete_id AND discipline_id = series.discipline_id AND id <> ALL(?::uuid[])
+				WHERE athlete_id = series.athlete_id AND discipline_id = series.discipline_id
+					AND id NOT IN (SELECT unnest(?::uuid[]))
 				UNION ALL
 				SELECT *, false, false FROM unnest(
 					(?::uuid[])[first_index:last_index], (?::uuid[])[first_index:last_index],
