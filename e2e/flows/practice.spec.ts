@@ -1,8 +1,7 @@
 import { readData } from '@/api/client';
 
-import { createClub, openApiSession, type TestClub } from '../support/club';
+import { createClub, expireSessions, openApiSession, type TestClub } from '../support/club';
 import type { Device } from '../support/Device';
-import { API_URL } from '../support/environment';
 import {
   countStorageKeys,
   getOfflineBanner,
@@ -74,21 +73,20 @@ test('a note typed offline survives a force-close and reaches another coach', as
   await expect(admin.getText('Headwind on the back straight')).toBeVisible();
 });
 
-test('an expired token locks nothing, and signing in again sends the queue', async ({ signIn }) => {
+test('an expired session locks nothing, and signing in again sends the queue', async ({ signIn }) => {
   const club = await createClub('demo');
   const listNewStatuses = await watchNewStatuses(club);
   const coach = await signIn(club, 'coach');
   await waitForStoredPull(coach);
-  await coach.context.route(`${API_URL}/sync*`, (route) =>
-    route.fulfill({ status: 401, json: { code: 'session_expired' } }),
-  );
-
+  await coach.goOffline();
   await getStatusCell(coach, 0, 'late').click();
+
+  await expireSessions(club, 'coach');
+  await coach.goOnline();
   await expect(getOfflineBanner(coach)).toContainText('Sign in to sync');
   await getStatusCell(coach, 1, 'absent').click();
   await getOfflineBanner(coach).click();
   await coach.getField('Password').fill(club.password);
-  await coach.context.unroute(`${API_URL}/sync*`);
   await coach.getButton('Sign in', { exact: true }).click();
 
   await expect.poll(listNewStatuses).toEqual(['absent', 'late']);

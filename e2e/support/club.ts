@@ -41,6 +41,13 @@ export async function openApiSession(club: TestClub, role: Role, email = club.em
   return { ...session, api };
 }
 
+export async function expireSessions(club: TestClub, role: Role): Promise<void> {
+  const query = new URLSearchParams({ email: club.emails[role] });
+  const path = `/dev/clubs/${club.clubCode}/session-expiry`;
+  const response = await fetch(`${API_URL}${path}?${query}`, { method: 'POST' });
+  if (!response.ok) throw new Error(`POST ${path} answered ${await response.text()}`);
+}
+
 export async function listMail(recipient: string) {
   const response = await fetch(`${API_URL}/dev/mail`);
   const { items } = (await response.json()) as {

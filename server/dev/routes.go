@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/labstack/echo/v4"
 	"github.com/labstack/echo/v4/middleware"
+	"gorm.io/gorm"
 
 	"splitline/server/api"
 	"splitline/server/dev/fakes"
@@ -31,6 +32,24 @@ func registerDevRoutes(router *echo.Echo, dependencies app.Dependencies, fakeSet
 	})
 	router.PUT("/dev/clubs/:code/render-hold", newClubHandler(dependencies, fakeSet.Renders.Hold))
 	router.DELETE("/dev/clubs/:code/render-hold", newClubHandler(dependencies, fakeSet.Renders.Release))
+	router.POST("/dev/clubs/:code/session-expiry", func(c echo.Context) error { return expireSessions(c, dependencies) })
+}
+
+// expireSessions ends the lifetime of every session of the member whose email is in the query.
+func expireSessions(c echo.Context, dependencies app.Dependencies) error {
+	ctx := c.Request().Context()
+	clubID, err := database.FindClubID(ctx, dependencies.DB, c.Param("code"))
+	if err != nil {
+		return err
+	}
+	err = database.ExecInClubTx(ctx, dependencies.DB, clubID, func(tx *gorm.DB) error {
+		return tx.Exec("UPDATE sessions SET expires_at = ? WHERE user_id IN (SELECT id FROM users WHERE email = ?)",
+			dependencies.Now(), c.QueryParam("email")).Error
+	})
+	if err != nil {
+		return err
+	}
+	return c.NoContent(http.StatusNoContent)
 }
 
 // newClubHandler returns a handler that calls run with the id of the club whose code is in the path.
