@@ -28,6 +28,14 @@ test('stores an action at once', async () => {
   expect(await readWatches(owner)).toEqual([runningWatch]);
 });
 
+test('stores a running watch every second', async () => {
+  await launchApp();
+  addWatch(runningWatch);
+  const setItem = jest.spyOn(keyValueStore, 'setItem');
+  await jest.advanceTimersByTimeAsync(3000);
+  expect(setItem).toHaveBeenCalledTimes(3);
+});
+
 test('repeats a failed write within a second', async () => {
   await launchApp();
   jest.spyOn(keyValueStore, 'setItem').mockRejectedValueOnce(new Error('disk full'));
