@@ -40,7 +40,7 @@ export function formatSeconds(seconds: number, fractionDigits: 0 | 1 | 2 = 2): s
 }
 
 /** Formats `meters` as 18' 4.25". */
-export function formatFeetAndInches(meters: number): string {
+function formatFeetAndInches(meters: number): string {
   const { feet, inches } = toFeetAndInches(meters);
   return `${feet}' ${inches}"`;
 }

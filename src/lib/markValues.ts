@@ -1,7 +1,7 @@
 import type { Discipline, Mark, MarkUnit } from '@/api/schema';
 
 /** A value must be greater than 0 and less than this. */
-export const VALUE_LIMITS: Record<MarkUnit, number> = { seconds: 36000, meters: 120 };
+const VALUE_LIMITS: Record<MarkUnit, number> = { seconds: 36000, meters: 120 };
 export const MAX_ABSOLUTE_WIND = 20;
 const MAX_LEGAL_WIND = 2;
 // Values are stored to 5 decimals, so integer arithmetic in units of 0.00001 is exact.

@@ -22,7 +22,7 @@ export interface HistoryEntry extends DatedMark {
 }
 
 /** Orders by the start of the event, then by entry time, then by id, as the server does. */
-export function compareChronologically(first: DatedMark, second: DatedMark): number {
+function compareChronologically(first: DatedMark, second: DatedMark): number {
   return (
     first.startMs - second.startMs ||
     Date.parse(first.mark.createdAt) - Date.parse(second.mark.createdAt) ||

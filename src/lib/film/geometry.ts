@@ -13,7 +13,7 @@ export interface Size {
   height: number;
 }
 
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
 
 export const DEFAULT_ALIGNMENT: ClipAlignment = {
   isMirrored: false,

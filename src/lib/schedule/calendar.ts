@@ -2,7 +2,7 @@ import type { Event } from '@/api/schema';
 
 import { addDays, addMonths, getCalendarDate, getWeekday } from '../dates';
 
-export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 /** An event with its first and last day in the club's time zone, as YYYY-MM-DD. */
 export interface DatedEvent {
