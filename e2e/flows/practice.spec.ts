@@ -73,7 +73,9 @@ test('a note typed offline survives a force-close and reaches another coach', as
   await expect(admin.getText('Headwind on the back straight')).toBeVisible();
 });
 
-test('an expired session locks nothing, and signing in again sends the queue', async ({ signIn }) => {
+test('an expired session locks nothing, and signing in again sends the queue', async ({
+  signIn,
+}) => {
   const club = await createClub('demo');
   const listNewStatuses = await watchNewStatuses(club);
   const coach = await signIn(club, 'coach');

@@ -28,9 +28,10 @@ func publishRenderUpdate(tx *gorm.DB, jobID uuid.UUID) error {
 
 // publishToAudience sends event to everyone who may watch a clip that is shared with athleteIDs.
 func publishToAudience(tx *gorm.DB, event realtime.Event, payload realtime.Payload, athleteIDs []uuid.UUID) error {
-	userIDs, err := access.ListUserIDs(tx, func(viewer access.Viewer) bool { return viewer.CanWatchClip(athleteIDs) })
+	readers, err := access.ListAthleteReaders(tx, athleteIDs...)
 	if err != nil {
 		return err
 	}
+	userIDs := access.SelectUserIDs(readers, func(viewer access.Viewer) bool { return viewer.CanWatchClip(athleteIDs) })
 	return realtime.Publish(tx, event, payload, userIDs)
 }

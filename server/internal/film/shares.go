@@ -43,12 +43,13 @@ func ShareClip(tx *gorm.DB, viewer access.Viewer, clipID, athleteID uuid.UUID, n
 }
 
 func notifyFamily(tx *gorm.DB, sender access.Viewer, clip api.Clip, athlete model.User) error {
-	recipientIDs, err := access.ListUserIDs(tx, func(viewer access.Viewer) bool {
-		return viewer.CanActFor(athlete.ID) && viewer.UserID != sender.UserID
-	})
+	readers, err := access.ListAthleteReaders(tx, athlete.ID)
 	if err != nil {
 		return err
 	}
+	recipientIDs := access.SelectUserIDs(readers, func(viewer access.Viewer) bool {
+		return viewer.CanActFor(athlete.ID) && viewer.UserID != sender.UserID
+	})
 	return push.Enqueue(tx, push.Notification{
 		Category: api.PushCategoryMessages, Screen: api.PushScreenClip, ItemID: clip.ID, AthleteID: &athlete.ID,
 		Resource: api.VisibilityResourceClips, RecipientIDs: recipientIDs,

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"splitline/server/api"
+	"splitline/server/internal/database"
 	"splitline/server/internal/textutil"
 )
 
@@ -84,7 +85,7 @@ func Enqueue(tx *gorm.DB, notifications ...Notification) error {
 	if err := tx.Create(pushes).Error; err != nil {
 		return fmt.Errorf("queue pushes: %w", err)
 	}
-	if err := tx.Create(recipients).Error; err != nil {
+	if err := database.InsertRows(tx, recipients); err != nil {
 		return fmt.Errorf("queue push recipients: %w", err)
 	}
 	return deliveryJob.Enqueue(tx, payloads...)
