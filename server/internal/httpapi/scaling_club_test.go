@@ -26,8 +26,6 @@ type seededClub struct {
 	*apitest.Club
 	seeded     *seed.Club
 	queryCount *atomic.Int64
-	// coachCursor is the cursor of the latest pull by the coach.
-	coachCursor string
 }
 
 func newSeededClub(t testing.TB, dataset seed.Dataset) *seededClub {
