@@ -3,6 +3,7 @@ import { readData } from '@/api/client';
 import { createClub, openApiSession, type TestClub } from '../support/club';
 import {
   chooseOption,
+  downloadExport,
   openMarkEntry,
   openMarksTable,
   saveMark,
@@ -135,6 +136,22 @@ test("a guardian reads each child's progress after an offline launch", async ({ 
   await guardian.getButton(/^Switch child/).click();
   await chooseOption(guardian, 'Theo Okafor');
   await expect(chart).toContainText('jump');
+});
+
+test('the chart view exports the same marks as the unfiltered table', async ({ signIn }) => {
+  const coach = await signIn(await createClub(), 'coach');
+  async function exportMarks() {
+    await coach.getButton('Share', { exact: true }).click();
+    const file = await downloadExport(coach, coach.page.getByRole('dialog').getByText('CSV'));
+    await expect(coach.page.getByRole('dialog')).toBeHidden();
+    return file.toString();
+  }
+
+  await coach.openTab('Almanac');
+  const chartViewCsv = await exportMarks();
+  await openMarksTable(coach);
+
+  expect(chartViewCsv).toBe(await exportMarks());
 });
 
 test('the table scrolls through 20,000 marks with only a window of rows mounted', async ({

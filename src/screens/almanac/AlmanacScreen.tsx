@@ -32,9 +32,9 @@ export function AlmanacScreen(): ReactElement {
   const isLoaded = useLoadStatus() === 'ready';
   const almanac = useAlmanac();
   const table = useMarkTable(almanac.rows, isTablet ? almanac.subject : undefined);
-  const hasMarks = isLoaded && almanac.rows.length > 0;
+  const hasMarks = isLoaded && almanac.summaries.length > 0;
   const isEmpty = isLoaded && !hasMarks;
-  const isTableShown = isTablet || almanac.view === 'table';
+  const { isTableShown } = almanac;
   const { athlete, discipline } = almanac.subject;
   const isSubjectShown = isTablet || almanac.view === 'chart';
   const entryParams = isSubjectShown

@@ -10,7 +10,7 @@ import { useExport } from '@/hooks/useExport';
 import { useMarkLabels } from '@/hooks/useMarkLabels';
 import { formatSeasonName } from '@/i18n/formatSeasonName';
 import { joinDetails } from '@/lib/markFormat';
-import type { MarkRow } from '@/lib/markTable';
+import { buildMarkRows, type MarkRow } from '@/lib/markTable';
 import { shareMarksCsv, shareSeasonReport } from '@/services/exports';
 
 import type { Almanac } from './useAlmanac';
@@ -27,13 +27,16 @@ export function AlmanacShareButton({ almanac, tableRows }: AlmanacShareButtonPro
   const [openSheet, setOpenSheet] = useState<'menu' | 'recordCard'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const { runExport } = useExport();
-  const { seasonSelection, subject } = almanac;
+  const { seasonSelection, subject, summaries } = almanac;
   const seasonName = formatSeasonName(seasonSelection.season, t);
   const summary = subject.athlete && subject.disciplineSummaries[0];
-  const rows = tableRows ?? almanac.rows;
+  const rowCount =
+    tableRows?.length ?? summaries.reduce((count, { entries }) => count + entries.length, 0);
 
   const exportMarks = (): Promise<void> =>
-    runExport((context) => shareMarksCsv(rows, seasonName, context)).then(closeSheet);
+    runExport((context) =>
+      shareMarksCsv(tableRows ?? buildMarkRows(summaries), seasonName, context),
+    ).then(closeSheet);
   const exportReport = (): Promise<void> =>
     runExport((context) =>
       shareSeasonReport(subject.athleteSummaries, seasonSelection, context),
@@ -53,9 +56,9 @@ export function AlmanacShareButton({ almanac, tableRows }: AlmanacShareButtonPro
             kind="marks"
             subtitle={joinDetails(
               t(tableRows ? 'dataExport.asFiltered' : 'almanac.allAthletes'),
-              t('dataExport.rowCount', { count: rows.length }),
+              t('dataExport.rowCount', { count: rowCount }),
             )}
-            onPress={rows.length > 0 ? exportMarks : undefined}
+            onPress={rowCount > 0 ? exportMarks : undefined}
           />
           {summary && (
             <ExportRow kind="seasonReport" subtitle={summary.athlete.name} onPress={exportReport} />

@@ -2,6 +2,7 @@ import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native
 import { useMemo, useState } from 'react';
 
 import type { Mark } from '@/api/schema';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useMarkSeries } from '@/hooks/useMarkSeries';
 import { useMarks } from '@/hooks/useRecords';
 import { type SeasonSelection, useSelectedSeason } from '@/hooks/useSelectedSeason';
@@ -10,12 +11,13 @@ import { type SeasonSummary, summarizeSeason } from '@/lib/markSeries';
 import { buildMarkRows, type MarkRow } from '@/lib/markTable';
 import type { TabParamList } from '@/navigation/types';
 
-export type AlmanacView = 'chart' | 'table';
+type AlmanacView = 'chart' | 'table';
 
 export interface Almanac {
   seasonSelection: SeasonSelection;
   summaries: SeasonSummary[];
-  /** Every mark of the season, the latest first. */
+  isTableShown: boolean;
+  /** Every mark of the season, the latest first. Empty unless `isTableShown`. */
   rows: MarkRow[];
   subject: AlmanacSubject;
   view: AlmanacView;
@@ -44,6 +46,7 @@ export function useAlmanac(): Almanac {
     if (params.seasonId) seasonSelection.selectSeason(params.seasonId);
   }
 
+  const isTableShown = useIsTablet() || view === 'table';
   const { range } = seasonSelection;
   const allSeries = useMarkSeries(useMarksWhileFocused());
   const summaries = useMemo(() => summarizeSeason(allSeries, range), [allSeries, range]);
@@ -51,7 +54,8 @@ export function useAlmanac(): Almanac {
   return {
     seasonSelection,
     summaries,
-    rows: useMemo(() => buildMarkRows(summaries), [summaries]),
+    isTableShown,
+    rows: useMemo(() => (isTableShown ? buildMarkRows(summaries) : []), [isTableShown, summaries]),
     subject,
     view,
     selectSubject: (ids) => setSubjectIds({ ...subject.ids, ...ids }),

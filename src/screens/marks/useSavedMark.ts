@@ -10,7 +10,7 @@ import { type SeasonSummary, summarizeSeason } from '@/lib/markSeries';
 import type { HistoryEntry } from '@/lib/personalRecords';
 import { ALL_TIME, getSeasonRange } from '@/lib/seasons';
 
-export interface SavedMark {
+interface SavedMark {
   entry: HistoryEntry;
   /** The season that contains the mark. Without one, `summary` covers all time. */
   season: Season | undefined;
