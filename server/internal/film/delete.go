@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"splitline/server/internal/access"
+	"splitline/server/internal/database"
 	"splitline/server/internal/media"
 	"splitline/server/internal/push"
 	"splitline/server/internal/realtime"
@@ -30,15 +31,15 @@ func DeleteClips(tx *gorm.DB, clipIDs []uuid.UUID) error {
 		return err
 	}
 	err := tx.Exec(`UPDATE composite_sources SET athlete_id = `+subjectAthleteSQL+`
-		FROM clips WHERE clips.id = source_clip_id AND clips.id IN ?`, clipIDs).Error
+		FROM clips WHERE clips.id = source_clip_id AND clips.id = ANY(?)`, database.UUIDArray(clipIDs)).Error
 	if err != nil {
 		return fmt.Errorf("record the athletes of deleted source clips: %w", err)
 	}
 	var athleteIDs, mediaIDs []uuid.UUID
-	if err := tx.Raw("DELETE FROM clip_shares WHERE clip_id IN ? RETURNING athlete_id", clipIDs).Scan(&athleteIDs).Error; err != nil {
+	if err := tx.Raw("DELETE FROM clip_shares WHERE clip_id = ANY(?) RETURNING athlete_id", database.UUIDArray(clipIDs)).Scan(&athleteIDs).Error; err != nil {
 		return fmt.Errorf("delete clip shares: %w", err)
 	}
-	if err := tx.Raw("DELETE FROM clips WHERE id IN ? RETURNING media_id", clipIDs).Scan(&mediaIDs).Error; err != nil {
+	if err := tx.Raw("DELETE FROM clips WHERE id = ANY(?) RETURNING media_id", database.UUIDArray(clipIDs)).Scan(&mediaIDs).Error; err != nil {
 		return fmt.Errorf("delete clips: %w", err)
 	}
 	if err := media.Delete(tx, mediaIDs...); err != nil {

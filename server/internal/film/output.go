@@ -11,6 +11,7 @@ import (
 
 	"splitline/server/api"
 	"splitline/server/internal/composite"
+	"splitline/server/internal/database"
 	"splitline/server/internal/media"
 	"splitline/server/internal/model"
 )
@@ -47,7 +48,7 @@ func getCompositeDetails(job model.RenderJob) api.ClipDetails {
 func completeRenderJob(tx *gorm.DB, job model.RenderJob, mediaID uuid.UUID, now time.Time) error {
 	var isAthleteErased bool
 	err := tx.Raw(`SELECT EXISTS (SELECT FROM clips JOIN users ON users.id = `+subjectAthleteSQL+`
-		WHERE clips.id IN ? AND users.erased_at IS NOT NULL)`, []uuid.UUID{job.ClipAID, job.ClipBID}).Scan(&isAthleteErased).Error
+		WHERE clips.id = ANY(?) AND users.erased_at IS NOT NULL)`, database.UUIDArray{job.ClipAID, job.ClipBID}).Scan(&isAthleteErased).Error
 	if err != nil {
 		return fmt.Errorf("check the athletes of render job %s: %w", job.ID, err)
 	}

@@ -10,6 +10,7 @@ import (
 
 	"splitline/server/api"
 	"splitline/server/internal/access"
+	"splitline/server/internal/database"
 	"splitline/server/internal/model"
 	"splitline/server/internal/paging"
 	"splitline/server/internal/push"
@@ -105,7 +106,7 @@ func ListSharedClips(tx *gorm.DB, viewer access.Viewer, cursor *string) (api.Sha
 		clipIDs = append(clipIDs, share.ClipID)
 	}
 	var clips []model.Clip
-	if err := selectClips(tx, viewer).Find(&clips, "id IN ?", clipIDs).Error; err != nil {
+	if err := selectClips(tx, viewer).Find(&clips, "id = ANY(?)", database.UUIDArray(clipIDs)).Error; err != nil {
 		return api.SharedClipList{}, fmt.Errorf("list shared clips: %w", err)
 	}
 
@@ -124,5 +125,5 @@ func ListSharedClips(tx *gorm.DB, viewer access.Viewer, cursor *string) (api.Sha
 
 func selectFamilyShares(tx *gorm.DB, viewer access.Viewer) *gorm.DB {
 	return tx.Model(&model.ClipShare{}).Scopes(access.FilterAthleteRecords(viewer, api.VisibilityResourceClips)).
-		Where("athlete_id IN ?", viewer.FamilyIDs())
+		Where("athlete_id = ANY(?)", database.UUIDArray(viewer.FamilyIDs()))
 }

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"splitline/server/internal/access"
+	"splitline/server/internal/database"
 	"splitline/server/internal/model"
 )
 
@@ -15,8 +16,8 @@ import (
 // uploaderID, so nobody can widen the audience of a file by attaching it a second time.
 func Attach(tx *gorm.DB, uploaderID uuid.UUID, mediaIDs ...uuid.UUID) ([]model.MediaFile, error) {
 	var files []model.MediaFile
-	err := tx.Raw("UPDATE media_files SET is_attached = true WHERE id IN ? AND uploader_id = ? AND NOT is_attached RETURNING *",
-		mediaIDs, uploaderID).Scan(&files).Error
+	err := tx.Raw("UPDATE media_files SET is_attached = true WHERE id = ANY(?) AND uploader_id = ? AND NOT is_attached RETURNING *",
+		database.UUIDArray(mediaIDs), uploaderID).Scan(&files).Error
 	if err != nil {
 		return nil, fmt.Errorf("attach media files: %w", err)
 	}

@@ -25,7 +25,7 @@ var cleanUpJob = jobs.Kind[jobPayload]{Name: "media.clean_up", Queue: jobs.Queue
 // deletes the rows that refer to them.
 func Delete(tx *gorm.DB, mediaIDs ...uuid.UUID) error {
 	var payloads []jobPayload
-	if err := tx.Raw("DELETE FROM media_files WHERE id IN ? RETURNING id AS media_id", mediaIDs).Scan(&payloads).Error; err != nil {
+	if err := tx.Raw("DELETE FROM media_files WHERE id = ANY(?) RETURNING id AS media_id", database.UUIDArray(mediaIDs)).Scan(&payloads).Error; err != nil {
 		return fmt.Errorf("delete media files: %w", err)
 	}
 	return cleanUpJob.Enqueue(tx, payloads...)
