@@ -19,6 +19,7 @@ export async function prepareBrowser(): Promise<void> {
     if (String(event.reason).includes('play() request was interrupted')) event.preventDefault();
   });
 
+  // Skia reads globalThis.CanvasKit when the first screen with a chart opens.
   await new Promise((onload, onerror) => {
     document.head.append(
       Object.assign(document.createElement('script'), { src: '/canvaskit.js', onload, onerror }),

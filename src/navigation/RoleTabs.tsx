@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useViewer } from '@/hooks/useViewer';
 
-import { TAB_SCREENS } from './screens';
+import { TAB_SCREEN_LOADERS } from './screens';
 import { TabBar } from './TabBar';
 import { TabFrame } from './TabFrame';
 import type { TabParamList } from './types';
@@ -31,7 +31,7 @@ export function RoleTabs(): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
     >
       {tabNames.map((name) => (
-        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
+        <Tab.Screen key={name} name={name} getComponent={TAB_SCREEN_LOADERS[name]} />
       ))}
     </Tab.Navigator>
   );

@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { SessionContext } from '@/hooks/useSession';
 import { startPushEvents } from '@/services/push/pushEvents';
@@ -10,13 +10,17 @@ import { selectActiveSession, useAuthStore } from '@/stores/authStore';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { RoleTabs } from './RoleTabs';
-import { PUSHED_SCREENS, SIGN_IN_SCREENS } from './screens';
-import type { RootStackParamList, StackScreens } from './types';
+import { PUSHED_SCREEN_LOADERS, SIGN_IN_SCREEN_LOADERS, type StackScreenLoaders } from './screens';
+import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 // A member also signs in to renew an expired session or to add a club.
-const SIGNED_IN_SCREENS: StackScreens = { Tabs: RoleTabs, ...PUSHED_SCREENS, ...SIGN_IN_SCREENS };
+const SIGNED_IN_SCREEN_LOADERS: StackScreenLoaders = {
+  Tabs: () => RoleTabs,
+  ...PUSHED_SCREEN_LOADERS,
+  ...SIGN_IN_SCREEN_LOADERS,
+};
 
 export function RootNavigator(): ReactElement {
   const { colors, isDark } = useTheme();
@@ -32,12 +36,12 @@ export function RootNavigator(): ReactElement {
       >
         <BottomSheetModalProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {Object.entries(session ? SIGNED_IN_SCREENS : SIGN_IN_SCREENS).map(
-              ([name, component]) => (
+            {Object.entries(session ? SIGNED_IN_SCREEN_LOADERS : SIGN_IN_SCREEN_LOADERS).map(
+              ([name, loadScreen]) => (
                 <Stack.Screen
                   key={name}
                   name={name as keyof RootStackParamList}
-                  component={component as ComponentType}
+                  getComponent={loadScreen}
                 />
               ),
             )}

@@ -1,108 +1,70 @@
+/* eslint-disable @typescript-eslint/no-require-imports --
+ * A screen's modules, such as Skia for the charts, are evaluated when it first opens and not at launch.
+ */
 import type { ComponentType } from 'react';
 
-import { AlmanacScreen } from '@/screens/almanac/AlmanacScreen';
-import { ActivationScreen } from '@/screens/auth/ActivationScreen';
-import { ChangePasswordScreen } from '@/screens/auth/ChangePasswordScreen';
-import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
-import { SignInScreen } from '@/screens/auth/SignInScreen';
-import { ChildClipScreen } from '@/screens/childData/ChildClipScreen';
-import { ChildDataScreen } from '@/screens/childData/ChildDataScreen';
-import { ChildRecordsScreen } from '@/screens/childData/ChildRecordsScreen';
-import { DeletionReceiptScreen } from '@/screens/childData/DeletionReceiptScreen';
-import { ClubSettingsScreen } from '@/screens/club/ClubSettingsScreen';
-import { VisibilityScreen } from '@/screens/club/VisibilityScreen';
-import { DataExportScreen } from '@/screens/dataExport/DataExportScreen';
-import { ClipPlayerScreen } from '@/screens/film/ClipPlayerScreen';
-import { CompareScreen } from '@/screens/film/compare/CompareScreen';
-import { FilmRoomScreen } from '@/screens/film/library/FilmRoomScreen';
-import { ResultsImportScreen } from '@/screens/imports/results/ResultsImportScreen';
-import { RosterImportScreen } from '@/screens/imports/roster/RosterImportScreen';
-import { LeaderboardsScreen } from '@/screens/leaderboards/LeaderboardsScreen';
-import { LockerMessageScreen } from '@/screens/locker/LockerMessageScreen';
-import { LockerScreen } from '@/screens/locker/LockerScreen';
-import { DisciplineEditorScreen } from '@/screens/marks/DisciplineEditorScreen';
-import { MarkEntryScreen } from '@/screens/marks/MarkEntryScreen';
-import { MarkSavedScreen } from '@/screens/marks/MarkSavedScreen';
-import { MemberDetailScreen } from '@/screens/members/MemberDetailScreen';
-import { MemberEditorScreen } from '@/screens/members/MemberEditorScreen';
-import { MembersScreen } from '@/screens/members/MembersScreen';
-import { MessageComposeScreen } from '@/screens/messages/MessageComposeScreen';
-import { MessageDetailScreen } from '@/screens/messages/MessageDetailScreen';
-import { MessagesScreen } from '@/screens/messages/MessagesScreen';
-import { MoreScreen } from '@/screens/more/MoreScreen';
-import { PracticeNotesScreen } from '@/screens/practice/PracticeNotesScreen';
-import { PracticeScreen } from '@/screens/practice/PracticeScreen';
-import { RollCallScreen } from '@/screens/practice/RollCallScreen';
-import { ProgressScreen } from '@/screens/progress/ProgressScreen';
-import { EventDetailScreen } from '@/screens/schedule/EventDetailScreen';
-import { EventEditorScreen } from '@/screens/schedule/EventEditorScreen';
-import { ScheduleScreen } from '@/screens/schedule/ScheduleScreen';
-import { SettingsScreen } from '@/screens/settings/SettingsScreen';
-import { StopwatchScreen } from '@/screens/stopwatch/StopwatchScreen';
-import { StopwatchSessionScreen } from '@/screens/stopwatch/StopwatchSessionScreen';
-import { SyncStatusScreen } from '@/screens/syncStatus/SyncStatusScreen';
-import { MediaViewerScreen } from '@/screens/timeline/MediaViewerScreen';
-import { PostComposeScreen } from '@/screens/timeline/PostComposeScreen';
-import { PostDetailScreen } from '@/screens/timeline/PostDetailScreen';
-import { ReportedRepliesScreen } from '@/screens/timeline/ReportedRepliesScreen';
-import { TimelineScreen } from '@/screens/timeline/TimelineScreen';
+import type { RootStackParamList, TabParamList } from './types';
 
-import type { StackScreens, TabParamList } from './types';
+export type StackScreenLoaders = Record<keyof RootStackParamList, () => ComponentType>;
 
-export const TAB_SCREENS: Record<keyof TabParamList, ComponentType> = {
-  Almanac: AlmanacScreen,
-  Locker: LockerScreen,
-  Messages: MessagesScreen,
-  More: MoreScreen,
-  Practice: PracticeScreen,
-  Progress: ProgressScreen,
-  Schedule: ScheduleScreen,
-  Timeline: TimelineScreen,
+export const TAB_SCREEN_LOADERS: Record<keyof TabParamList, () => ComponentType> = {
+  Almanac: () => require('@/screens/almanac/AlmanacScreen').AlmanacScreen,
+  Locker: () => require('@/screens/locker/LockerScreen').LockerScreen,
+  Messages: () => require('@/screens/messages/MessagesScreen').MessagesScreen,
+  More: () => require('@/screens/more/MoreScreen').MoreScreen,
+  Practice: () => require('@/screens/practice/PracticeScreen').PracticeScreen,
+  Progress: () => require('@/screens/progress/ProgressScreen').ProgressScreen,
+  Schedule: () => require('@/screens/schedule/ScheduleScreen').ScheduleScreen,
+  Timeline: () => require('@/screens/timeline/TimelineScreen').TimelineScreen,
 };
 
-export const SIGN_IN_SCREENS = {
-  SignIn: SignInScreen,
-  Activation: ActivationScreen,
-  ForgotPassword: ForgotPasswordScreen,
-} satisfies Partial<StackScreens>;
+export const SIGN_IN_SCREEN_LOADERS = {
+  SignIn: () => require('@/screens/auth/SignInScreen').SignInScreen,
+  Activation: () => require('@/screens/auth/ActivationScreen').ActivationScreen,
+  ForgotPassword: () => require('@/screens/auth/ForgotPasswordScreen').ForgotPasswordScreen,
+} satisfies Partial<StackScreenLoaders>;
 
-export const PUSHED_SCREENS: Omit<StackScreens, 'Tabs' | keyof typeof SIGN_IN_SCREENS> = {
-  ChangePassword: ChangePasswordScreen,
-  ChildClip: ChildClipScreen,
-  ChildData: ChildDataScreen,
-  ChildLocker: LockerScreen,
-  ChildProgress: ProgressScreen,
-  ChildRecords: ChildRecordsScreen,
-  ClipPlayer: ClipPlayerScreen,
-  ClubSettings: ClubSettingsScreen,
-  ClubTimeline: TimelineScreen,
-  DataExport: DataExportScreen,
-  DeletionReceipt: DeletionReceiptScreen,
-  DisciplineEditor: DisciplineEditorScreen,
-  EventDetail: EventDetailScreen,
-  EventEditor: EventEditorScreen,
-  FilmCompare: CompareScreen,
-  FilmRoom: FilmRoomScreen,
-  Leaderboards: LeaderboardsScreen,
-  LockerMessage: LockerMessageScreen,
-  MarkEntry: MarkEntryScreen,
-  MarkSaved: MarkSavedScreen,
-  MediaViewer: MediaViewerScreen,
-  MemberDetail: MemberDetailScreen,
-  MemberEditor: MemberEditorScreen,
-  Members: MembersScreen,
-  MessageCompose: MessageComposeScreen,
-  MessageDetail: MessageDetailScreen,
-  PostCompose: PostComposeScreen,
-  PostDetail: PostDetailScreen,
-  PracticeNotes: PracticeNotesScreen,
-  ReportedReplies: ReportedRepliesScreen,
-  ResultsImport: ResultsImportScreen,
-  RollCall: RollCallScreen,
-  RosterImport: RosterImportScreen,
-  Settings: SettingsScreen,
-  Stopwatch: StopwatchScreen,
-  StopwatchSession: StopwatchSessionScreen,
-  SyncStatus: SyncStatusScreen,
-  Visibility: VisibilityScreen,
+export const PUSHED_SCREEN_LOADERS: Omit<
+  StackScreenLoaders,
+  'Tabs' | keyof typeof SIGN_IN_SCREEN_LOADERS
+> = {
+  ChangePassword: () => require('@/screens/auth/ChangePasswordScreen').ChangePasswordScreen,
+  ChildClip: () => require('@/screens/childData/ChildClipScreen').ChildClipScreen,
+  ChildData: () => require('@/screens/childData/ChildDataScreen').ChildDataScreen,
+  ChildLocker: () => require('@/screens/locker/LockerScreen').LockerScreen,
+  ChildProgress: () => require('@/screens/progress/ProgressScreen').ProgressScreen,
+  ChildRecords: () => require('@/screens/childData/ChildRecordsScreen').ChildRecordsScreen,
+  ClipPlayer: () => require('@/screens/film/ClipPlayerScreen').ClipPlayerScreen,
+  ClubSettings: () => require('@/screens/club/ClubSettingsScreen').ClubSettingsScreen,
+  ClubTimeline: () => require('@/screens/timeline/TimelineScreen').TimelineScreen,
+  DataExport: () => require('@/screens/dataExport/DataExportScreen').DataExportScreen,
+  DeletionReceipt: () => require('@/screens/childData/DeletionReceiptScreen').DeletionReceiptScreen,
+  DisciplineEditor: () => require('@/screens/marks/DisciplineEditorScreen').DisciplineEditorScreen,
+  EventDetail: () => require('@/screens/schedule/EventDetailScreen').EventDetailScreen,
+  EventEditor: () => require('@/screens/schedule/EventEditorScreen').EventEditorScreen,
+  FilmCompare: () => require('@/screens/film/compare/CompareScreen').CompareScreen,
+  FilmRoom: () => require('@/screens/film/library/FilmRoomScreen').FilmRoomScreen,
+  Leaderboards: () => require('@/screens/leaderboards/LeaderboardsScreen').LeaderboardsScreen,
+  LockerMessage: () => require('@/screens/locker/LockerMessageScreen').LockerMessageScreen,
+  MarkEntry: () => require('@/screens/marks/MarkEntryScreen').MarkEntryScreen,
+  MarkSaved: () => require('@/screens/marks/MarkSavedScreen').MarkSavedScreen,
+  MediaViewer: () => require('@/screens/timeline/MediaViewerScreen').MediaViewerScreen,
+  MemberDetail: () => require('@/screens/members/MemberDetailScreen').MemberDetailScreen,
+  MemberEditor: () => require('@/screens/members/MemberEditorScreen').MemberEditorScreen,
+  Members: () => require('@/screens/members/MembersScreen').MembersScreen,
+  MessageCompose: () => require('@/screens/messages/MessageComposeScreen').MessageComposeScreen,
+  MessageDetail: () => require('@/screens/messages/MessageDetailScreen').MessageDetailScreen,
+  PostCompose: () => require('@/screens/timeline/PostComposeScreen').PostComposeScreen,
+  PostDetail: () => require('@/screens/timeline/PostDetailScreen').PostDetailScreen,
+  PracticeNotes: () => require('@/screens/practice/PracticeNotesScreen').PracticeNotesScreen,
+  ReportedReplies: () => require('@/screens/timeline/ReportedRepliesScreen').ReportedRepliesScreen,
+  ResultsImport: () => require('@/screens/imports/results/ResultsImportScreen').ResultsImportScreen,
+  RollCall: () => require('@/screens/practice/RollCallScreen').RollCallScreen,
+  RosterImport: () => require('@/screens/imports/roster/RosterImportScreen').RosterImportScreen,
+  Settings: () => require('@/screens/settings/SettingsScreen').SettingsScreen,
+  Stopwatch: () => require('@/screens/stopwatch/StopwatchScreen').StopwatchScreen,
+  StopwatchSession: () =>
+    require('@/screens/stopwatch/StopwatchSessionScreen').StopwatchSessionScreen,
+  SyncStatus: () => require('@/screens/syncStatus/SyncStatusScreen').SyncStatusScreen,
+  Visibility: () => require('@/screens/club/VisibilityScreen').VisibilityScreen,
 };

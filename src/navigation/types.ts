@@ -1,6 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
 
 import type {
   ChildRecordKind,
@@ -86,10 +85,6 @@ export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScre
   RootStackParamList,
   Name
 >;
-
-export type StackScreens = {
-  [Name in keyof RootStackParamList]: ComponentType<ScreenProps<Name>>;
-};
 
 declare global {
   namespace ReactNavigation {
