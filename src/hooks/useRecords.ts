@@ -2,14 +2,16 @@ import type { Attendance, Mark, PracticeNote, StopwatchSession } from '@/api/sch
 import { getAllRows, getPartitionRows } from '@/lib/sync/tables';
 import { useSyncStore } from '@/stores/syncStore';
 
+import { useDeferredSyncState } from './useDeferredSyncState';
+
 // These hooks return unsorted arrays that all callers share, so a caller sorts a copy.
 
 export function useAttendance(): Attendance[] {
-  return useSyncStore(({ tables }) => getAllRows(tables.attendance));
+  return useDeferredSyncState(({ tables }) => getAllRows(tables.attendance));
 }
 
 export function useEventAttendance(eventId: string): Attendance[] {
-  return useSyncStore(({ tables }) => getPartitionRows(tables.attendance, eventId));
+  return useDeferredSyncState(({ tables }) => getPartitionRows(tables.attendance, eventId));
 }
 
 /** The `isPR` of a pending mark is the value that was saved with it. */

@@ -15,8 +15,8 @@ export const practice: typeof en.practice = {
   rollCall: 'Asistencia',
   allAthletes: 'Todos',
   markRestPresent: 'Marcar al resto presente',
-  markedPresent_one: '{{count}} atleta marcado presente',
-  markedPresent_other: '{{count}} atletas marcados presentes',
+  markedPresent_one: '{{count}} atleta presente',
+  markedPresent_other: '{{count}} atletas presentes',
   markedOfTotal: '{{markedCount}} de {{totalCount}} marcados',
   ofTotal: 'de {{totalCount}}',
   marks: 'Marcas',
@@ -36,8 +36,8 @@ export const practice: typeof en.practice = {
     unmarked: 'Sin marcar',
   },
   picker: {
-    title: 'Prácticas y competencias',
-    subtitle: 'Las anteriores y las próximas están en Calendario.',
+    title: 'Elige un evento',
+    subtitle: 'Los demás están en Calendario.',
     empty: 'Aún no ha habido prácticas ni competencias.',
   },
   notes: {

@@ -1,27 +1,32 @@
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
 
-import type { AttendanceStatus } from '@/api/schema';
+import type { AttendanceStatus, Member } from '@/api/schema';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { PRESSED_OPACITY } from '@/components/ui/Touchable';
+import { playHaptic } from '@/platform/haptics';
+import { useSyncStore } from '@/stores/syncStore';
+import { showErrorToast } from '@/stores/toastStore';
 import { STATUS_APPEARANCE } from '@/theme/attendanceAppearance';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 import { useTheme } from '@/theme/ThemeContext';
 
+import { selectAttendance, toggleStatus } from './attendanceActions';
+import type { RollCallLabels } from './useRollCallLabels';
+
 interface AttendanceToggleProps {
-  athleteName: string;
+  eventId: string;
+  athlete: Member;
   statuses: AttendanceStatus[];
-  value: AttendanceStatus | undefined;
-  onToggle: (status: AttendanceStatus) => void;
+  labels: RollCallLabels;
 }
 
 export function AttendanceToggle({
-  athleteName,
+  eventId,
+  athlete,
   statuses,
-  value,
-  onToggle,
+  labels,
 }: AttendanceToggleProps): ReactElement {
   const styles = useStyles();
   return (
@@ -29,48 +34,55 @@ export function AttendanceToggle({
       {statuses.map((status) => (
         <StatusCell
           key={status}
-          athleteName={athleteName}
+          eventId={eventId}
+          athleteId={athlete.id}
           status={status}
-          isSelected={status === value}
-          onToggle={onToggle}
+          label={`${athlete.name}: ${labels.statuses[status]}`}
         />
       ))}
     </View>
   );
 }
 
-interface StatusCellProps extends Pick<AttendanceToggleProps, 'athleteName' | 'onToggle'> {
+interface StatusCellProps {
+  eventId: string;
+  athleteId: string;
   status: AttendanceStatus;
-  isSelected: boolean;
+  label: string;
 }
 
-const StatusCell = memo(function StatusCell({
-  athleteName,
-  status,
-  isSelected,
-  onToggle,
-}: StatusCellProps): ReactElement {
-  const { t } = useTranslation();
+/** Shows a press with a tint. A roster has hundreds of cells, and Touchable costs more to render. */
+function StatusCell({ eventId, athleteId, status, label }: StatusCellProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const { fill, onFill, icon, selectedIcon } = STATUS_APPEARANCE[status];
+  const { colors, hues } = useTheme();
+  const isSelected = useSyncStore(
+    (state) => selectAttendance(state, eventId, athleteId)?.status === status,
+  );
+  const { color, fill, onFill, icon, selectedIcon } = STATUS_APPEARANCE[status];
   return (
-    <Touchable
+    <Pressable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${athleteName}: ${t(`practice.statuses.${status}`)}`}
-      haptic="selection"
-      onPress={() => onToggle(status)}
-      style={[styles.cell, isSelected && { backgroundColor: colors[fill] }]}
+      aria-label={label}
+      onPress={() => {
+        playHaptic('selection');
+        toggleStatus(eventId, athleteId, status).catch(showErrorToast);
+      }}
+      style={({ pressed }) => [
+        styles.cell,
+        pressed && { backgroundColor: hues[color].tint },
+        isSelected && { backgroundColor: colors[fill] },
+        pressed && styles.pressed,
+      ]}
     >
       <Icon
         name={isSelected ? selectedIcon : icon}
         size={22}
         color={isSelected ? onFill : 'textSecondary'}
       />
-    </Touchable>
+    </Pressable>
   );
-});
+}
 
 const useStyles = createStyleHook(({ colors }) => ({
   toggle: {
@@ -85,4 +97,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: RADII.control,
   },
+  pressed: { opacity: PRESSED_OPACITY },
 }));

@@ -3,13 +3,13 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { Event } from '@/api/schema';
 import { StopwatchSessionList } from '@/components/StopwatchSessionList';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useViewer } from '@/hooks/useViewer';
-import { RADII, TABLET_GUTTER } from '@/theme/layout';
 
 import { EventHero } from './EventHero';
 import { NotesPreview } from './NotesPreview';
+import { PracticeActions } from './PracticeActions';
+import { RecordColumns } from './RecordColumns';
 import { RollCallList } from './RollCallList';
 
 // Below this window height, the full summary would leave room for fewer than three athletes.
@@ -20,7 +20,7 @@ interface EventRecordsProps {
   onOpenPicker?: () => void;
 }
 
-/** The summary, notes, stopwatch sessions and roll call of one event. */
+/** The summary, notes, stopwatch sessions and roll call of one event, and on a tablet its actions. */
 export function EventRecords({ event, onOpenPicker }: EventRecordsProps): ReactElement {
   const { canSee } = useViewer();
   const isTablet = useIsTablet();
@@ -28,34 +28,14 @@ export function EventRecords({ event, onOpenPicker }: EventRecordsProps): ReactE
   const summary = (
     <View style={styles.summary}>
       <EventHero event={event} isCompact={isCompact} onOpenPicker={onOpenPicker} />
+      {isTablet && <PracticeActions eventId={event.id} />}
       {!isCompact && <NotesPreview eventId={event.id} />}
       {canSee('marks') && <StopwatchSessionList eventId={event.id} />}
     </View>
   );
   if (!canSee('attendance')) return <ScrollView>{summary}</ScrollView>;
   if (!isTablet) return <RollCallList event={event} header={summary} />;
-  return (
-    <View style={styles.columns}>
-      <ScrollView style={styles.summaryColumn}>{summary}</ScrollView>
-      <RollCallList event={event} />
-    </View>
-  );
+  return <RecordColumns summary={summary} rollCall={<RollCallList event={event} />} />;
 }
 
-export function EventRecordsSkeleton(): ReactElement {
-  return (
-    <>
-      <SkeletonBlock height={156} radius={RADII.hero} />
-      <SkeletonBlock height={48} />
-      <SkeletonBlock width="30%" height={24} />
-      <SkeletonBlock height={36} radius={RADII.pill} />
-      <SkeletonRows rowCount={6} />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  summary: { gap: 8, paddingTop: 4 },
-  columns: { flex: 1, flexDirection: 'row', gap: TABLET_GUTTER },
-  summaryColumn: { flexGrow: 0, width: '42%' },
-});
+const styles = StyleSheet.create({ summary: { gap: 8, paddingTop: 4 } });

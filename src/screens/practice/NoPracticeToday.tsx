@@ -7,7 +7,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextButton } from '@/components/ui/TextButton';
 import { useEvents, useEventTitleFormatter } from '@/hooks/useEvents';
 import { useToday } from '@/hooks/useToday';
@@ -28,7 +27,6 @@ export function NoPracticeToday({ onStart, onOpenPicker }: NoPracticeTodayProps)
   const meets = filterHeldEvents(events, 'meet', useToday(), club.timeZone);
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <ScreenHeader title={t('common.tabs.Practice')} overline={club.name} />
       {meets.length > 0 && (
         <ListCard>
           {meets.map((meet) => (

@@ -6,15 +6,19 @@ import { PendingIcon } from '@/components/PendingIcon';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 
 import { usePracticeNotes } from './usePracticeNotes';
 
+const TABLET_LINE_COUNT = 6;
+
 export function NotesPreview({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isTablet = useIsTablet();
   const { ownNote, otherNotes } = usePracticeNotes(eventId);
   return (
     <Touchable
@@ -23,7 +27,12 @@ export function NotesPreview({ eventId }: { eventId: string }): ReactElement {
     >
       <Icon name="edit" color="accent" />
       <Text variant="label">{t('practice.notes.title')}</Text>
-      <Text variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.preview}>
+      <Text
+        variant="bodySmall"
+        color="textSecondary"
+        numberOfLines={isTablet ? TABLET_LINE_COUNT : 1}
+        style={styles.preview}
+      >
         {ownNote?.body.trim() || t('practice.notes.add')}
       </Text>
       {otherNotes.length > 0 && (
@@ -43,6 +52,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     gap: 8,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 14,
+    paddingVertical: 10,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createApiClient } from '@/api/client';
-import { Avatar } from '@/components/ui/Avatar';
+import { Text } from '@/components/ui/Text';
 import { SessionContext } from '@/hooks/useSession';
+import { i18n } from '@/i18n/i18n';
 import { countStatuses } from '@/lib/rollCall';
 import { getAllRows } from '@/lib/sync/tables';
+import { getPlatformServices } from '@/platform/platformServices';
 import { activateEngine, updateEngines } from '@/services/sync/engines';
 import { syncNow } from '@/services/syncedData';
 import { useSyncStore } from '@/stores/syncStore';
@@ -16,8 +18,9 @@ import { buildPullResponse } from '@test/syncResponses';
 
 import { PracticeScreen } from './PracticeScreen';
 
-// Each row renders one Avatar, whose calls therefore count the row's renders.
-jest.mock('@/components/ui/Avatar', () => ({ Avatar: jest.fn(() => null) }));
+jest.mock('@/components/ui/Text', () => ({
+  Text: jest.fn(jest.requireActual('@/components/ui/Text').Text),
+}));
 
 const athletes = Array.from({ length: 40 }, (_, index) =>
   buildMember({ name: `Athlete ${10 + index}`, group: index < 30 ? 'sprints' : 'throws' }),
@@ -63,11 +66,22 @@ test('roll call for 40 athletes with 3 absent takes 4 taps', async () => {
   expect(getCounts()).toEqual({ present: 37, late: 0, absent: 3, unmarked: 0 });
 });
 
-test('a tap renders no other row', async () => {
-  jest.mocked(Avatar).mockClear();
+test('the frame of a tap renders no text except the new status', async () => {
+  jest.mocked(Text).mockClear();
   await tapControl('radio', 'Athlete 11: Late');
-  const renderedNames = jest.mocked(Avatar).mock.calls.map(([props]) => props.name);
-  expect(renderedNames).toEqual(['Athlete 11']);
+  expect(jest.mocked(Text).mock.calls.map(([props]) => props.children)).toEqual(['Late']);
+});
+
+test('the totals follow a tap', async () => {
+  await tapControl('radio', 'Athlete 11: Late');
+  expect(await screen.findByLabelText('1 of 40 marked')).toBeOnTheScreen();
+});
+
+test('a tap that cannot be stored is reverted with a message', async () => {
+  jest.spyOn(getPlatformServices().keyValueStore, 'setItems').mockRejectedValue(new Error('full'));
+  await tapControl('radio', 'Athlete 11: Late');
+  expect(screen.getByRole('radio', { name: 'Athlete 11: Late' })).not.toBeChecked();
+  expect(screen.getByText(i18n.t('sync.errors.save_failed'))).toBeOnTheScreen();
 });
 
 test('a second tap on a status clears it', async () => {

@@ -8,8 +8,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useActiveAthletes } from '@/hooks/useMembers';
 import { PHONE_GUTTER } from '@/theme/layout';
 
+import { RollCallCell } from './RollCallCell';
 import { RollCallRow } from './RollCallRow';
 import { RollCallToolbar } from './RollCallToolbar';
+import { useRollCallLabels } from './useRollCallLabels';
 
 interface RollCallListProps {
   event: Event;
@@ -19,6 +21,7 @@ interface RollCallListProps {
 
 export function RollCallList({ event, header }: RollCallListProps): ReactElement {
   const athletes = useActiveAthletes();
+  const labels = useRollCallLabels();
   const [group, setGroup] = useState<TrainingGroup | null>(null);
   const listedAthletes = useMemo(
     () => (group ? athletes.filter((athlete) => athlete.group === group) : athletes),
@@ -33,6 +36,7 @@ export function RollCallList({ event, header }: RollCallListProps): ReactElement
           eventId={event.id}
           eventKind={event.kind}
           athlete={item}
+          labels={labels}
           isFirst={index === 0}
           isLast={index === listedAthletes.length - 1}
         />
@@ -48,7 +52,8 @@ export function RollCallList({ event, header }: RollCallListProps): ReactElement
       stickySectionHeadersEnabled
       ListHeaderComponent={header}
       ListEmptyComponent={EmptyRoster}
-      windowSize={9}
+      CellRendererComponent={RollCallCell}
+      windowSize={5}
       style={styles.list}
       contentContainerStyle={styles.content}
     />

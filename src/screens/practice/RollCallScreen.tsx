@@ -5,20 +5,23 @@ import { SyncedDataBoundary } from '@/components/SyncedDataBoundary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { useEvent } from '@/hooks/useEvents';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import type { ScreenProps } from '@/navigation/types';
 
-import { EventRecords, EventRecordsSkeleton } from './EventRecords';
+import { EventRecords } from './EventRecords';
+import { EventRecordsSkeleton } from './EventRecordsSkeleton';
 import { PracticeActions } from './PracticeActions';
 
 export function RollCallScreen({ route }: ScreenProps<'RollCall'>): ReactElement {
   const { t } = useTranslation();
+  const isTablet = useIsTablet();
   const event = useEvent(route.params.eventId);
   return (
     <ScreenLayout
       title={t(`common.eventKinds.${event?.kind ?? 'practice'}`)}
       isScrollable={false}
       isFullWidth
-      footer={event && <PracticeActions eventId={event.id} />}
+      footer={event && !isTablet && <PracticeActions eventId={event.id} />}
     >
       <SyncedDataBoundary skeleton={<EventRecordsSkeleton />}>
         {event ? (

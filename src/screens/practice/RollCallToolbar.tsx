@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useActiveAthletes } from '@/hooks/useMembers';
 import { TRAINING_GROUPS } from '@/lib/trainingGroups';
 import { playHaptic } from '@/platform/haptics';
@@ -32,6 +33,7 @@ export function RollCallToolbar({
 }: RollCallToolbarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const ChipContainer = useIsTablet() ? WrappedChips : ChipRow;
   const athletes = useActiveAthletes();
   const hasUnmarked = useSyncStore((state) =>
     listedAthletes.some(({ id }) => !selectAttendance(state, eventId, id)),
@@ -67,7 +69,7 @@ export function RollCallToolbar({
         />
       </View>
       {groups.length > 0 && (
-        <ChipRow>
+        <ChipContainer>
           <Chip
             label={t('practice.allAthletes')}
             count={athletes.length}
@@ -83,10 +85,14 @@ export function RollCallToolbar({
               onPress={() => onSelectGroup(group)}
             />
           ))}
-        </ChipRow>
+        </ChipContainer>
       )}
     </View>
   );
+}
+
+function WrappedChips({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().wrappedChips}>{children}</View>;
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
@@ -99,4 +105,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: 2,
   },
   action: { flexShrink: 1 },
+  wrappedChips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 }));
