@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect } from 'react';
 
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { SessionContext } from '@/hooks/useSession';
 import { startPushEvents } from '@/services/push/pushEvents';
 import { startPushRegistration } from '@/services/push/pushRegistration';
@@ -34,7 +34,7 @@ export function RootNavigator(): ReactElement {
       <NavigationContainer
         theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       >
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {Object.entries(session ? SIGNED_IN_SCREEN_LOADERS : SIGN_IN_SCREEN_LOADERS).map(
               ([name, loadScreen]) => (
@@ -46,7 +46,7 @@ export function RootNavigator(): ReactElement {
               ),
             )}
           </Stack.Navigator>
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </NavigationContainer>
     </SessionContext>
   );
