@@ -14,7 +14,7 @@ import {
 import { useLocale } from './useLocale';
 import { useViewer } from './useViewer';
 
-export interface DateFormatter {
+interface DateFormatter {
   formatInstant: (instant: Instant, style: DateStyle) => string;
   formatTimeRange: (start: Instant, end: Instant) => string;
   /** "Today", "Yesterday", "May 8", or "May 8, 2026" for another year. */
