@@ -11,11 +11,3 @@ export interface QueuedSlotEdits {
 
 /** The active session's unsent edits to sign-up sheets, with at most one entry per event. */
 export const useSlotEditStore = create<{ queue: QueuedSlotEdits[] }>(() => ({ queue: [] }));
-
-/** Counts the sheets whose edits wait to be sent, or whose edits the server has refused. */
-export function useSlotEditCount(status: 'waiting' | 'failed'): number {
-  return useSlotEditStore(
-    ({ queue }) =>
-      queue.filter((entry) => (entry.failureCode ? 'failed' : 'waiting') === status).length,
-  );
-}
