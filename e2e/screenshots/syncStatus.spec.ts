@@ -74,6 +74,7 @@ for (const locale of LOCALES) {
     await openStaffTimeline(device);
     await startPost(device, 'Saturday’s results');
     await attachFiles(device, MISLABELED_PHOTO);
+    await expect(device.getButton(t('timeline.compose.removeFile', { number: 1 }))).toBeVisible();
     await device.getButton(t('timeline.compose.submit'), { exact: true }).click();
     await expect(device.page.getByTestId('pending-post')).toBeVisible();
     await device.goBack();
