@@ -122,7 +122,10 @@ components:
       type: string
       description: A reason why a row is not imported.
       enum:
+        - extra_cells
         - missing_name
+        - name_is_heading
+        - misencoded_name
         - name_too_long
         - missing_email
         - invalid_email

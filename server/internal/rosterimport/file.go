@@ -40,6 +40,7 @@ type fileRow struct {
 	number          int
 	cells           api.RosterCells
 	group, language string
+	hasExtraCells   bool
 }
 
 // ReadFile reads content as a roster. defaultRole, if not empty, replaces a missing role column.
@@ -69,8 +70,9 @@ func ReadFile(content []byte, defaultRole api.Role) (File, error) {
 				GuardianName:  layout.GetCell(row, "guardianName"),
 				GuardianEmail: layout.GetCell(row, "guardianEmail"),
 			},
-			group:    layout.GetCell(row, "group"),
-			language: layout.GetCell(row, "language"),
+			group:         layout.GetCell(row, "group"),
+			language:      layout.GetCell(row, "language"),
+			hasExtraCells: table.HasExtraCells(row),
 		})
 	}
 	return file, nil

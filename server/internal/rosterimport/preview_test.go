@@ -65,6 +65,11 @@ func TestRowErrors(t *testing.T) {
 		{",nia@example.org,athlete", "missing_name"},
 		{"24,,athlete", "missing_name"},
 		{"#REF!,,athlete", "missing_name"},
+		{"SPRINTERS,,athlete", "name_is_heading"},
+		{"U12 Girls,,athlete", "name_is_heading"},
+		{"Sof¡a Pe¤a,,athlete", "misencoded_name"},
+		{"JosÃ© Luna,,athlete", "misencoded_name"},
+		{"Nia Abara,,athlete,,,,,Jr.", "extra_cells"},
 		{strings.Repeat("n", 201) + ",,athlete", "name_too_long"},
 		{"Nia Abara,,guardian", "missing_email"},
 		{"Nia Abara,a@example.org b@example.org,athlete", "invalid_email"},
@@ -83,6 +88,23 @@ func TestRowErrors(t *testing.T) {
 		require.Equal(t, []api.RosterRowError{tt.expected}, preview.Rows[0].Errors, tt.row)
 		require.Zero(t, preview.NewMemberCount, tt.row)
 	}
+}
+
+func TestCorrectionClearsTheErrorForExtraCells(t *testing.T) {
+	t.Parallel()
+	choices := api.RosterChoices{Corrections: []api.RosterCorrection{{RowNumber: 2, Name: new("Nia Abara")}}}
+
+	preview := previewRoster(apitest.NewClub(t).Admin, "role,email,name\nathlete,,Abara, Nia\n", choices)
+
+	require.Empty(t, preview.Rows[0].Errors)
+}
+
+func TestNameThatContainsAHeadingWordIsAccepted(t *testing.T) {
+	t.Parallel()
+
+	preview := previewRoster(apitest.NewClub(t).Admin, "name,email,role\nLong Nguyen,,athlete\n李娜,,athlete\n", api.RosterChoices{})
+
+	require.Equal(t, 2, preview.NewMemberCount)
 }
 
 func TestUnusableOptionalCellsAreReportedWithoutBlockingTheRow(t *testing.T) {

@@ -11,7 +11,12 @@ import (
 	"splitline/server/internal/textutil"
 )
 
-const maxNameLength = 200
+const (
+	maxNameLength = 200
+	// misencodedCharacters occur in no name. They replace accented letters in a file that was saved in
+	// an MS-DOS code page, or converted to UTF-8 twice.
+	misencodedCharacters = "‚‡¡¢£¤¥©±³\uFFFD"
+)
 
 // row is a fileRow on its way through NewPlan.
 type row struct {
@@ -42,6 +47,9 @@ func parseRow(source fileRow, correction api.RosterCorrection, hasParentEmails b
 	r := &row{RosterRow: api.RosterRow{RowNumber: source.number, Cells: correctCells(source.cells, correction), Errors: []api.RosterRowError{}}}
 	if correction.IsSkipped {
 		r.Status = api.RosterRowStatusSkipped
+	}
+	if source.hasExtraCells && r.Cells == source.cells {
+		r.addError(api.RosterRowErrorExtraCells)
 	}
 	r.Role = findBySpelling(roleSpellings, r.Cells.Role)
 	r.parseName()
@@ -92,6 +100,10 @@ func (r *row) parseName() {
 		r.addError(api.RosterRowErrorMissingName)
 	case utf8.RuneCountInString(r.Cells.Name) > maxNameLength:
 		r.addError(api.RosterRowErrorNameTooLong)
+	case r.Cells.Email == "" && isHeading(r.Cells.Name):
+		r.addError(api.RosterRowErrorNameIsHeading)
+	case strings.ContainsAny(r.Cells.Name+r.Cells.GuardianName, misencodedCharacters):
+		r.addError(api.RosterRowErrorMisencodedName)
 	default:
 		r.Name = &r.Cells.Name
 	}

@@ -2,6 +2,8 @@ package rosterimport
 
 import (
 	"slices"
+	"strings"
+	"unicode"
 
 	"splitline/server/api"
 	"splitline/server/internal/textutil"
@@ -31,6 +33,19 @@ var groupSpellings = map[api.TrainingGroup][]string{
 var localeSpellings = map[api.Locale][]string{
 	api.LocaleEn: {"en", "enus", "english", "ingles"},
 	api.LocaleEs: {"es", "esus", "esmx", "eses", "spanish", "espanol"},
+}
+
+var headingWords = []string{
+	"boys", "girls", "men", "women", "varsity", "jv", "athletes", "coaches", "parents", "group", "team", "middle", "long", "under", "and", "s",
+	"ninos", "ninas", "hombres", "mujeres", "varonil", "femenil", "atletas", "entrenadores", "padres", "grupo", "equipo", "medio", "sub", "de", "y",
+}
+
+// isHeading reports whether text names only a section of a roster, such as "U12 Girls Sprints".
+func isHeading(text string) bool {
+	return !slices.ContainsFunc(textutil.FoldWords(text), func(word string) bool {
+		isAgeGroup := word != "u" && !strings.ContainsFunc(strings.Trim(word, "u"), unicode.IsLetter)
+		return !isAgeGroup && !slices.Contains(headingWords, word) && findBySpelling(groupSpellings, word) == nil
+	})
 }
 
 // findBySpelling returns the value that text spells, or nil.

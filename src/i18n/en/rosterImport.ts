@@ -95,6 +95,9 @@ export const rosterImport = {
   matchedAs: 'In the club as {{name}}',
   rowErrors: {
     missing_name: 'Add a name',
+    extra_cells: 'More cells than the header. Look for a stray comma in the file',
+    name_is_heading: 'This looks like a heading, not a person',
+    misencoded_name: 'An accent was lost in a name. Save the file as CSV UTF-8 or .xlsx',
     name_too_long: 'A name can have up to 200 characters',
     missing_email: 'Everyone but athletes needs an email',
     invalid_email: 'Use one email, like name@example.com',

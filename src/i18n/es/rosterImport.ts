@@ -95,6 +95,9 @@ export const rosterImport: typeof en.rosterImport = {
   matchedAs: 'Está en el club como {{name}}',
   rowErrors: {
     missing_name: 'Agrega un nombre',
+    extra_cells: 'Tiene más celdas que el encabezado. Busca una coma de más en el archivo',
+    name_is_heading: 'Parece un título, no una persona',
+    misencoded_name: 'Se perdió un acento en un nombre. Guarda el archivo como CSV UTF-8 o .xlsx',
     name_too_long: 'Un nombre puede tener hasta 200 caracteres',
     missing_email: 'Todos, salvo los atletas, necesitan un correo',
     invalid_email: 'Usa un solo correo, como nombre@ejemplo.com',
