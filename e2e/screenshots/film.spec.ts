@@ -6,6 +6,7 @@ import { VIEWPORTS } from '../support/environment';
 import {
   chooseVideo,
   dragAcross,
+  getClipCard,
   getSurface,
   openCompare,
   openFilmRoom,
@@ -47,10 +48,13 @@ for (const locale of LOCALES) {
     await setRendersHeld(club, true);
     for (let jobCount = 0; jobCount < 3; jobCount++) await queueRender(club);
     await expect(page.getByTestId('render-job-queued')).toBeVisible();
-    await device.goOffline();
-    await setRendersHeld(club, false);
+    // A browser caches no poster, so the cards move while they can still load theirs.
+    await page.route('**/media/upload*', (route) => route.abort());
     await chooseVideo(device, 'sprint-practice-30fps.mp4');
     await saveClipTitle(device, 'Takeoff');
+    await expect(getClipCard(device, 'Practice stride').locator('img').first()).toBeVisible();
+    await device.goOffline();
+    await setRendersHeld(club, false);
     await captureScreen(device, 'film-room-offline');
     await device.getButton(t('film.library.options', { title: 'Maya · Race stride' })).click();
     await captureScreen(device, 'film-clip-menu');

@@ -30,7 +30,7 @@ export function MessageDetailPane({ messageId }: { messageId: string }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  pane: { flex: 1.25, gap: BLOCK_GAP, paddingBottom: BLOCK_GAP },
+  pane: { flex: 1, gap: BLOCK_GAP, paddingBottom: BLOCK_GAP },
   header: {
     minHeight: 36,
     flexDirection: 'row',

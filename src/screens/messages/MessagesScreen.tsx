@@ -37,7 +37,6 @@ export function MessagesScreen(): ReactElement {
   const [selectedId, setSelectedId] = useState<string>();
   const topMessage = query.data && (findOpenPollMessage(query.data) ?? query.data[0]);
   if (isTablet && !selectedId && topMessage) setSelectedId(topMessage.id);
-  const paneMessageId = isTablet ? selectedId : undefined;
 
   const openMessage = useCallback(
     (messageId: string) =>
@@ -144,13 +143,17 @@ export function MessagesScreen(): ReactElement {
                 messages={messages}
                 query={query}
                 emptyState={emptyState}
-                selectedId={paneMessageId}
+                selectedId={isTablet ? selectedId : undefined}
                 onOpen={openMessage}
               />
             )}
           </QueryBoundary>
         </View>
-        {paneMessageId && <MessageDetailPane key={paneMessageId} messageId={paneMessageId} />}
+        {isTablet && hasControls && (
+          <View style={styles.detail}>
+            {selectedId && <MessageDetailPane key={selectedId} messageId={selectedId} />}
+          </View>
+        )}
       </View>
     </ScreenLayout>
   );
@@ -158,7 +161,8 @@ export function MessagesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: TABLET_GUTTER },
-  list: { flex: 1 },
+  list: { flex: 4 },
+  detail: { flex: 5 },
   filters: { gap: 4, marginBottom: 6 },
   chipsOnly: { marginTop: -6 },
 });

@@ -3,11 +3,12 @@ import { useState } from 'react';
 
 import { getClipsQuery } from '@/api/clips';
 import { loadNextPage } from '@/api/pagedQuery';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { usePendingUploads } from '@/hooks/usePendingUploads';
 import { convertUploadToClip, type LibraryClip } from '@/lib/film/clips';
 
-// The first rows leave room for the renders below them.
-const INITIAL_ROW_COUNT = 2;
+// On a phone the first rows leave room for the renders below them.
+const PHONE_INITIAL_ROW_COUNT = 2;
 const ADDED_ROW_COUNT = 8;
 
 interface ClipLibrary {
@@ -27,7 +28,9 @@ export function useClipLibrary(athleteId: string | undefined, columnCount: numbe
   const uploads = usePendingUploads('clip');
   const allClipsQuery = useInfiniteQuery(getClipsQuery());
   const query = useInfiniteQuery(getClipsQuery(athleteId));
-  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
+  const [rowLimit, setRowLimit] = useState(
+    useIsTablet() ? ADDED_ROW_COUNT : PHONE_INITIAL_ROW_COUNT,
+  );
 
   // Until a filter's own list has loaded, as when offline, the unfiltered list stands in.
   const storedClips = query.data ?? allClipsQuery.data;
