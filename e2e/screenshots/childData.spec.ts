@@ -2,7 +2,6 @@ import { captureQueryStates } from '../support/captureQueryStates';
 import { captureScreen, LOCALES } from '../support/captureScreen';
 import { createClub } from '../support/club';
 import { closeSheet } from '../support/clubScreens';
-import { API_URL } from '../support/environment';
 import { expect, test } from '../support/test';
 
 for (const locale of LOCALES) {
@@ -14,7 +13,7 @@ for (const locale of LOCALES) {
     );
     await captureQueryStates(device, {
       name: 'child-data',
-      url: `${API_URL}/children/*/data`,
+      pathPattern: '/children/*/data',
       openScreen: () => device.openFromMore(t('childData.title')),
     });
     await expect(confirmationField).toBeVisible();

@@ -75,7 +75,7 @@ for (const locale of LOCALES) {
     const { t } = device;
     await captureQueryStates(device, {
       name: 'film-room',
-      url: '**/clips',
+      pathPattern: '/clips',
       openScreen: () => openFilmRoom(device),
     });
     await expect(device.getText(t('film.library.emptyTitle'))).toBeVisible();

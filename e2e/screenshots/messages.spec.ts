@@ -14,12 +14,13 @@ for (const locale of LOCALES) {
     const { t } = device;
     await captureQueryStates(device, {
       name: 'messages',
-      url: '**/messages?*',
+      pathPattern: '/messages?*',
       openScreen: () => device.openTab('Messages'),
     });
     await expect(device.getText(QUESTION)).toBeVisible();
     await captureScreen(device, 'messages-list');
 
+    await expect(device.page.getByTestId('message-pane')).toBeHidden();
     await device.getText(QUESTION).click();
     await expect(device.getButton(t('messages.detail.remind'))).toBeVisible();
     await captureScreen(device, 'messages-poll-detail');
@@ -30,7 +31,7 @@ for (const locale of LOCALES) {
 
     await captureQueryStates(device, {
       name: 'messages-detail',
-      url: '**/messages/*',
+      pathPattern: '/messages/*',
       openScreen: () => device.getText('Bring spikes').click(),
     });
     await expect(device.getButton(t('messages.detail.remind'))).toBeVisible();
@@ -98,7 +99,7 @@ for (const locale of LOCALES) {
     const device = await openDevice({ locale });
     await captureQueryStates(device, {
       name: 'locker',
-      url: '**/lockers/*/messages',
+      pathPattern: '/lockers/*/messages',
       openScreen: () => device.submitSignIn(club.clubCode, club.emails.athlete, club.password),
     });
     await expect(device.getText(QUESTION)).toBeVisible();

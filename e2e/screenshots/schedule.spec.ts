@@ -11,7 +11,7 @@ for (const locale of LOCALES) {
     const { t } = device;
     await captureQueryStates(device, {
       name: 'schedule',
-      url: '**/sync/changes*',
+      pathPattern: '/sync/changes*',
       async openScreen() {
         await device.submitSignIn(club.clubCode, club.emails.guardian, club.password);
         await device.openTab('Schedule');
@@ -21,7 +21,7 @@ for (const locale of LOCALES) {
     await captureScreen(device, 'schedule-calendar');
     await openScheduleList(device);
     await captureScreen(device, 'schedule-list');
-    await device.getButton('County Championships').click();
+    await device.getButton('County Championships').first().click();
     await captureScreen(device, 'schedule-event');
     await device.getButton(t('schedule.signup.openSheet')).click();
     await expect(device.page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });

@@ -20,7 +20,7 @@ for (const locale of LOCALES) {
     const { t, page } = athlete;
     await captureQueryStates(athlete, {
       name: 'timeline',
-      url: '**/posts',
+      pathPattern: '/posts',
       openScreen: () => athlete.openTab('Timeline'),
     });
     await expect(getPost(athlete, RELAY_POST_TEXT).locator('img').first()).toBeVisible();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { refreshFilm } from '@/api/clips';
+import type { RenderJob } from '@/api/schema';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -22,6 +23,7 @@ import { CapacityCard } from './CapacityCard';
 import { ClipCard, ClipCardSkeleton } from './ClipCard';
 import { ClipRow } from './ClipRow';
 import { ClipSheets, type ClipSheetState } from './ClipSheets';
+import { RemoveJobSheet } from './RemoveJobSheet';
 import { RenderJobList } from './RenderJobList';
 import { useClipLibrary } from './useClipLibrary';
 
@@ -38,6 +40,7 @@ export function FilmRoomScreen({ navigation }: ScreenProps<'FilmRoom'>): ReactEl
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [isAdding, setIsAdding] = useState(false);
   const [sheetState, setSheetState] = useState<ClipSheetState>();
+  const [removal, setRemoval] = useState<{ job: RenderJob; isOpen: boolean }>();
   const { query, hasMore, showMore } = useClipLibrary(athleteId, columnCount);
   const [clipAId, clipBId] = selectedIds;
   const hasClips = athleteId !== undefined || Boolean(query.data?.length);
@@ -91,7 +94,12 @@ export function FilmRoomScreen({ navigation }: ScreenProps<'FilmRoom'>): ReactEl
       {!isTablet && <SkeletonRows rowCount={3} />}
     </>
   );
-  const jobList = <RenderJobList onShare={(clip) => setSheetState({ clip, sheet: 'share' })} />;
+  const jobList = (
+    <RenderJobList
+      onShare={(clip) => setSheetState({ clip, sheet: 'share' })}
+      onRemove={(job) => setRemoval({ job, isOpen: true })}
+    />
+  );
   const compareButton = hasClips && (
     <PrimaryButton
       label={
@@ -184,6 +192,9 @@ export function FilmRoomScreen({ navigation }: ScreenProps<'FilmRoom'>): ReactEl
           onChange={setSheetState}
           onDeleted={(clipId) => setSelectedIds((ids) => ids.filter((id) => id !== clipId))}
         />
+      )}
+      {removal && (
+        <RemoveJobSheet {...removal} onClose={() => setRemoval({ ...removal, isOpen: false })} />
       )}
     </ScreenLayout>
   );

@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getRenderJobsQuery } from '@/api/renders';
-import type { Clip } from '@/api/schema';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 
-import { RenderJobRow } from './RenderJobRow';
+import { type RenderJobHandlers, RenderJobRow } from './RenderJobRow';
 
 // Older composites are in the clip grid.
 const MAX_DONE_JOB_COUNT = 5;
 
-export function RenderJobList({ onShare }: { onShare: (clip: Clip) => void }): ReactElement | null {
+export function RenderJobList(handlers: RenderJobHandlers): ReactElement | null {
   const { t } = useTranslation();
   const jobs = useInfiniteQuery(getRenderJobsQuery()).data ?? [];
   if (jobs.length === 0) return null;
@@ -23,7 +22,7 @@ export function RenderJobList({ onShare }: { onShare: (clip: Clip) => void }): R
         {jobs
           .filter((job) => !olderJobs.includes(job))
           .map((job) => (
-            <RenderJobRow key={job.id} job={job} onShare={onShare} />
+            <RenderJobRow key={job.id} job={job} {...handlers} />
           ))}
       </ListCard>
     </Section>

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getClipQuery } from '@/api/clips';
 import { deleteRenderJob, retryRenderJob } from '@/api/renders';
 import type { Clip, RenderJob, RenderState } from '@/api/schema';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -28,18 +27,20 @@ const TILES_BY_STATE: Record<RenderState, { icon: IconName; hue: Hue }> = {
   done: { icon: 'checkCircle', hue: 'accent' },
 };
 
+export interface RenderJobHandlers {
+  onShare: (clip: Clip) => void;
+  onRemove: (job: RenderJob) => void;
+}
+
 export function RenderJobRow({
   job,
   onShare,
-}: {
-  job: RenderJob;
-  onShare: (clip: Clip) => void;
-}): ReactElement {
+  onRemove,
+}: RenderJobHandlers & { job: RenderJob }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const title = useClipTitleFormatter()(job);
-  const [isRemoving, setIsRemoving] = useState(false);
   const action = useMutation({
     mutationFn: (run: () => Promise<unknown>) => run(),
     onError: showErrorToast,
@@ -69,12 +70,7 @@ export function RenderJobRow({
 
   function openJob(): void {
     if (outputClipId) navigation.navigate('ClipPlayer', { clipId: outputClipId });
-    else setIsRemoving(true);
-  }
-
-  function removeJob(): void {
-    setIsRemoving(false);
-    action.mutate(() => deleteRenderJob(id));
+    else onRemove(job);
   }
 
   const actions = (
@@ -113,16 +109,6 @@ export function RenderJobRow({
           )}
         </View>
       </ListRow>
-      {state === 'failed' && (
-        <ConfirmSheet
-          isOpen={isRemoving}
-          onClose={() => setIsRemoving(false)}
-          title={t('film.jobs.removeTitle')}
-          subtitle={title}
-          message={t('film.jobs.removeMessage')}
-          action={{ label: t('common.remove'), icon: 'delete', hue: 'danger', onPress: removeJob }}
-        />
-      )}
     </RowWithActions>
   );
 }
