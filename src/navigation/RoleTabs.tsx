@@ -1,32 +1,33 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { useIsTablet } from '@/hooks/useIsTablet';
-import { useViewer } from '@/hooks/useViewer';
 
 import { TAB_SCREEN_LOADERS } from './screens';
 import { TabBar } from './TabBar';
 import { TabFrame } from './TabFrame';
 import type { TabParamList } from './types';
 import { usePushNavigation } from './usePushNavigation';
+import { useTabNames } from './useTabNames';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const STAFF_TABS = ['Practice', 'Almanac', 'Messages', 'Schedule', 'More'] as const;
-const FAMILY_TABS = ['Locker', 'Progress', 'Timeline', 'Schedule', 'More'] as const;
+function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  function selectTab(name: keyof TabParamList): void {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+  return <TabBar selectedName={state.routes[state.index]?.name} onSelect={selectTab} />;
+}
 
 export function RoleTabs(): ReactElement {
-  const { isStaff, canSee } = useViewer();
+  const tabNames = useTabNames();
   const isTablet = useIsTablet();
-  const hiddenTabs: Partial<Record<keyof TabParamList, boolean>> = {
-    Almanac: !canSee('marks'),
-    Progress: !canSee('marks') && !canSee('attendance'),
-  };
-  const tabNames = [...(isStaff ? STAFF_TABS : FAMILY_TABS)].filter((name) => !hiddenTabs[name]);
   usePushNavigation();
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={renderTabBar}
       screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
     >

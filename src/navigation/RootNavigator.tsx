@@ -3,12 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect } from 'react';
 
 import { SheetProvider } from '@/components/ui/SheetProvider';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { SessionContext } from '@/hooks/useSession';
 import { startPushEvents } from '@/services/push/pushEvents';
 import { startPushRegistration } from '@/services/push/pushRegistration';
 import { selectActiveSession, useAuthStore } from '@/stores/authStore';
 import { useTheme } from '@/theme/ThemeContext';
 
+import { PushedScreenFrame } from './PushedScreenFrame';
 import { RoleTabs } from './RoleTabs';
 import { PUSHED_SCREEN_LOADERS, SIGN_IN_SCREEN_LOADERS, type StackScreenLoaders } from './screens';
 import type { RootStackParamList } from './types';
@@ -22,9 +24,22 @@ const SIGNED_IN_SCREEN_LOADERS: StackScreenLoaders = {
   ...SIGN_IN_SCREEN_LOADERS,
 };
 
+function renderScreenLayout({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactElement;
+}): ReactElement {
+  const hasRail = route.name in PUSHED_SCREEN_LOADERS && route.name !== 'MediaViewer';
+  return hasRail ? <PushedScreenFrame>{children}</PushedScreenFrame> : children;
+}
+
 export function RootNavigator(): ReactElement {
   const { colors, isDark } = useTheme();
   const session = useAuthStore(selectActiveSession);
+  // A fade leaves the rail in place.
+  const animation = useIsTablet() ? 'fade' : 'default';
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   useEffect(() => startPushRegistration(), []);
   useEffect(() => startPushEvents(), []);
@@ -35,7 +50,10 @@ export function RootNavigator(): ReactElement {
         theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       >
         <SheetProvider>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator
+            screenLayout={renderScreenLayout}
+            screenOptions={{ headerShown: false, animation }}
+          >
             {Object.entries(session ? SIGNED_IN_SCREEN_LOADERS : SIGN_IN_SCREEN_LOADERS).map(
               ([name, loadScreen]) => (
                 <Stack.Screen

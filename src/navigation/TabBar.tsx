@@ -1,7 +1,7 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
@@ -10,10 +10,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { createStyleHook } from '@/theme/createStyleHook';
 import type { IconName } from '@/theme/icons';
-import { RADII } from '@/theme/layout';
+import { RADII, RAIL_WIDTH } from '@/theme/layout';
 
 import { LockerTabBadge } from './LockerTabBadge';
 import type { TabParamList } from './types';
+import { useTabNames } from './useTabNames';
 
 const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; unselected: IconName }> = {
   Practice: { selected: 'stopwatch', unselected: 'stopwatchOutline' },
@@ -26,8 +27,15 @@ const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; unselected: Ic
   More: { selected: 'more', unselected: 'moreOutline' },
 };
 
+interface TabBarProps {
+  selectedName: string | undefined;
+  onSelect: (name: keyof TabParamList) => void;
+}
+
 /** A bar at the bottom of a phone, and a rail at the left of a tablet. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ selectedName, onSelect }: TabBarProps): ReactElement {
+  const tabNames = useTabNames();
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const isTablet = useIsTablet();
   const frameStyle = isTablet
@@ -44,11 +52,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ];
 
-  function selectTab(route: { key: string; name: string }): void {
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
-  }
-
   return (
     <View role="tablist" style={frameStyle}>
       {isTablet && (
@@ -56,12 +59,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           <Logo size={44} />
         </View>
       )}
-      {state.routes.map((route, index) => (
+      {tabNames.map((name) => (
         <TabButton
-          key={route.key}
-          name={route.name as keyof TabParamList}
-          isSelected={index === state.index}
-          onPress={() => selectTab(route)}
+          key={name}
+          name={name}
+          isSelected={name === selectedName}
+          onPress={() => onSelect(name)}
         />
       ))}
     </View>
@@ -109,7 +112,7 @@ const useStyles = createStyleHook(({ colors, hues }) => ({
     backgroundColor: colors.surface,
   },
   rail: {
-    width: 88,
+    width: RAIL_WIDTH,
     gap: 8,
     borderRadius: RADII.card,
     borderWidth: 1,

@@ -15,7 +15,7 @@ import { useIsTablet } from '@/hooks/useIsTablet';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { type LibraryClip, toggleSelection } from '@/lib/film/clips';
 import type { ScreenProps } from '@/navigation/types';
-import { BLOCK_GAP, TABLET_GUTTER } from '@/theme/layout';
+import { BLOCK_GAP, RAIL_WIDTH, TABLET_GUTTER } from '@/theme/layout';
 
 import { AddClipSheets } from './AddClipSheets';
 import { AthleteFilter } from './AthleteFilter';
@@ -33,7 +33,7 @@ const SIDE_PANEL_WIDTH = 400;
 export function FilmRoomScreen({ navigation }: ScreenProps<'FilmRoom'>): ReactElement {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
-  const gridWidth = useWindowDimensions().width - (isTablet ? SIDE_PANEL_WIDTH : 0);
+  const gridWidth = useWindowDimensions().width - (isTablet ? RAIL_WIDTH + SIDE_PANEL_WIDTH : 0);
   const columnCount = Math.max(2, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
   const refreshControl = useRefreshControl(refreshFilm);
   const [athleteId, setAthleteId] = useState<string>();
