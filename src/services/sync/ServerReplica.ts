@@ -85,6 +85,11 @@ export class ServerReplica {
     return unapplied.size === 0;
   }
 
+  storeSyncTime(syncedAtMs: number): Promise<void> {
+    this.metadata.lastSyncedAtMs = syncedAtMs;
+    return this.storeRows();
+  }
+
   /** Publishes the pages together after the last one, so no screen shows half of a reset. */
   async pullRows(
     fetchPage: (cursor: string | undefined) => Promise<SyncPullResponse>,

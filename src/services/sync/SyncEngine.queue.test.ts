@@ -1,9 +1,14 @@
 import { ApiError, CodedError } from '@/api/errors';
+import type { SyncChange, SyncPushResponse } from '@/api/schema';
 import { buildAttendance, buildEvent, buildMark, buildNote } from '@test/builders';
 import { launchStubbedEngine } from '@test/stubbedEngine';
 import { buildPushResponse } from '@test/syncResponses';
 
 const NETWORK_ERROR = new CodedError('network', 'offline');
+
+async function respondAsSoleWriter(changes: SyncChange[]): Promise<SyncPushResponse> {
+  return { ...buildPushResponse(changes), cursorBefore: 'cursor', cursorAfter: 'after cursor' };
+}
 
 describe('a write', () => {
   test('is visible before its storage write has finished', async () => {
@@ -171,15 +176,21 @@ describe('a flush', () => {
 
   test('stores the cursor of its response and sends no pull', async () => {
     const { host, api } = await launchStubbedEngine();
-    api.pushChanges.mockImplementation(async (changes) => ({
-      ...buildPushResponse(changes),
-      cursorBefore: 'cursor',
-      cursorAfter: 'after cursor',
-    }));
+    api.pushChanges.mockImplementation(respondAsSoleWriter);
     await host.engine.saveRows('marks', [buildMark()]);
     await host.syncOrThrow();
     await (await host.launchEngine()).syncOrThrow();
     expect(api.pullChanges.mock.calls).toEqual([['after cursor']]);
+  });
+
+  test('records the time of the sync when it sends no pull', async () => {
+    const { host, api } = await launchStubbedEngine();
+    api.pushChanges.mockImplementation(respondAsSoleWriter);
+    host.clockSkewMs = 60_000;
+    const startedAtMs = Date.now() + host.clockSkewMs;
+    await host.engine.saveRows('marks', [buildMark()]);
+    await (await host.syncOrThrow()).launchEngine();
+    expect(host.engine.state.lastSyncedAtMs).toBeGreaterThanOrEqual(startedAtMs);
   });
 
   test('applies concurrent batches in the order in which the server committed them', async () => {

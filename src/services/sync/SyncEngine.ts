@@ -140,7 +140,7 @@ export class SyncEngine {
       isUpToDate = await this.flushBatches(batches);
       batches = await this.queue.takeBatches(sequenceLimit);
     }
-    if (isUpToDate) return;
+    if (isUpToDate) return this.replica.storeSyncTime(runtime.getNowMs());
     await this.replica.pullRows(async (cursor) => {
       const page = await this.callServer(() => api.pullChanges(cursor));
       if (!page.hasMore) this.replica.metadata.lastSyncedAtMs = runtime.getNowMs();
