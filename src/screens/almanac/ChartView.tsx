@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { LatestMarks } from '@/components/marks/LatestMarks';
 import { OtherDisciplines } from '@/components/marks/OtherDisciplines';
 import { SeasonBestCard } from '@/components/marks/SeasonBestCard';
-import { useScrollToTop } from '@/components/ui/useScrollToTop';
+import { useScrollViewReset } from '@/components/ui/useScrollViewReset';
 import { BLOCK_GAP } from '@/theme/layout';
 
 import { DisciplineRanking } from './DisciplineRanking';
@@ -15,7 +15,7 @@ import type { Almanac } from './useAlmanac';
 /** One athlete's season chart, or the club's ranking in one discipline. */
 export function ChartView({ almanac }: { almanac: Almanac }): ReactElement {
   const navigation = useNavigation();
-  const [scrollRef, scrollToTop] = useScrollToTop();
+  const [scrollRef, scrollToTop] = useScrollViewReset();
   const { athlete, athleteSummaries, disciplineSummaries } = almanac.subject;
   const [summary] = disciplineSummaries;
 

@@ -10,7 +10,7 @@ import { SeasonBestCard } from '@/components/marks/SeasonBestCard';
 import { SeasonOverview } from '@/components/marks/SeasonOverview';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCard } from '@/components/ui/ListCard';
-import { useScrollToTop } from '@/components/ui/useScrollToTop';
+import { useScrollViewReset } from '@/components/ui/useScrollViewReset';
 import { useExport } from '@/hooks/useExport';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -37,7 +37,7 @@ export function AthleteProgress({ athlete, selection }: AthleteProgressProps): R
   const { canSee } = useViewer();
   const { runExport } = useExport();
   const isTablet = useIsTablet();
-  const [scrollRef, scrollToTop] = useScrollToTop();
+  const [scrollRef, scrollToTop] = useScrollViewReset();
   const refreshControl = useRefreshControl(syncNow);
   const progress = useProgress(athlete.id, selection.range);
   const { allSeries, summaries, chartedSummary, attendance } = progress;
