@@ -8,7 +8,6 @@ import type {
   Mark,
   Member,
   PracticeNote,
-  Season,
   Session,
   StopwatchSession,
 } from '@/api/schema';
@@ -22,16 +21,6 @@ export function buildClub(overrides: Partial<Club> = {}): Club {
     code: 'RIVERSIDE',
     timeZone: 'America/Chicago',
     renderSlots: 1,
-    ...overrides,
-  };
-}
-
-export function buildSeason(overrides: Partial<Season> = {}): Season {
-  return {
-    id: randomUUID(),
-    name: '2026',
-    startsOn: '2026-01-01',
-    endsOn: '2026-12-31',
     ...overrides,
   };
 }

@@ -19,7 +19,7 @@ export async function waitForPushRegistration({ page }: Device) {
 }
 
 /** Returns the pushes that the server has sent to `device`, oldest first. */
-export async function listPushes({ page }: Device) {
+async function listPushes({ page }: Device) {
   const { token } = await page.evaluate(() => fakePushGateway.getToken());
   const response = await fetch(`${API_URL}/dev/pushes`);
   const { items } = (await response.json()) as { items: RecordedPush[] };

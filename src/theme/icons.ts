@@ -48,7 +48,6 @@ export const IONICONS_GLYPHS = {
   flame: 'flame',
   heart: 'heart',
   hourglass: 'hourglass-outline',
-  image: 'image',
   images: 'images',
   info: 'information-circle-outline',
   key: 'key-outline',
