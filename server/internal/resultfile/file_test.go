@@ -101,6 +101,10 @@ func TestUnitColumnKeepsFeetFromBeingReadAsMeters(t *testing.T) {
 	require.Equal(t, []string{"Ana||Discus|60 feet|", "Ana||Discus|60-06|", "Ana||Discus|18.3|"}, actual)
 }
 
+func TestUnknownUnitStaysWithItsMark(t *testing.T) {
+	require.Equal(t, []string{"Ana||Discus|30 yards|"}, describeResults(t, "Athlete,Event,Mark,Unit\nAna,Discus,30,Yards\n"))
+}
+
 func TestSpreadsheetKeepsTheTeam(t *testing.T) {
 	require.Equal(t, []string{"Ana|Harbor|100m|12.4|"}, describeResults(t, "Athlete,Team,Event,Mark\nAna,Harbor,100m,12.4\n"))
 }

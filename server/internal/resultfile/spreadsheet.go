@@ -29,8 +29,11 @@ var eventKindByKey = map[string]api.EventKind{
 	"practice": api.EventKindPractice, "practica": api.EventKindPractice, "entrenamiento": api.EventKindPractice,
 }
 
-// nonDefaultUnits are the units that a mark without a suffix does not have.
-var nonDefaultUnits = []string{"cm", "ft", "feet", "pies", "in", "inches", "pulgadas", "min", "minutes", "minutos"}
+// defaultUnitKeys are the unit cells that agree with how a mark without a suffix is read.
+var defaultUnitKeys = []string{
+	"", "m", "mts", "meter", "meters", "metre", "metres", "metro", "metros", "metric",
+	"s", "sec", "secs", "second", "seconds", "seg", "segundo", "segundos", "mmss", "time", "tiempo",
+}
 
 func listMissingSpreadsheetColumns(row tabular.Row) []string {
 	layout := tabular.LocateColumns(row, spreadsheetAliases)
@@ -64,13 +67,14 @@ func parseSpreadsheet(table tabular.Table) []Result {
 }
 
 // getMarkText returns the mark of row, with the unit column's value if that changes its meaning.
+// An unknown unit therefore makes the mark invalid.
 func getMarkText(layout tabular.Layout, row tabular.Row) string {
 	mark := layout.GetCell(row, "mark")
 	// In a race, the distance column holds the length of the race.
 	if mark == "" && isFieldEvent(layout.GetCell(row, "event")) {
 		mark = layout.GetCell(row, "distance")
 	}
-	if unit := textutil.FoldKey(layout.GetCell(row, "unit")); slices.Contains(nonDefaultUnits, unit) && plainNumberPattern.MatchString(mark) {
+	if unit := textutil.FoldKey(layout.GetCell(row, "unit")); !slices.Contains(defaultUnitKeys, unit) && plainNumberPattern.MatchString(mark) {
 		return mark + " " + unit
 	}
 	return mark
