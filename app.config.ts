@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   name: 'Splitline',
   slug: 'splitline',
   scheme: 'splitline',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

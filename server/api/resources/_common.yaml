@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Splitline API
-  version: 0.1.0
+  version: 0.2.0
   description: >-
     Every operation acts in the club of its session token. An id from another club and an unknown
     id both get 403 access_denied.
