@@ -159,6 +159,19 @@ func TestTeamWithTheMostRosterNamesIsTheClubsOwn(t *testing.T) {
 	require.Empty(t, preview.Questions)
 }
 
+func TestEveryTeamThatConsistsOfRosterNamesIsTheClubsOwn(t *testing.T) {
+	t.Parallel()
+	club := apitest.NewClub(t)
+	for _, name := range []string{"Nia Abara", "Wren Hollis", "Ines Vidal"} {
+		club.AddMember(api.RoleAthlete, name)
+	}
+	content := heatHeader + "1,1,4,Okafor,Maya,Varsity,12.100\n2,2,5,Abara,Nia,Varsity,12.300\n3,3,6,Hollis,Wren,JV,12.400\n4,4,7,Vidal,Ines,JV,12.500\n"
+
+	preview := previewResults(club, noChoices, content)
+
+	require.Equal(t, []api.ResultTeam{{Name: "JV", IsOwn: true, RowCount: 2}, {Name: "Varsity", IsOwn: true, RowCount: 2}}, preview.Teams)
+}
+
 func TestDateOrderIsInferredFromOtherRows(t *testing.T) {
 	t.Parallel()
 

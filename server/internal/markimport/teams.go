@@ -16,7 +16,13 @@ const minTruncatedTeamLength = 11
 
 type teamTally struct {
 	api.ResultTeam
-	rosterNames map[string]bool
+	names, rosterNames map[string]bool
+}
+
+// isSquad reports whether the team is a part of the club, such as "Varsity" or "JV". A single roster
+// name could be a namesake's.
+func (t teamTally) isSquad() bool {
+	return !isUnattached(t.Name) && len(t.rosterNames) > max(1, len(t.names)/2)
 }
 
 // listTeams returns the teams of the individual results, by name. chosenNames, unless nil, are the
@@ -29,9 +35,10 @@ func listTeams(files []resultfile.File, athletes athleteIndex, clubName string, 
 				continue
 			}
 			if tallies[result.Team] == nil {
-				tallies[result.Team] = &teamTally{ResultTeam: api.ResultTeam{Name: result.Team}, rosterNames: map[string]bool{}}
+				tallies[result.Team] = &teamTally{ResultTeam: api.ResultTeam{Name: result.Team}, names: map[string]bool{}, rosterNames: map[string]bool{}}
 			}
 			tallies[result.Team].RowCount++
+			tallies[result.Team].names[result.AthleteName] = true
 			if len(athletes.matchName(result.AthleteName).exactIDs) > 0 {
 				tallies[result.Team].rosterNames[result.AthleteName] = true
 			}
@@ -41,7 +48,8 @@ func listTeams(files []resultfile.File, athletes athleteIndex, clubName string, 
 	detectedName := detectOwnTeam(tallies, clubName)
 	teams := []api.ResultTeam{}
 	for name, tally := range tallies {
-		tally.IsOwn = slices.Contains(chosenNames, name) || (chosenNames == nil && detectedName != "" && isSameTeam(name, detectedName))
+		isDetected := tally.isSquad() || (detectedName != "" && isSameTeam(name, detectedName))
+		tally.IsOwn = slices.Contains(chosenNames, name) || (chosenNames == nil && isDetected)
 		teams = append(teams, tally.ResultTeam)
 	}
 	slices.SortFunc(teams, func(a, b api.ResultTeam) int { return cmp.Compare(a.Name, b.Name) })
