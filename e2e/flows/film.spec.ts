@@ -223,3 +223,15 @@ test('a guardian plays a shared clip from the Locker, which marks it read', asyn
   await device.goBack();
   await expect(card).not.toContainText('New');
 });
+
+test('a drawing is deleted from the list of drawings', async ({ signIn }) => {
+  const coach = await signIn(await createClub('demo'), 'coach');
+  await openFilmRoom(coach);
+  await pickClips(coach);
+  await openCompare(coach);
+  await coach.getButton('List', { exact: true }).click();
+
+  await coach.getButton(coach.t('film.drawings.delete', { name: 'Up too early' })).click();
+
+  await expect(coach.page.getByRole('dialog')).not.toContainText('Up too early');
+});

@@ -23,6 +23,11 @@ export class Device {
   async launchApp() {
     this.page = await this.context.newPage();
     this.page.on('pageerror', (error) => this.uncaughtErrors.push(error.stack || error.message));
+    // React only logs an error that the app's error boundary catches.
+    this.page.on('console', (message) => {
+      if (message.type() === 'error' && /^\w*Error: /.test(message.text()))
+        this.uncaughtErrors.push(message.text());
+    });
     await this.page.goto('/');
   }
 

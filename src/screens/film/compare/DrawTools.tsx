@@ -58,7 +58,11 @@ export function DrawTools({ comparison }: { comparison: Comparison }): ReactElem
         title={t('film.drawings.title')}
         subtitle={t('film.drawings.subtitle')}
       >
-        <DrawingList comparison={comparison} onSeek={() => setSheet(undefined)} />
+        <DrawingList
+          comparison={comparison}
+          playback={playback}
+          onSeek={() => setSheet(undefined)}
+        />
       </BottomSheet>
       <OptionSheet
         isOpen={sheet === 'color'}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
@@ -12,20 +13,21 @@ import { formatTimelineSeconds } from '@/lib/film/timeline';
 
 import { SHAPE_ICONS } from './shapeIcons';
 import type { Comparison } from './useComparison';
-import { usePlayback, usePlaybackState } from '../playback/PlaybackProvider';
+import type { LinkedPlayback } from '../playback/LinkedPlayback';
 import { RowWithActions } from '../RowWithActions';
 
 interface DrawingListProps {
   comparison: Comparison;
+  /** A sheet renders this list outside the PlaybackProvider. */
+  playback: LinkedPlayback;
   onSeek?: () => void;
 }
 
 /** Lists the annotations of both clips, to go to one or delete it. */
-export function DrawingList({ comparison, onSeek }: DrawingListProps): ReactElement {
+export function DrawingList({ comparison, playback, onSeek }: DrawingListProps): ReactElement {
   const { t } = useTranslation();
-  const playback = usePlayback();
   // A marker depends on the frame rates, which a player corrects, and not on the position.
-  usePlaybackState((state) => state.timeline.tracks.map((track) => track.frameRate));
+  useStore(playback.store, (state) => state.timeline.tracks.map((track) => track.frameRate).join());
   const { timeline } = playback.store.getState();
   const markers = listMarkers(timeline, comparison.clips);
 

@@ -11,12 +11,13 @@ import { AlignTools } from './AlignTools';
 import { DrawingList } from './DrawingList';
 import { DrawTools } from './DrawTools';
 import type { Comparison } from './useComparison';
-import { usePlaybackState } from '../playback/PlaybackProvider';
+import { usePlayback, usePlaybackState } from '../playback/PlaybackProvider';
 import { useFormFactor } from '../playback/useFormFactor';
 import { usePausedSeconds } from '../playback/usePausedSeconds';
 
 export function ToolPanels({ comparison }: { comparison: Comparison }): ReactElement {
   const { t } = useTranslation();
+  const playback = usePlayback();
   const formFactor = useFormFactor(comparison.clips);
   const isWide = formFactor === 'tablet';
   const hasHeaders = formFactor !== 'shortPhone' && formFactor !== 'landscapePhone';
@@ -37,7 +38,7 @@ export function ToolPanels({ comparison }: { comparison: Comparison }): ReactEle
       </Panel>
       {formFactor === 'sidePanelTablet' && (
         <Section title={t('film.drawings.title')}>
-          <DrawingList comparison={comparison} />
+          <DrawingList comparison={comparison} playback={playback} />
         </Section>
       )}
     </View>
