@@ -43,7 +43,9 @@ export function ExportRow({ kind, subtitle, onPress }: ExportRowProps): ReactEle
       titleColor={onPress ? 'text' : 'textSecondary'}
       subtitle={onPress ? subtitle : t('dataExport.nothingToExport')}
       leading={<IconTile icon={icon} hue={onPress ? hue : 'neutral'} />}
-      trailing={isBusy ? <ActivityIndicator color={colors.accent} /> : <Badge label={format} />}
+      trailing={
+        isBusy ? <ActivityIndicator aria-hidden color={colors.accent} /> : <Badge label={format} />
+      }
       aria-busy={isBusy}
       hasChevron={false}
       onPress={onPress && (() => void handlePress())}

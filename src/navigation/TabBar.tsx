@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { createStyleHook } from '@/theme/createStyleHook';
 import type { IconName } from '@/theme/icons';
-import { RADII, RAIL_WIDTH } from '@/theme/layout';
+import { RADII, RAIL_MARGIN, RAIL_WIDTH } from '@/theme/layout';
 
 import { LockerTabBadge } from './LockerTabBadge';
 import type { TabParamList } from './types';
@@ -42,9 +42,9 @@ export function TabBar({ selectedName, onSelect }: TabBarProps): ReactElement {
     ? [
         styles.rail,
         {
-          marginTop: Math.max(insets.top, 12),
-          marginBottom: Math.max(insets.bottom, 12),
-          marginLeft: insets.left + 12,
+          marginTop: Math.max(insets.top, RAIL_MARGIN),
+          marginBottom: Math.max(insets.bottom, RAIL_MARGIN),
+          marginLeft: insets.left + RAIL_MARGIN,
         },
       ]
     : [
@@ -112,7 +112,7 @@ const useStyles = createStyleHook(({ colors, hues }) => ({
     backgroundColor: colors.surface,
   },
   rail: {
-    width: RAIL_WIDTH,
+    width: RAIL_WIDTH - RAIL_MARGIN,
     gap: 8,
     borderRadius: RADII.card,
     borderWidth: 1,

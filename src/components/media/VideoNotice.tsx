@@ -30,7 +30,7 @@ export function VideoNotice({ status, onRetry }: VideoNoticeProps): ReactElement
       {status === 'failed' && <Icon name="alert" size={24} color="danger" />}
       {status === 'error' && <Icon name="offline" size={24} color="warning" />}
       {(status === 'loading' || status === 'processing') && (
-        <ActivityIndicator color={colors.onMedia} />
+        <ActivityIndicator aria-hidden color={colors.onMedia} />
       )}
       <Text variant="label" align="center">
         {t(MESSAGE_KEYS[status])}

@@ -10,16 +10,19 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
+  useContext,
   useEffect,
   useRef,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import { SessionContext } from '@/hooks/useSession';
 import { createStyleHook } from '@/theme/createStyleHook';
-import { BLOCK_GAP, MAX_CONTENT_WIDTH, PHONE_GUTTER, RADII } from '@/theme/layout';
+import { BLOCK_GAP, MAX_CONTENT_WIDTH, PHONE_GUTTER, RADII, RAIL_WIDTH } from '@/theme/layout';
 import { DURATIONS_MS, EASING } from '@/theme/motion';
 
 import { IconButton } from './IconButton';
@@ -84,6 +87,14 @@ function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
   );
 }
 
+/** Centers a sheet over the screen's content, which a tablet's rail moves to the right. */
+function useSheetMargins(): ViewStyle {
+  const isSignedIn = useContext(SessionContext) !== undefined;
+  const railWidth = useIsTablet() && isSignedIn ? RAIL_WIDTH : 0;
+  const margin = Math.max(0, (useWindowDimensions().width - railWidth - MAX_CONTENT_WIDTH) / 2);
+  return { marginLeft: railWidth + margin, marginRight: margin };
+}
+
 /** `children` render in a portal, outside the route's context, and unmount once the sheet has closed. */
 export function BottomSheet({
   isOpen,
@@ -97,7 +108,7 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const margins = useSheetMargins();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   useAndroidBackButton(isOpen, onClose);
@@ -162,7 +173,7 @@ export function BottomSheet({
       enablePanDownToClose={isDismissible}
       backdropComponent={isDismissible ? Backdrop : InertBackdrop}
       containerComponent={ModalContainer}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+      style={margins}
       backgroundComponent={Background}
       handleComponent={Handle}
       onDismiss={handleDismiss}

@@ -45,7 +45,7 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, color === 'accent' && styles.accent, style]}
     >
-      {isSubmitting && <ActivityIndicator color={colors[color]} />}
+      {isSubmitting && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isSubmitting && <Icon name={icon} size={18} color={color} />}
       <Text variant="bodySemibold" color={color} align="center" style={styles.label}>
         {label}

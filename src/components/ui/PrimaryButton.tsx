@@ -56,7 +56,7 @@ export function PrimaryButton({
           style={[styles.iconCircle, { backgroundColor: applyOpacity(colors[contentColor], 0.14) }]}
         >
           {isSubmitting ? (
-            <ActivityIndicator color={colors[contentColor]} />
+            <ActivityIndicator aria-hidden color={colors[contentColor]} />
           ) : (
             <Icon name={icon} color={contentColor} />
           )}

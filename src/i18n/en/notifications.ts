@@ -7,7 +7,7 @@ export const notifications = {
     messages: { title: 'Messages', caption: 'Coach notes, polls and clips' },
   },
   offTitle: 'Notifications are off on this phone',
-  offMessage: 'Allow them to hear about a cancelled practice or a new PR right away.',
+  offMessage: 'Allow them to hear about a canceled practice or a new PR right away.',
   allow: 'Allow notifications',
   openSettings: 'Open settings',
   notRegistered: 'These choices haven’t reached your club’s server yet. We’ll keep trying.',

@@ -74,7 +74,7 @@ export function PollBallot({ poll, recipient }: PollBallotProps): ReactElement {
         >
           <View style={styles.indicator}>
             {index === pendingIndex ? (
-              <ActivityIndicator color={colors.accent} />
+              <ActivityIndicator aria-hidden color={colors.accent} />
             ) : (
               <Icon name="radioOff" size={24} color="accent" />
             )}

@@ -99,7 +99,8 @@ export function FamilySection({
             title={t(`members.${relation}.link`)}
             titleColor="accent"
             leading={<IconTile icon="link" hue="accent" />}
-            trailing={linking.isPending && <ActivityIndicator color={colors.accent} />}
+            trailing={linking.isPending && <ActivityIndicator aria-hidden color={colors.accent} />}
+            aria-busy={linking.isPending}
             onPress={() => setIsPickerOpen(true)}
           />
         )}

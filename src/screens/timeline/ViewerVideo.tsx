@@ -46,6 +46,7 @@ export function ViewerVideo({ storageKey }: { storageKey: string }): ReactElemen
       )}
       {(!source || status === 'loading') && (
         <ActivityIndicator
+          aria-label={t('common.loading')}
           size="large"
           color={colors.onMedia}
           style={[StyleSheet.absoluteFill, styles.spinner]}
