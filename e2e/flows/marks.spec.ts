@@ -173,3 +173,24 @@ test('the table scrolls through 20,000 marks with only a window of rows mounted'
   expect(await rows.last().innerText()).not.toBe(latestRowText);
   expect(await rows.count()).toBeLessThan(100);
 });
+
+test('the table sorts the marks of one athlete and discipline', async ({ signIn }) => {
+  const device = await signIn(await createClub(), 'coach');
+  await device.openTab('Almanac');
+  await openMarksTable(device);
+  await device.getButton('Athlete', { exact: true }).click();
+  await chooseOption(device, 'Maya Okafor');
+  await device.getButton('Event', { exact: true }).click();
+  await chooseOption(device, '100 m');
+
+  await device.getButton(/^Sort by Mark/).click();
+
+  const rows = device.page.getByTestId('mark-row');
+  await expect(rows.first()).toContainText('12.50');
+  await expect(rows.filter({ hasNotText: /Maya Okafor.*100 m/ })).toHaveCount(0);
+  const values = (await rows.allInnerTexts()).map((text) =>
+    parseFloat(text.match(/^\d+\.\d+/m)![0]),
+  );
+  expect(values.length).toBeGreaterThan(2);
+  expect(values).toEqual([...values].sort((a, b) => a - b));
+});

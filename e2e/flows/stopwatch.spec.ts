@@ -107,3 +107,29 @@ test('a lap that is assigned later becomes a hand-timed mark', async ({ signIn }
     .poll(async () => (await readNewRows()).marks ?? [])
     .toContainEqual(expect.objectContaining({ value: 27.5, isHandTimed: true }));
 });
+
+test('a lap is saved as a mark in the discipline that the coach assigns', async ({ signIn }) => {
+  const club = await createClub();
+  const readNewRows = await watchServerRows(club);
+  const { api } = await openApiSession(club, 'coach');
+  const { items: disciplines } = await readData(api.GET('/disciplines'));
+  const disciplineId = disciplines.find(({ key }) => key === '100m')!.id;
+  const device = await signIn(club, 'coach');
+  await openStopwatch(device);
+  const startedAtMs = Date.now();
+  await device.context.clock.setFixedTime(startedAtMs);
+  await pressMainButton(device, 'start');
+  await device.context.clock.setFixedTime(startedAtMs + 13_420);
+  await pressMainButton(device, 'lap');
+
+  await device.getButton(/Assign/).click();
+  await device.getButton('Athlete: Choose').click();
+  await device.page.getByRole('radio', { name: /Ava Lindqvist/ }).click();
+  await device.getButton(/^Event: /).click();
+  await device.page.getByRole('radio').getByText('100 m', { exact: true }).click();
+  await device.getButton('Save as mark 13.5h').click();
+
+  await expect
+    .poll(async () => (await readNewRows()).marks ?? [])
+    .toContainEqual(expect.objectContaining({ value: 13.5, disciplineId }));
+});

@@ -1,5 +1,6 @@
 import { readData } from '@/api/client';
 
+import { captureQueryStates } from '../support/captureQueryStates';
 import { captureScreen, LOCALES } from '../support/captureScreen';
 import { createClub, openApiSession } from '../support/club';
 import { hideResource } from '../support/leaderboards';
@@ -104,20 +105,23 @@ for (const locale of LOCALES) {
     await captureScreen(device, 'almanac-empty');
   });
 
-  test(`loading and failed almanac in ${locale}`, async ({ openDevice }) => {
-    const club = await createClub();
-    const device = await openDevice({ locale });
-    let failPull = () => {};
-    const pullFailure = new Promise<void>((resolve) => (failPull = resolve));
-    await device.page.route('**/sync/changes*', (route) => pullFailure.then(() => route.abort()));
-    await device.submitSignIn(club.clubCode, club.emails.coach, club.password);
-    await device.openTab('Almanac');
-    await captureScreen(device, 'almanac-loading');
-
-    failPull();
-    await expect(device.getText(device.t('almanac.loadFailed'))).toBeVisible();
-    await captureScreen(device, 'almanac-error');
-  });
+  for (const [role, tabName] of [
+    ['coach', 'Almanac'],
+    ['athlete', 'Progress'],
+  ] as const) {
+    test(`loading and failed ${tabName} in ${locale}`, async ({ openDevice }) => {
+      const club = await createClub();
+      const device = await openDevice({ locale });
+      await captureQueryStates(device, {
+        name: tabName.toLowerCase(),
+        pathPattern: '/sync/changes*',
+        async openScreen() {
+          await device.submitSignIn(club.clubCode, club.emails[role], club.password);
+          await device.openTab(tabName);
+        },
+      });
+    });
+  }
 
   test(`progress in ${locale}`, async ({ signIn }) => {
     const device = await signIn(await createClub(), 'guardian', { locale });
