@@ -149,3 +149,15 @@ test('a refused slot edit that was discarded is gone after a restart', async () 
   expect(screen.getByRole('heading', { name: 'Nothing waiting' })).toBeOnTheScreen();
   act(stopQueue);
 });
+
+test('Retry all does not publish a post that the camera interrupted', async () => {
+  const target = { type: 'post', body: 'Relay', isAnnouncement: false } as const;
+  const interruptedPost = { ...CLIP_UPLOAD, id: 'post', target, errorCode: 'post_interrupted' };
+  useUploadStore.setState({ uploads: [REFUSED_UPLOAD, interruptedPost] });
+  jest.mocked(retryUpload).mockClear();
+  await renderWithBanner();
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Retry all' })));
+
+  expect(jest.mocked(retryUpload).mock.calls).toEqual([[REFUSED_UPLOAD.id]]);
+});

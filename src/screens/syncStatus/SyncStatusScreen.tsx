@@ -14,7 +14,7 @@ import { type UnsentChange, useUnsentChanges } from '@/hooks/useUnsentChanges';
 import { useSyncStore } from '@/stores/syncStore';
 import { showErrorToast } from '@/stores/toastStore';
 
-import { discardFailedChange, flushQueues, retryChanges } from './changeActions';
+import { discardFailedChange, flushQueues, retryAllChanges, retryChanges } from './changeActions';
 import { FailedChangeCard } from './FailedChangeCard';
 import { LastSyncCaption } from './LastSyncCaption';
 import { PendingChangeRow } from './PendingChangeRow';
@@ -52,7 +52,7 @@ export function SyncStatusScreen(): ReactElement {
                 data.length > 1 && (
                   <TextButton
                     label={t('sync.retryAll')}
-                    onPress={() => retryChanges(data).catch(showErrorToast)}
+                    onPress={() => retryAllChanges(data).catch(showErrorToast)}
                   />
                 )
               }

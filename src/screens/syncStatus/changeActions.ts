@@ -20,6 +20,11 @@ export async function retryChanges(failedChanges: readonly UnsentChange[]): Prom
   for (const uploadId of listIds('uploads')) await retryUpload(uploadId);
 }
 
+/** Omits a post that the camera interrupted, which its author has not yet asked to publish. */
+export function retryAllChanges(failedChanges: readonly UnsentChange[]): Promise<void> {
+  return retryChanges(failedChanges.filter((change) => change.failureCode !== 'post_interrupted'));
+}
+
 /** The annotation queue holds no failed changes. */
 export async function discardFailedChange({ queue, id }: UnsentChange): Promise<void> {
   if (queue === 'rows') await discardFailedChanges([id]);
